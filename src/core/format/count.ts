@@ -1,0 +1,4 @@
+/** "1 review", "3 reviews". Hermes has no Intl.PluralRules. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

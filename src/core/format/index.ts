@@ -1,0 +1,5 @@
+export { formatCount } from './count';
+export { categoryLabels, listOptions, specialtyLabels, speciesLabels } from './labels';
+export { deviceLocale } from './locale';
+export { formatDistance, formatWeight, parseWeight } from './measurements';
+export { joinDetails } from './text';

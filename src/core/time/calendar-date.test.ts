@@ -1,0 +1,20 @@
+import { addToDate, countDaysBetween, getCalendarDate, getWeekday } from './calendar-date';
+
+it.each([
+  ['America/Los_Angeles', '2027-09-10'],
+  ['Europe/Berlin', '2027-09-11'],
+])('returns the calendar date of an instant in %s', (timeZone, expectedDate) => {
+  expect(getCalendarDate('2027-09-11T04:00:00Z', timeZone)).toBe(expectedDate);
+});
+
+it('clamps a month addition to the last day of a shorter month', () => {
+  expect(addToDate('2027-01-31', 1, 'month')).toBe('2027-02-28');
+});
+
+it('counts whole days across a daylight saving transition', () => {
+  expect(countDaysBetween('2027-03-27', '2027-03-29')).toBe(2);
+});
+
+it('numbers Sunday as weekday 7', () => {
+  expect(getWeekday('2027-01-17')).toBe(7);
+});

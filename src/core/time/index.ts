@@ -1,0 +1,21 @@
+export {
+  addToDate,
+  type CalendarDate,
+  countDaysBetween,
+  getCalendarDate,
+  getToday,
+  getWeekday,
+} from './calendar-date';
+export { formatDate, formatRelativeDate, formatWeekday } from './format-date';
+export {
+  formatDateTime,
+  formatRelativeDateTime,
+  formatTime,
+  formatTimeAgo,
+  formatTimeOfDay,
+  formatTimeZoneLabel,
+} from './format-instant';
+export { formatPetAge } from './pet-age';
+export { getDeviceTimeZone } from './time-zone';
+export { useDebouncedValue } from './use-debounced-value';
+export { useNow } from './use-now';

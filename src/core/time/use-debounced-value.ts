@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+/** Follows `value` once it has stopped changing, so that a search sends no request per keystroke. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [value]);
+
+  return debouncedValue;
+}
