@@ -1,0 +1,79 @@
+export { Button, type Action } from './buttons/button';
+export { ButtonRow } from './buttons/button-row';
+export { IconButton } from './buttons/icon-button';
+
+export { Field } from './fields/field';
+export { PickerField, type PickerFieldProps } from './fields/picker-field';
+export { SearchField } from './fields/search-field';
+export { TextField, type TextFieldProps } from './fields/text-field';
+export type { SheetTextInput } from './fields/text-input-context';
+
+export { AppIcon, type IconComponent } from './images/app-icon';
+export { Artwork, Logo, SpeciesArtwork, WelcomeArtwork } from './images/artwork';
+export type { ArtworkName } from './images/artwork-sources';
+export { Avatar } from './images/avatar';
+export { CategoryCover } from './images/category-cover';
+export { IconTile } from './images/icon-tile';
+export { PetAvatar } from './images/pet-avatar';
+
+export { Badge } from './indicators/badge';
+export { ProgressBar } from './indicators/progress-bar';
+export { RatingLabel } from './indicators/rating-label';
+export { Spinner } from './indicators/spinner';
+export { Stars } from './indicators/stars';
+export { VerifiedMark } from './indicators/verified-mark';
+
+export { Divider } from './layout/divider';
+export { Column, Row } from './layout/flex';
+export { Grid } from './layout/grid';
+export { HorizontalScroll } from './layout/horizontal-scroll';
+export { Section } from './layout/section';
+export { useScreenInsets } from './layout/use-screen-insets';
+
+export { FadeIn } from './motion/fade-in';
+export { playSelectionHaptic, playSuccessHaptic, playWarningHaptic } from './motion/haptics';
+export { PressableScale } from './motion/pressable-scale';
+
+export { FloatingTabBar } from './navigation/floating-tab-bar';
+export { goBack } from './navigation/go-back';
+export { StackHeader } from './navigation/stack-header';
+export type { TabItem } from './navigation/tab-button';
+export { TabHeader } from './navigation/tab-header';
+
+export { FormScreen } from './screens/form-screen';
+export { HeroScreen } from './screens/hero-screen';
+export { ListScreen, type ListScreenProps } from './screens/list-screen';
+export { Screen } from './screens/screen';
+
+export { Checkbox } from './selection/checkbox';
+export { Chip, ChipRow } from './selection/chip';
+export { ChoiceCard } from './selection/choice-card';
+export { DayStrip, type DayStripItem } from './selection/day-strip';
+export { SegmentedControl, type Option } from './selection/segmented-control';
+export { SlotButton } from './selection/slot-button';
+export { StarInput } from './selection/star-input';
+export { Switch, SwitchRow } from './selection/switch';
+
+export { ActionSheet, type SheetAction } from './sheets/action-sheet';
+export { ConfirmSheet } from './sheets/confirm-sheet';
+export { OptionSheet, type SheetOption } from './sheets/option-sheet';
+export { Sheet, type SheetStateProps } from './sheets/sheet';
+export { useSheetState } from './sheets/use-sheet-state';
+
+export { EmptyState } from './states/empty-state';
+export { ErrorState } from './states/error-state';
+export { Skeleton, SkeletonGroup } from './states/skeleton';
+export { CardSkeleton, DetailSkeleton, ListSkeleton } from './states/skeleton-presets';
+
+export { Banner } from './surfaces/banner';
+export { Card, FocusCard } from './surfaces/card';
+export { ListRow } from './surfaces/list-row';
+export { RowGroup } from './surfaces/row-group';
+
+export { AppText } from './text/app-text';
+export { IconLabel } from './text/icon-label';
+export { BoldText, InlineLink } from './text/inline-text';
+
+export * from './theme';
+export { useToast } from './toast/toast-provider';
+export { UiProvider } from './ui-provider';

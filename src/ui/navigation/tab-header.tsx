@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Column, Row } from '../layout/flex';
+import { AppText } from '../text/app-text';
+
+// `actions` move under the title when they would leave it less than this width.
+const MIN_TITLE_WIDTH = 128;
+
+type TabHeaderProps = {
+  title: string;
+  /** Text, or a control such as a location picker. */
+  subtitle?: ReactNode;
+  /** An avatar before the title, which makes the title smaller. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+};
+
+export function TabHeader({ title, subtitle, leading, actions }: TabHeaderProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row gap="md" isWrapping>
+      {leading}
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+        <AppText variant={leading ? 'titleSmall' : 'title'} role="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        {typeof subtitle === 'string' ? (
+          <AppText color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : (
+          subtitle
+        )}
+      </Column>
+      {Boolean(actions) && <Row gap="sm">{actions}</Row>}
+    </Row>
+  );
+}

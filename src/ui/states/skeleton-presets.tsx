@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { Column, Row } from '../layout/flex';
+import { Card } from '../surfaces/card';
+import { avatarSizes } from '../theme';
+import { Skeleton, SkeletonGroup } from './skeleton';
+
+type CountProps = { count?: number };
+
+/** The placeholder for a RowGroup of `count` rows. */
+export function ListSkeleton({ count = 4 }: CountProps): ReactElement {
+  return (
+    <SkeletonGroup>
+      <RowPlaceholders count={count} />
+    </SkeletonGroup>
+  );
+}
+
+/** The placeholder for `count` cards. */
+export function CardSkeleton({ count = 3 }: CountProps): ReactElement {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, cardIndex) => (
+        <Card key={cardIndex}>
+          <Skeleton width="38%" height={24} />
+          <Skeleton height={64} />
+          <Skeleton width="64%" />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** The placeholder for a detail screen: an avatar with a title, a panel and rows. */
+export function DetailSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Row gap="lg">
+        <Skeleton width={avatarSizes.xxl} height={avatarSizes.xxl} radius="focusCard" />
+        <Column flex={1} gap="md">
+          <Skeleton width="70%" height={24} />
+          <Skeleton width="50%" />
+        </Column>
+      </Row>
+      <Skeleton height={64} />
+      <RowPlaceholders count={3} />
+    </SkeletonGroup>
+  );
+}
+
+function RowPlaceholders({ count }: Required<CountProps>): ReactElement {
+  return (
+    <Card gap="xxl">
+      {Array.from({ length: count }, (_, rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          <Skeleton width={avatarSizes.md} height={avatarSizes.md} />
+          <Column flex={1} gap="sm">
+            <Skeleton width="55%" />
+            <Skeleton width="80%" height={12} />
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}

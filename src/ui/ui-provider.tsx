@@ -1,0 +1,31 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SheetTextInputContext, type SheetTextInput } from './fields/text-input-context';
+import { ToastProvider } from './toast/toast-provider';
+
+type UiProviderProps = {
+  /** The input component that text fields use inside a Sheet: BottomSheetTextInput on a phone. */
+  sheetTextInput: SheetTextInput;
+  children: ReactNode;
+};
+
+/** Hosts sheets and toasts. Any context that sheet content reads must be provided above this component. */
+export function UiProvider({ sheetTextInput, children }: UiProviderProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <SheetTextInputContext value={sheetTextInput}>
+            <ToastProvider>
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            </ToastProvider>
+          </SheetTextInputContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
