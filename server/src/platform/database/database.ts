@@ -1,0 +1,88 @@
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
+import pg from 'pg';
+import { runQuery } from './run-query.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export interface Queryable {
+  /** Runs one parameterized statement. Rows have their snake_case column names in camelCase. */
+  query<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
+}
+
+type CommitCallback = () => void | Promise<void>;
+
+export interface Transaction extends Queryable {
+  /** Registers a side effect that must not happen if the transaction rolls back. Its failure is logged. */
+  runAfterCommit(callback: CommitCallback): void;
+}
+
+export class Database implements Queryable, OnApplicationShutdown {
+  readonly pool: pg.Pool;
+  private readonly logger = new Logger(Database.name);
+
+  constructor(databaseUrl: string) {
+    this.pool = new pg.Pool({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // JIT compilation takes longer than any of this server's queries.
+      options: '-c jit=off',
+    });
+    // Without both listeners, a dropped connection is an unhandled 'error' event that ends the process.
+    const logConnectionError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
+    this.pool.on('error', logConnectionError);
+    this.pool.on('connect', (client) => client.on('error', logConnectionError));
+  }
+
+  query<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
+    return runQuery(this.pool, sql, values);
+  }
+
+  async checkConnection(): Promise<void> {
+    await this.query('SELECT 1');
+  }
+
+  /** Inside `operation`, query only through `transaction`: waiting for a second connection can deadlock. */
+  async runInTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const commitCallbacks: CommitCallback[] = [];
+    const client = await this.pool.connect();
+    let result: Result;
+    try {
+      await client.query('BEGIN');
+      result = await operation({
+        query: (sql, values) => runQuery(client, sql, values),
+        runAfterCommit: (callback) => commitCallbacks.push(callback),
+      });
+      await client.query('COMMIT');
+    } catch (error) {
+      await client.query('ROLLBACK');
+      throw error;
+    } finally {
+      client.release();
+    }
+    await this.runCommitCallbacks(commitCallbacks);
+    return result;
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.end();
+  }
+
+  private async runCommitCallbacks(callbacks: CommitCallback[]): Promise<void> {
+    for (const callback of callbacks) {
+      try {
+        await callback();
+      } catch (error) {
+        this.logger.error(error);
+      }
+    }
+  }
+}
+
+/** For a statement that always returns one row, such as an aggregate or INSERT ... RETURNING. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
+  return row;
+}

@@ -1,0 +1,10 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Mail is plain text only, so users' text is never interpreted as HTML. */
+  text: string;
+}
+
+export abstract class Mailer {
+  abstract sendMail(mail: Mail): Promise<void>;
+}

@@ -1,0 +1,28 @@
+import { Injectable } from '@nestjs/common';
+import { createTransport, type Transporter } from 'nodemailer';
+import { Config } from '../config.js';
+import type { Mail, Mailer } from './mailer.js';
+
+// Shorter than the app's request timeout, so the app receives the error.
+const SMTP_TIMEOUT_MS = 10_000;
+
+@Injectable()
+export class SmtpMailer implements Mailer {
+  private readonly transport: Transporter;
+
+  constructor(config: Config) {
+    this.transport = createTransport(
+      {
+        url: config.smtpUrl,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      },
+      { from: config.mailFrom },
+    );
+  }
+
+  async sendMail(mail: Mail): Promise<void> {
+    await this.transport.sendMail(mail);
+  }
+}
