@@ -1,0 +1,22 @@
+-- Up Migration
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS cube;
+CREATE EXTENSION IF NOT EXISTS earthdistance;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- Both functions fix search_path: pg_restore clears it, and generated columns and indexes call them.
+CREATE FUNCTION normalize_text(value text) RETURNS text
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE SET search_path = public
+  AS $$ SELECT lower(unaccent(value)) $$;
+
+CREATE FUNCTION to_earth_point(lat double precision, lng double precision) RETURNS cube
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE SET search_path = public
+  AS $$ SELECT ll_to_earth(lat, lng)::cube $$;
+
+-- The Socket.IO adapter stores here the messages that exceed the NOTIFY payload limit.
+CREATE TABLE socket_io_attachments (
+  id bigserial UNIQUE,
+  created_at timestamptz DEFAULT now(),
+  payload bytea
+);

@@ -1,0 +1,37 @@
+-- Up Migration
+CREATE TABLE vet_profiles (
+  account_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+  specialty text NOT NULL CHECK (
+    specialty IN ('general', 'small_animals', 'birds', 'exotics', 'livestock', 'surgery', 'dermatology')
+  ),
+  licence_no text NOT NULL,
+  licence_photo_path text NOT NULL UNIQUE,
+  status text NOT NULL CHECK (status IN ('pending', 'verified', 'rejected')),
+  rejection_reason text,
+  clinic_name text NOT NULL,
+  clinic_phone text,
+  address text NOT NULL,
+  lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+  lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+  earth_point cube GENERATED ALWAYS AS (to_earth_point(lat, lng)) STORED,
+  time_zone text NOT NULL,
+  fee_note text,
+  bio text NOT NULL,
+  photo_path text UNIQUE,
+  is_auto_accept_enabled boolean NOT NULL DEFAULT false,
+  rating_avg double precision CHECK (rating_avg BETWEEN 1 AND 5),
+  rating_count integer NOT NULL DEFAULT 0,
+  submitted_at timestamptz(3) NOT NULL,
+  CHECK ((rating_avg IS NULL) = (rating_count = 0)),
+  CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL))
+);
+CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point) WHERE status = 'verified';
+CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
+
+CREATE TABLE favourite_vets (
+  owner_id uuid REFERENCES accounts ON DELETE CASCADE,
+  vet_id uuid REFERENCES vet_profiles ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (owner_id, vet_id)
+);
+CREATE INDEX favourite_vets_by_vet ON favourite_vets (vet_id);

@@ -1,0 +1,34 @@
+-- Up Migration
+CREATE TABLE bookings (
+  id uuid PRIMARY KEY,
+  -- A past booking outlives its owner, vet and pet.
+  owner_id uuid REFERENCES accounts ON DELETE SET NULL,
+  vet_id uuid REFERENCES vet_profiles ON DELETE SET NULL,
+  pet_id uuid REFERENCES pets ON DELETE SET NULL,
+  starts_at timestamptz(3) NOT NULL,
+  ends_at timestamptz(3) NOT NULL CHECK (ends_at > starts_at),
+  -- The clinic's zone.
+  time_zone text NOT NULL,
+  reason text,
+  status text NOT NULL CHECK (status IN ('requested', 'accepted', 'declined', 'cancelled', 'completed', 'no_show')),
+  -- From this instant a 'requested' row counts as declined, even before the expiry job updates it.
+  expires_at timestamptz(3) NOT NULL,
+  accepted_at timestamptz(3),
+  decline_reason text,
+  cancelled_by text CHECK (cancelled_by IN ('owner', 'vet', 'moderator')),
+  cancellation_reason text,
+  completed_at timestamptz(3),
+  rescheduled_from_id uuid UNIQUE REFERENCES bookings ON DELETE SET NULL,
+  created_at timestamptz(3) NOT NULL,
+  CHECK ((status = 'completed') = (completed_at IS NOT NULL)),
+  CHECK ((status = 'cancelled') = (cancelled_by IS NOT NULL)),
+  CONSTRAINT bookings_vet_overlap EXCLUDE USING gist (vet_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
+    WHERE (status IN ('requested', 'accepted')),
+  CONSTRAINT bookings_pet_overlap EXCLUDE USING gist (pet_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
+    WHERE (status IN ('requested', 'accepted'))
+);
+CREATE UNIQUE INDEX bookings_active_slot ON bookings (vet_id, starts_at) WHERE status IN ('requested', 'accepted');
+CREATE INDEX bookings_by_owner ON bookings (owner_id, starts_at, id);
+CREATE INDEX bookings_by_vet ON bookings (vet_id, starts_at, id);
+CREATE INDEX bookings_by_pet ON bookings (pet_id);
+CREATE INDEX bookings_by_expiry ON bookings (expires_at) WHERE status = 'requested';

@@ -1,0 +1,13 @@
+-- Up Migration
+CREATE TABLE reviews (
+  id uuid PRIMARY KEY,
+  booking_id uuid NOT NULL UNIQUE REFERENCES bookings ON DELETE CASCADE,
+  vet_id uuid NOT NULL REFERENCES vet_profiles ON DELETE CASCADE,
+  owner_id uuid REFERENCES accounts ON DELETE SET NULL,
+  stars integer NOT NULL CHECK (stars BETWEEN 1 AND 5),
+  comment text,
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX reviews_by_vet ON reviews (vet_id, created_at, id);
+CREATE INDEX reviews_by_owner ON reviews (owner_id);

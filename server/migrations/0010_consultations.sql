@@ -1,0 +1,35 @@
+-- Up Migration
+CREATE DOMAIN category AS text
+  CHECK (VALUE IN ('nutrition', 'vaccination', 'behaviour', 'grooming', 'diseases', 'first_aid'));
+
+CREATE TABLE questions (
+  id uuid PRIMARY KEY,
+  asker_id uuid REFERENCES accounts ON DELETE SET NULL,
+  pet_id uuid REFERENCES pets ON DELETE SET NULL,
+  -- The pet's species, age and weight when the question was asked.
+  pet_snapshot jsonb,
+  category category NOT NULL,
+  title text NOT NULL,
+  body text NOT NULL,
+  photo_paths text[] NOT NULL DEFAULT '{}' CHECK (cardinality(photo_paths) <= 3),
+  status text NOT NULL CHECK (status IN ('open', 'answered', 'closed')),
+  helpful_answer_id uuid,
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX questions_by_asker ON questions (asker_id, created_at, id);
+CREATE INDEX questions_by_pet ON questions (pet_id);
+CREATE INDEX questions_by_photo ON questions USING gin (photo_paths);
+
+CREATE TABLE answers (
+  id uuid PRIMARY KEY,
+  question_id uuid NOT NULL REFERENCES questions ON DELETE CASCADE,
+  vet_id uuid REFERENCES vet_profiles ON DELETE SET NULL,
+  body text NOT NULL,
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL
+);
+CREATE INDEX answers_by_question ON answers (question_id, created_at, id);
+CREATE INDEX answers_by_vet ON answers (vet_id, created_at);
+
+ALTER TABLE questions ADD FOREIGN KEY (helpful_answer_id) REFERENCES answers ON DELETE SET NULL;
