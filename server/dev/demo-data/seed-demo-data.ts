@@ -1,0 +1,17 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { Clock } from '../../src/platform/clock.js';
+import { Database } from '../../src/platform/database/database.js';
+import { seedAccounts } from './accounts.js';
+import { DemoSeeder } from './demo-seeder.js';
+
+/** Fills a database that has no account, in one transaction. Dates are relative to the app's clock. */
+export function seedDemoData(app: INestApplicationContext): Promise<void> {
+  return app.get(Database).runInTransaction(async (transaction) => {
+    const existingAccounts = await transaction.query('SELECT id FROM accounts LIMIT 1');
+    if (existingAccounts.length > 0) {
+      return;
+    }
+    const seeder = new DemoSeeder(app, transaction, app.get(Clock).now());
+    await seedAccounts(seeder);
+  });
+}

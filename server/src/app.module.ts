@@ -1,0 +1,51 @@
+import {
+  type DynamicModule,
+  Module,
+  type Provider,
+  StandardSchemaSerializerInterceptor,
+} from '@nestjs/common';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { AccountsModule } from './modules/accounts/accounts.module.js';
+import { AuthModule } from './modules/auth/auth.module.js';
+import { GeocodingModule } from './modules/geocoding/geocoding.module.js';
+import { HealthModule } from './modules/health/health.module.js';
+import { ImagesModule } from './modules/images/images.module.js';
+import { JobsModule } from './modules/jobs/jobs.module.js';
+import { RealtimeModule } from './modules/realtime/realtime.module.js';
+import { SessionsModule } from './modules/sessions/sessions.module.js';
+import { Config } from './platform/config.js';
+import { Database } from './platform/database/database.js';
+import { ErrorFilter } from './platform/http/error.filter.js';
+import { ValidationPipe } from './platform/http/validation.pipe.js';
+
+@Module({
+  imports: [
+    AccountsModule,
+    AuthModule,
+    GeocodingModule,
+    HealthModule,
+    ImagesModule,
+    JobsModule,
+    RealtimeModule,
+    SessionsModule,
+  ],
+  providers: [
+    { provide: APP_FILTER, useClass: ErrorFilter },
+    { provide: APP_PIPE, useClass: ValidationPipe },
+    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
+  ],
+})
+export class AppModule {
+  /** Makes the database, and the entry point's Config and adapters, injectable in every module. */
+  static register(entryProviders: Provider[]): DynamicModule {
+    const providers: Provider[] = [
+      {
+        provide: Database,
+        inject: [Config],
+        useFactory: (config: Config) => new Database(config.databaseUrl),
+      },
+      ...entryProviders,
+    ];
+    return { module: AppModule, global: true, providers, exports: providers };
+  }
+}

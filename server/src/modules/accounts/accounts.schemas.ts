@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { latitudeSchema, longitudeSchema } from '../../platform/validation/number.schemas.js';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  optionalPhoneSchema,
+} from '../../platform/validation/text.schemas.js';
+import { instantOutputSchema, timeZoneSchema } from '../../platform/validation/time.schemas.js';
+
+export const roleSchema = z.enum(['owner', 'vet']).meta({ id: 'Role' });
+export const vetStatusSchema = z.enum(['pending', 'verified', 'rejected']).meta({ id: 'VetStatus' });
+export const accountNameSchema = createRequiredTextSchema(80);
+
+const cityLocationSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+
+export const accountSchema = z
+  .object({
+    id: z.string(),
+    email: z.string(),
+    role: roleSchema,
+    isModerator: z.boolean(),
+    /** Null for an owner, and for a vet who has not submitted a profile. */
+    vetStatus: vetStatusSchema.nullable(),
+    name: z.string(),
+    phone: z.string().nullable(),
+    city: z.string().nullable(),
+    cityLocation: cityLocationSchema.nullable(),
+    timeZone: z.string(),
+    pushEnabled: z.boolean(),
+    emailEnabled: z.boolean(),
+    createdAt: instantOutputSchema,
+  })
+  .meta({ id: 'Account' });
+export type Account = z.input<typeof accountSchema>;
+
+export const createAccountSchema = z
+  .object({
+    role: roleSchema,
+    name: accountNameSchema,
+    timeZone: timeZoneSchema,
+    phone: optionalPhoneSchema,
+    city: createOptionalTextSchema(200),
+    cityLocation: cityLocationSchema
+      .optional()
+      .describe('The centre of `city`. Without it, the server looks the city up by name.'),
+  })
+  .meta({ id: 'CreateAccountRequest' });
+export type CreateAccountRequest = z.output<typeof createAccountSchema>;
+
+export const updateAccountSchema = createAccountSchema
+  .omit({ role: true })
+  .extend({ pushEnabled: z.boolean(), emailEnabled: z.boolean() })
+  .partial()
+  .meta({ id: 'UpdateAccountRequest' });
+export type UpdateAccountRequest = z.output<typeof updateAccountSchema>;

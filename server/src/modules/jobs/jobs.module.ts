@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.js';
+import { ImagesModule } from '../images/images.module.js';
+import { SessionsModule } from '../sessions/sessions.module.js';
+import { JobScheduler } from './job-scheduler.js';
+import { JobsService } from './jobs.service.js';
+
+@Module({
+  imports: [AuthModule, ImagesModule, SessionsModule],
+  providers: [JobsService, JobScheduler],
+})
+export class JobsModule {}

@@ -1,0 +1,30 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { AuthService } from '../auth/auth.service.js';
+import { ImagesService } from '../images/images.service.js';
+import { SessionsService } from '../sessions/sessions.service.js';
+
+@Injectable()
+export class JobsService {
+  private readonly logger = new Logger(JobsService.name);
+
+  constructor(
+    private readonly auth: AuthService,
+    private readonly images: ImagesService,
+    private readonly sessions: SessionsService,
+  ) {}
+
+  /** Every job is safe to run in several processes at once. A failed job does not stop the later ones. */
+  async runJobs(): Promise<void> {
+    await this.runJob('purgeExpiredCodes', () => this.auth.purgeExpiredCodes());
+    await this.runJob('purgeExpiredSessions', () => this.sessions.purgeExpiredSessions());
+    await this.runJob('purgeUnattachedImages', () => this.images.purgeUnattachedImages());
+  }
+
+  private async runJob(jobName: string, job: () => Promise<void>): Promise<void> {
+    try {
+      await job();
+    } catch (error) {
+      this.logger.error(`Job ${jobName} failed: ${String(error)}`);
+    }
+  }
+}
