@@ -1,0 +1,1 @@
+export { GroupStack as default } from '@/core/navigation/group-stack';

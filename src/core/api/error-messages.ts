@@ -1,0 +1,45 @@
+import { ApiError, OfflineError } from './errors';
+import type { ErrorCode, Schemas } from './types';
+
+/** What the user reads for each error code: what happened, and what to do next. */
+const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
+  // General
+  validation_failed: 'Some details need another look. Check them and try again.',
+  unauthenticated: 'Your session has ended. Sign in again to continue.',
+  forbidden: "Your account can't do this.",
+  not_found: 'This is no longer available.',
+  id_conflict: "We couldn't save this. Close the screen and try again.",
+  payload_too_large: 'This is too large to send. Try something smaller.',
+  unsupported_media_type: "We can't use this kind of file. Choose a JPEG, PNG or WebP photo.",
+  rate_limited: "That's a lot of requests. Wait a minute and try again.",
+  internal_error: 'Something went wrong on our side. Try again in a moment.',
+  service_unavailable: 'Tailwell is unavailable right now. Try again in a few minutes.',
+
+  // Sign-in and access
+  code_incorrect: "That code isn't right. Check the latest email and try again.",
+  code_expired: 'That code has expired. Send a new one to continue.',
+  code_attempts_exceeded: 'Too many wrong attempts. Send a new code to continue.',
+  account_required: 'Finish setting up your account first.',
+  vet_not_verified: 'You can do this once your licence is verified.',
+  account_exists: 'Your account is already set up.',
+  code_limit_reached: "We can't send another code just yet.",
+  mail_unavailable: "We couldn't send the email. Try again in a few minutes.",
+
+  // Images
+  image_invalid: "We couldn't read this photo. Choose another one.",
+  image_not_attachable: "This photo can't be used here. Remove it and add it again.",
+  upload_limit_reached: "You've added a lot of photos. Try again later.",
+  storage_unavailable: "We can't store photos right now. Try again in a few minutes.",
+};
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return MESSAGES_BY_ERROR_CODE[error.body.code];
+  if (error instanceof OfflineError) return "You're offline. Check your connection and try again.";
+  return 'Something went wrong. Please try again.';
+}
+
+export function isErrorResponse(body: unknown): body is Schemas['ErrorResponse'] {
+  return (
+    typeof body === 'object' && body !== null && 'code' in body && `${body.code}` in MESSAGES_BY_ERROR_CODE
+  );
+}

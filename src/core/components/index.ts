@@ -1,0 +1,5 @@
+export { OfflineBanner } from './offline-banner';
+export { PagedListScreen } from './paged-list-screen';
+export { QueryView } from './query-view';
+export { useErrorToast } from './use-error-toast';
+export { WriteErrorBanner } from './write-error-banner';

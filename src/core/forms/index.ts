@@ -1,0 +1,5 @@
+export { showFieldErrors } from './field-errors';
+export { FormTextField } from './form-text-field';
+export { createOptionalTextSchema, createRequiredTextSchema, optionalPhoneSchema } from './text-schemas';
+export { UnsavedChangesGuard } from './unsaved-changes-guard';
+export { useFormDraft } from './use-form-draft';

@@ -1,0 +1,70 @@
+import type { ImageProps, ImageSource } from 'expo-image';
+import { useMemo } from 'react';
+
+import { readData, type Schemas } from '@/core/api';
+import { sendWithTimeout } from '@/core/api/transport';
+import { useAdapters } from '@/core/device/adapters';
+import { useApi } from '@/core/services';
+import { useAuthorizationHeaders, useOptionalAccount } from '@/core/session';
+
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+export type ImagePurpose = Schemas['ImagePurpose'];
+export type ImageSize = 'thumbnail' | 'full';
+
+interface PhotoUpload {
+  uri: string;
+  purpose: ImagePurpose;
+  onProgress?: (fraction: number) => void;
+}
+
+interface ImageSourceProps {
+  source: ImageSource | null;
+  cachePolicy: ImageProps['cachePolicy'];
+}
+
+/** Returns the props that make an Image, an avatar or a cover show the uploaded image at `path`. */
+export function useImageSource(
+  path: string | null | undefined,
+  size: ImageSize = 'thumbnail',
+): ImageSourceProps {
+  const { apiUrl } = useAdapters();
+  const headers = useAuthorizationHeaders();
+  const account = useOptionalAccount();
+  const source = useMemo(
+    () => (path ? { uri: `${apiUrl}/images/${path}?size=${size}`, headers } : null),
+    [apiUrl, headers, path, size],
+  );
+
+  // Vets and moderators see other accounts' pet and licence photos, which must never reach the disk.
+  const canCacheOnDisk = account?.role === 'owner' && !account.isModerator;
+  return { source, cachePolicy: canCacheOnDisk ? 'memory-disk' : 'memory' };
+}
+
+export function useUploadPhoto(): ApiMutation<Schemas['Upload'], PhotoUpload> {
+  const api = useApi();
+  const { photos } = useAdapters();
+
+  function sendPhoto(request: Request, { uri, onProgress }: PhotoUpload): Promise<Response> {
+    return sendWithTimeout(request, (timedRequest, restartTimeout) =>
+      photos.uploadPhoto(timedRequest, uri, (fraction) => {
+        restartTimeout();
+        onProgress?.(fraction);
+      }),
+    );
+  }
+
+  return useApiMutation({
+    mutationFn: (upload) =>
+      readData(
+        api.POST('/uploads', {
+          params: { query: { purpose: upload.purpose } },
+          headers: { 'Content-Type': 'image/jpeg' },
+          // The adapter replaces this body with the file's bytes.
+          body: upload.uri,
+          fetch: (request) => sendPhoto(request, upload),
+        }),
+      ),
+    invalidatedKeys: [],
+  });
+}

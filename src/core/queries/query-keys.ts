@@ -1,0 +1,33 @@
+/**
+ * The root key of each resource. A query appends its own parts, as in `[...queryKeys.pets, 'detail', petId]`,
+ * so invalidating a root refetches every visible query of that resource.
+ */
+export const queryKeys = {
+  account: ['account'],
+  articles: ['articles'],
+  availability: ['availability'],
+  blocks: ['blocks'],
+  bookings: ['bookings'],
+  cities: ['cities'],
+  doses: ['doses'],
+  favouriteVets: ['favouriteVets'],
+  geocoding: ['geocoding'],
+  moderation: ['moderation'],
+  notifications: ['notifications'],
+  notificationSchedule: ['notificationSchedule'],
+  /** A vet's view of a booked pet's record. Never persisted. */
+  patientRecords: ['patientRecords'],
+  permissions: ['permissions'],
+  pets: ['pets'],
+  prescriptions: ['prescriptions'],
+  questions: ['questions'],
+  recordAccess: ['recordAccess'],
+  reminders: ['reminders'],
+  reviews: ['reviews'],
+  slots: ['slots'],
+  vaccinations: ['vaccinations'],
+  /** The signed-in vet's own profile. */
+  vetProfile: ['vetProfile'],
+  vets: ['vets'],
+  visitSummaries: ['visitSummaries'],
+} as const;

@@ -1,0 +1,36 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  type QueryMeta,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** `data` holds the items of every loaded page. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  meta?: QueryMeta;
+  enabled?: boolean;
+}
+
+export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
+    ...options,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}

@@ -1,0 +1,30 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import { queryKeys } from '@/core/queries/query-keys';
+
+/** Each event that the server emits, with the queries that it makes stale. */
+export const realtimeEvents = [
+  {
+    name: 'booking:updated',
+    invalidatedKeys: [
+      queryKeys.bookings,
+      queryKeys.notificationSchedule,
+      queryKeys.patientRecords,
+      queryKeys.recordAccess,
+      queryKeys.slots,
+      queryKeys.visitSummaries,
+    ],
+  },
+  { name: 'answer:new', invalidatedKeys: [queryKeys.questions] },
+  { name: 'question:updated', invalidatedKeys: [queryKeys.questions] },
+  { name: 'account:updated', invalidatedKeys: [queryKeys.account, queryKeys.vetProfile] },
+  {
+    name: 'notification:new',
+    invalidatedKeys: [queryKeys.notifications, queryKeys.reminders, queryKeys.doses],
+  },
+  { name: 'push:message', invalidatedKeys: [] },
+] as const satisfies { name: string; invalidatedKeys: QueryKey[] }[];
+
+export type RealtimeEventName = (typeof realtimeEvents)[number]['name'];
+
+export type RealtimeListener = (eventName: RealtimeEventName, payload: unknown) => void;

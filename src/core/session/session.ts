@@ -1,0 +1,75 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Account } from '@/core/api';
+import type { Adapters } from '@/core/device/adapters';
+import { queryKeys } from '@/core/queries/query-keys';
+import type { AccountStore } from '@/core/storage/account-store';
+import { createQueryPersistence } from '@/core/storage/query-persistence';
+
+export const SESSION_TOKEN_KEY = 'session-token';
+
+export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+
+export interface Session {
+  isRestored: boolean;
+  token: string | null;
+  /** Why the previous session ended, if it ended since the app started. */
+  endReason: SessionEndReason | null;
+  /** Loads the token and the persisted cache. Needs no network. */
+  restoreSession: () => Promise<void>;
+  startSession: (token: string, account: Account | null) => Promise<void>;
+  /** Removes the token and everything that the device holds of the account. */
+  endSession: (reason: SessionEndReason) => Promise<void>;
+}
+
+export function createSessionStore(
+  { keyValueStore, notifications, photos, secureStore }: Adapters,
+  queryClient: QueryClient,
+  accountStore: AccountStore,
+): StoreApi<Session> {
+  const persistence = createQueryPersistence(queryClient, keyValueStore);
+
+  async function clearAccountData(): Promise<void> {
+    queryClient.clear();
+    accountStore.setState({}, true);
+    await persistence.persister.removeClient();
+    const scheduledIds = await notifications.listScheduledIds();
+    await Promise.all([
+      ...scheduledIds.map((id) => notifications.cancelScheduled(id)),
+      notifications.dismissAll(),
+      photos.clearImageCache(),
+    ]);
+  }
+
+  return createStore<Session>((set) => ({
+    isRestored: false,
+    token: null,
+    endReason: null,
+
+    async restoreSession() {
+      // An unreadable keychain entry or a corrupt cache must not keep the app on its splash screen.
+      const [token] = await Promise.allSettled([
+        secureStore.getItem(SESSION_TOKEN_KEY),
+        persistQueryClientRestore(persistence),
+      ]);
+      await queryClient.invalidateQueries({ refetchType: 'none' });
+      persistQueryClientSubscribe(persistence);
+      set({ isRestored: true, token: token.status === 'fulfilled' ? token.value : null });
+    },
+
+    async startSession(token, account) {
+      // The app may have been terminated while the previous session was ending.
+      await clearAccountData();
+      await secureStore.setItem(SESSION_TOKEN_KEY, token);
+      queryClient.setQueryData(queryKeys.account, account);
+      set({ token, endReason: null });
+    },
+
+    async endSession(endReason) {
+      set({ token: null, endReason });
+      await Promise.all([secureStore.removeItem(SESSION_TOKEN_KEY), clearAccountData()]);
+    },
+  }));
+}
