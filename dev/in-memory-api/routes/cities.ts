@@ -1,0 +1,20 @@
+import type { City } from '@/core/queries/cities';
+
+import type { Router } from '../route-types';
+
+function buildCity(name: string, lat: number, lng: number): City {
+  const label = `${name}, England, United Kingdom`;
+  return { name, label, region: 'England', countryCode: 'GB', timeZone: 'Europe/London', lat, lng };
+}
+
+export const BRISTOL = buildCity('Bristol', 51.4552, -2.5967);
+
+export const CITIES = [BRISTOL, buildCity('Brighton', 50.8284, -0.1395), buildCity('Wells', 51.2079, -2.649)];
+
+export function registerCityRoutes(router: Router): void {
+  router.get('/cities', ({ query: { query } }) => ({
+    items: CITIES.filter((city) => city.name.toLowerCase().startsWith(query.toLowerCase())),
+  }));
+
+  router.get('/cities/nearest', () => BRISTOL);
+}

@@ -1,0 +1,21 @@
+import type { Router } from '../route-types';
+import { registerAccountRoutes } from './accounts';
+import { registerAuthRoutes } from './auth';
+import { registerCityRoutes } from './cities';
+import { registerUploadRoutes } from './uploads';
+
+export type ResourceState = ReturnType<typeof registerRoutes>;
+
+/** Each routes file returns the state that it owns, and takes the state that it reads. */
+export function registerRoutes(router: Router) {
+  registerCityRoutes(router);
+  const accounts = registerAccountRoutes(router);
+  const auth = registerAuthRoutes(router, accounts);
+  const uploads = registerUploadRoutes(router);
+
+  return {
+    accounts,
+    auth,
+    uploads,
+  };
+}
