@@ -1,0 +1,1 @@
+export { RoleChoiceScreen as default } from '@/features/auth/role-choice-screen';

@@ -1,0 +1,1 @@
+export { OwnerSetupScreen as default } from '@/features/auth/owner-setup-screen';

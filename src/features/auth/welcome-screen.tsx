@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText, Column, FormScreen, InlineLink } from '@/ui';
+
+import { EmailForm } from './email-form';
+import { SessionEndBanner } from './session-end-banner';
+import { WelcomeHero } from './welcome-hero';
+
+export function WelcomeScreen(): ReactElement {
+  return (
+    <FormScreen hero={<WelcomeHero />}>
+      <SessionEndBanner />
+      <Column gap="sm">
+        <AppText variant="display" role="heading">
+          {'A good vet,\nclose to home.'}
+        </AppText>
+        <AppText color="textMuted">
+          Book visits, ask vets for free and keep every record in one place.
+        </AppText>
+      </Column>
+      <EmailForm />
+      <AppText variant="caption" color="textMuted" align="center">
+        By continuing you accept the <InlineLink onPress={() => router.push('/terms')}>Terms</InlineLink> and{' '}
+        <InlineLink onPress={() => router.push('/privacy')}>Privacy notice</InlineLink>.
+      </AppText>
+    </FormScreen>
+  );
+}

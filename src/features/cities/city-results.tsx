@@ -1,0 +1,46 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import type { ReactElement } from 'react';
+
+import { QueryView } from '@/core/components';
+import { type City, useCitySearch } from '@/core/queries/cities';
+import { Column, EmptyState, ListRow, ListSkeleton } from '@/ui';
+
+interface CityResultsProps {
+  searchText: string;
+  onSelect: (city: City) => void;
+}
+
+export function CityResults({ searchText, onSelect }: CityResultsProps): ReactElement {
+  const query = useCitySearch(searchText);
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton />} variant="compact">
+      {(cities) =>
+        cities.length === 0 ? (
+          <EmptyState
+            variant="compact"
+            artwork="search"
+            title="No matching city"
+            message="Check the spelling, or try the nearest larger town."
+          />
+        ) : (
+          <Column>
+            {cities.map((city) => (
+              <ListRow
+                key={city.label}
+                icon={MapPinIcon}
+                title={city.name}
+                subtitle={formatCityArea(city)}
+                label={city.label}
+                onPress={() => onSelect(city)}
+              />
+            ))}
+          </Column>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function formatCityArea({ label, name }: City): string {
+  return label.replace(`${name}, `, '');
+}
