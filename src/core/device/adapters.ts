@@ -3,7 +3,6 @@ import type { TextInputProps } from 'react-native';
 
 import type { DateTimePickerProps } from './types/date-time-picker';
 import type { CalendarAdapter, LinkAdapter, SharingAdapter } from './types/external-apps';
-import type { LocaleAdapter } from './types/locale';
 import type { LocationAdapter } from './types/location';
 import type { MarkerMapProps, PinMapProps } from './types/map';
 import type { NetworkAdapter, RealtimeSocket } from './types/network';
@@ -22,7 +21,6 @@ export interface Adapters {
   network: NetworkAdapter;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;
-  locale: LocaleAdapter;
   permissions: PermissionAdapter;
   location: LocationAdapter;
   photos: PhotoAdapter;

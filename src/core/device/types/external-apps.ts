@@ -9,7 +9,10 @@ export interface CalendarEvent {
 }
 
 export interface CalendarAdapter {
-  /** Opens the system's event editor, prefilled. Android does not report whether the user saved the event. */
+  /**
+   * Opens the system's event editor, prefilled. Android does not report whether the user saved the event.
+   * Rejects on iOS 16 when the calendar permission is denied.
+   */
   addEvent: (event: CalendarEvent) => Promise<void>;
 }
 

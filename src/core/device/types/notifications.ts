@@ -12,7 +12,7 @@ export interface NotificationAdapter {
   /** Creates the Android channel and enables foreground presentation. Call it once at start-up. */
   configurePresentation: () => Promise<void>;
   presentNotification: (notification: LocalNotification) => Promise<void>;
-  /** Replaces a scheduled notification that has the same id. */
+  /** Replaces a scheduled notification that has the same id. A past `fireAt` presents it immediately. */
   scheduleNotification: (notification: LocalNotification, fireAt: Date) => Promise<void>;
   listScheduledIds: () => Promise<string[]>;
   cancelScheduled: (id: string) => Promise<void>;

@@ -14,7 +14,7 @@ export interface PhotoAdapter {
   /** Requires the camera permission. Resolves to null when the user cancels. */
   takePhoto: () => Promise<LocalPhoto | null>;
   /**
-   * Behaves like `fetch(request)` with the file at `uri` as the body, and reports the fraction of bytes
+   * Sends the POST `request` with the file at `uri` as the body, and reports the fraction of bytes
    * sent, from 0 to 1.
    */
   uploadPhoto: (request: Request, uri: string, onProgress?: (fraction: number) => void) => Promise<Response>;

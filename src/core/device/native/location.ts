@@ -1,0 +1,24 @@
+import * as Location from 'expo-location';
+
+import { POSITION_TIMEOUT_MS, type LocationAdapter, type Position } from '../types/location';
+
+const MAX_CACHED_POSITION_AGE_MS = 60_000;
+
+async function readPosition(): Promise<Position> {
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS })) ??
+    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+// expo-location has no timeout option, and rejects when location services are off.
+function getCurrentPosition(): Promise<Position | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    void readPosition()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const nativeLocation: LocationAdapter = { getCurrentPosition };
