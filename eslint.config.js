@@ -11,7 +11,7 @@ const FEATURE_LEVELS = [
   ['home', 'profile', 'schedule', 'moderation'],
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.*', 'dev/testing/**', 'e2e/**'];
 
 const layerZones = [
   { target: './src/ui', from: ['./src/core', './src/features'] },

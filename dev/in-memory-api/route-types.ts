@@ -21,11 +21,10 @@ type ResponseBody<Operation> = Operation extends { responses: infer Responses }
   ? JsonContent<Responses[keyof Responses & (200 | 201 | 204)]>
   : never;
 
-/** Reading a property authenticates the request, so a handler that reads neither is a public route. */
 export interface Caller {
-  /** Responds with 401 unless the bearer token is valid. */
+  readonly isAuthenticated: boolean;
   readonly session: { token: string; email: string };
-  /** Also responds with 403 `account_required` before setup. */
+  /** Reading it before setup responds with 403 `account_required`. */
   readonly account: Account;
 }
 

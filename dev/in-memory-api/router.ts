@@ -1,6 +1,8 @@
 import { RouteError } from './route-error';
 import type { Caller, Method, Router } from './route-types';
 
+const PUBLIC_PATHS = ['/auth/code', '/auth/verify'];
+
 type RouteHandler = (request: never) => unknown;
 
 interface Route {
@@ -27,6 +29,8 @@ export function createRouter(): {
     const { pathname, searchParams } = new URL(request.url);
     const route = routes.find(({ method, pattern }) => method === request.method && pattern.test(pathname));
     if (route === undefined) throw new RouteError(404, 'not_found');
+    if (!caller.isAuthenticated && !PUBLIC_PATHS.includes(pathname))
+      throw new RouteError(401, 'unauthenticated');
 
     const bodyText = await request.text();
     const routeRequest = Object.assign(caller, {

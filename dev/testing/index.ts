@@ -2,3 +2,4 @@ export { createInMemoryApi, type InMemoryApi } from '../in-memory-api';
 export { buildOwnerAccount, buildVetAccount } from '../in-memory-api/routes/accounts';
 export { createFakeDevice, DEVICE_POSITION, PICKED_PHOTO } from './fake-device';
 export { flushRequests, renderApp } from './render-app';
+export { renderAppHook } from './render-app-hook';

@@ -59,15 +59,12 @@ export function registerAuthRoutes(router: Router, accounts: Account[]): AuthSta
 }
 
 export function identifyCaller(request: Request, auth: AuthState, accounts: Account[]): Caller {
+  const token = request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
+  const email = auth.emailsByToken.get(token) ?? '';
   return {
-    get session() {
-      const token = request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
-      const email = auth.emailsByToken.get(token);
-      if (email === undefined) throw new RouteError(401, 'unauthenticated');
-      return { token, email };
-    },
+    isAuthenticated: auth.emailsByToken.has(token),
+    session: { token, email },
     get account() {
-      const { email } = this.session;
       const account = accounts.find((candidate) => candidate.email === email);
       if (account === undefined) throw new RouteError(403, 'account_required');
       return account;

@@ -1,0 +1,37 @@
+import { act } from '@testing-library/react-native';
+
+import { buildOwnerAccount, buildVetAccount, flushRequests, PICKED_PHOTO, renderAppHook } from '@dev/testing';
+
+import { useImageSource, useUploadPhoto } from './images';
+
+describe('useImageSource', () => {
+  it('requests the given size with the bearer header', async () => {
+    const { getResult } = await renderAppHook(() => useImageSource('photo.jpg', 'full'));
+
+    expect(getResult().source).toEqual({
+      uri: 'https://api.test/images/photo.jpg?size=full',
+      headers: { Authorization: expect.stringMatching(/^Bearer .+/) },
+    });
+  });
+
+  it.each([
+    ['memory-disk', 'an owner', buildOwnerAccount()],
+    ['memory', 'a vet', buildVetAccount()],
+    ['memory', 'a moderator', buildOwnerAccount({ isModerator: true })],
+  ])('uses the %s cache for %s', async (expectedPolicy, _description, account) => {
+    const { getResult } = await renderAppHook(() => useImageSource('photo.jpg'), account);
+
+    expect(getResult().cachePolicy).toBe(expectedPolicy);
+  });
+});
+
+describe('useUploadPhoto', () => {
+  it('returns the path of the upload with the given purpose', async () => {
+    const { api, getResult } = await renderAppHook(useUploadPhoto);
+
+    act(() => getResult().mutate({ uri: PICKED_PHOTO.uri, purpose: 'pet' }));
+    await flushRequests();
+
+    expect(api.uploads).toMatchObject([{ purpose: 'pet', path: getResult().data.path }]);
+  });
+});
