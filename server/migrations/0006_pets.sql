@@ -15,7 +15,7 @@ CREATE TABLE pets (
   notes text,
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX pets_by_owner ON pets (owner_id, created_at, id);
+CREATE INDEX pets_by_owner ON pets (owner_id);
 
 CREATE TABLE pet_photos (
   id uuid PRIMARY KEY,
@@ -27,7 +27,7 @@ CREATE TABLE pet_photos (
 CREATE INDEX pet_photos_by_pet ON pet_photos (pet_id, sort_order);
 
 CREATE TABLE pet_weights (
-  id uuid PRIMARY KEY,
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   pet_id uuid NOT NULL REFERENCES pets ON DELETE CASCADE,
   measured_on date NOT NULL,
   weight_kg numeric(7, 3) NOT NULL CHECK (weight_kg > 0),

@@ -10,6 +10,17 @@ CREATE TABLE vaccinations (
 );
 CREATE INDEX vaccinations_by_pet ON vaccinations (pet_id, given_on);
 
+-- The newest dose of each of a pet's vaccines. It supersedes the other doses with that name.
+CREATE VIEW current_vaccinations AS
+SELECT id, pet_id, next_due_on
+FROM vaccinations
+WHERE NOT EXISTS (
+  SELECT FROM vaccinations AS newer
+  WHERE newer.pet_id = vaccinations.pet_id
+    AND lower(newer.name) = lower(vaccinations.name)
+    AND newer.given_on > vaccinations.given_on
+);
+
 CREATE TABLE prescriptions (
   id uuid PRIMARY KEY,
   pet_id uuid NOT NULL REFERENCES pets ON DELETE CASCADE,

@@ -11,8 +11,12 @@ import { GeocodingModule } from './modules/geocoding/geocoding.module.js';
 import { HealthModule } from './modules/health/health.module.js';
 import { ImagesModule } from './modules/images/images.module.js';
 import { JobsModule } from './modules/jobs/jobs.module.js';
+import { ModerationModule } from './modules/moderation/moderation.module.js';
+import { PetsModule } from './modules/pets/pets.module.js';
+import { NotificationsModule } from './modules/notifications/notifications.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
 import { SessionsModule } from './modules/sessions/sessions.module.js';
+import { VetsModule } from './modules/vets/vets.module.js';
 import { Config } from './platform/config.js';
 import { Database } from './platform/database/database.js';
 import { ErrorFilter } from './platform/http/error.filter.js';
@@ -26,8 +30,12 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
     HealthModule,
     ImagesModule,
     JobsModule,
+    NotificationsModule,
+    ModerationModule,
+    PetsModule,
     RealtimeModule,
     SessionsModule,
+    VetsModule,
   ],
   providers: [
     { provide: APP_FILTER, useClass: ErrorFilter },

@@ -3,6 +3,9 @@ import { Clock } from '../../src/platform/clock.js';
 import { Database } from '../../src/platform/database/database.js';
 import { seedAccounts } from './accounts.js';
 import { DemoSeeder } from './demo-seeder.js';
+import { seedHealthRecords } from './health-records.js';
+import { seedPets } from './pets.js';
+import { seedVets } from './vets.js';
 
 /** Fills a database that has no account, in one transaction. Dates are relative to the app's clock. */
 export function seedDemoData(app: INestApplicationContext): Promise<void> {
@@ -13,5 +16,8 @@ export function seedDemoData(app: INestApplicationContext): Promise<void> {
     }
     const seeder = new DemoSeeder(app, transaction, app.get(Clock).now());
     await seedAccounts(seeder);
+    await seedVets(seeder);
+    await seedPets(seeder);
+    await seedHealthRecords(seeder);
   });
 }

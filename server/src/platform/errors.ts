@@ -29,6 +29,12 @@ const HTTP_STATUS_BY_ERROR_CODE = {
   image_not_attachable: 400,
   upload_limit_reached: 429,
   storage_unavailable: 503,
+
+  // Pets
+  pet_limit_reached: 409,
+  photo_limit_reached: 409,
+  record_limit_reached: 409,
+  pet_has_upcoming_booking: 409,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -30,6 +30,12 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   image_not_attachable: "This photo can't be used here. Remove it and add it again.",
   upload_limit_reached: "You've added a lot of photos. Try again later.",
   storage_unavailable: "We can't store photos right now. Try again in a few minutes.",
+
+  // Pets
+  pet_limit_reached: 'An account can hold up to 30 pets. Delete one to add another.',
+  photo_limit_reached: 'A pet can have up to 10 photos. Remove one to add another.',
+  record_limit_reached: 'This part of the record is full. Delete an old entry to add another.',
+  pet_has_upcoming_booking: 'This pet has an upcoming visit. Cancel the booking first.',
 };
 
 export function getErrorMessage(error: unknown): string {
