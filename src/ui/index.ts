@@ -1,6 +1,7 @@
 export { Button, type Action } from './buttons/button';
 export { ButtonRow } from './buttons/button-row';
 export { IconButton } from './buttons/icon-button';
+export { MoreButton } from './buttons/more-button';
 
 export { Field } from './fields/field';
 export { PickerField, type PickerFieldProps } from './fields/picker-field';

@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,11 +15,12 @@ type UiProviderProps = {
 
 /** Hosts sheets and toasts. Any context that sheet content reads must be provided above this component. */
 export function UiProvider({ sheetTextInput, children }: UiProviderProps): ReactElement {
+  const sheetInputValue = useMemo(() => ({ sheetTextInput }), [sheetTextInput]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <SheetTextInputContext value={sheetTextInput}>
+          <SheetTextInputContext value={sheetInputValue}>
             <ToastProvider>
               <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
             </ToastProvider>

@@ -13,5 +13,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  regular: { minHeight: sizes.control, paddingHorizontal: spacing.xxl },
+  regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   disabled: { backgroundColor: colors.border },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppIcon, type IconComponent } from '../images/app-icon';
+import { AppIcon, type IconComponent, type IconWeight } from '../images/app-icon';
 import { PressableScale } from '../motion/pressable-scale';
 import { colors, radii, shadows, sizes, type ColorName } from '../theme';
 
@@ -12,8 +12,9 @@ const VARIANTS = {
   onPrimary: { foreground: 'onPrimary', style: { backgroundColor: colors.onPrimarySurface } },
 } as const satisfies Record<string, { foreground: ColorName; style: ViewStyle }>;
 
-type IconButtonProps = {
+export type IconButtonProps = {
   icon: IconComponent;
+  iconWeight?: IconWeight;
   /** The accessible name. */
   label: string;
   onPress: () => void;
@@ -27,6 +28,7 @@ type IconButtonProps = {
 
 export function IconButton({
   icon,
+  iconWeight = 'regular',
   label,
   onPress,
   variant = 'muted',
@@ -41,7 +43,7 @@ export function IconButton({
       <AppIcon
         icon={icon}
         color={isDisabled ? 'inputBorder' : enabledColor}
-        weight={isActive ? 'fill' : 'regular'}
+        weight={isActive ? 'fill' : iconWeight}
       />
       {hasDot && <View style={styles.dot} />}
     </PressableScale>

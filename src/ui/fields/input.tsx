@@ -3,10 +3,13 @@ import { StyleSheet, TextInput, type StyleProp, type TextStyle } from 'react-nat
 
 import { colors, spacing, textStyles } from '../theme';
 import { IsInsideSheetContext, SheetTextInputContext, type InputProps } from './text-input-context';
+import { usePendingText } from './use-pending-text';
+
+type StyledInputProps = InputProps & { style?: StyleProp<TextStyle> };
 
 /** An unframed text input. Inside a Sheet it renders the component that moves the sheet with the keyboard. */
-export function Input({ style, ...inputProps }: InputProps & { style?: StyleProp<TextStyle> }): ReactElement {
-  const InputComponent = use(IsInsideSheetContext) ? use(SheetTextInputContext) : TextInput;
+export function Input({ style, ...inputProps }: StyledInputProps): ReactElement {
+  const InputComponent = use(IsInsideSheetContext) ? SheetInput : TextInput;
   return (
     <InputComponent
       placeholderTextColor={colors.textMuted}
@@ -15,6 +18,12 @@ export function Input({ style, ...inputProps }: InputProps & { style?: StyleProp
       style={[styles.input, style]}
     />
   );
+}
+
+function SheetInput(inputProps: StyledInputProps): ReactElement {
+  const { sheetTextInput: InputComponent } = use(SheetTextInputContext);
+  const textProps = usePendingText(inputProps);
+  return <InputComponent {...inputProps} {...textProps} />;
 }
 
 const styles = StyleSheet.create({

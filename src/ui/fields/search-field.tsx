@@ -13,8 +13,6 @@ import type { InputProps } from './text-input-context';
 type SearchFieldProps = InputProps & {
   /** Also the accessible name. */
   placeholder: string;
-  value: string;
-  onChangeText: (text: string) => void;
   /** `raised` is for use over a map. */
   variant?: 'muted' | 'raised';
 };

@@ -14,8 +14,6 @@ const MULTILINE_LINE_HEIGHT = 23;
 
 export type TextFieldProps = FieldProps &
   InputProps & {
-    value: string;
-    onChangeText: (text: string) => void;
     icon?: IconComponent;
     /** A unit shown after the text. */
     suffix?: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type SpacingName } from '../theme';
 
@@ -27,7 +27,7 @@ export function Column({
     justifyContent: justify,
     flex,
   };
-  return <View {...viewProps} style={[layoutStyle, style]} />;
+  return <View {...viewProps} style={StyleSheet.flatten([layoutStyle, style])} />;
 }
 
 type RowProps = FlexProps & { isWrapping?: boolean };

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -31,21 +32,29 @@ export function FloatingTabBar({ state, navigation, tabs }: FloatingTabBarProps)
   }
 
   return (
-    <View role="tablist" style={[styles.bar, isCompact && styles.compact, { bottom: insets.bottom }]}>
-      {tabs.map((tab) => (
-        <TabButton
-          key={tab.name}
-          tab={tab}
-          isSelected={tab.name === selectedName}
-          isCompact={isCompact}
-          onPress={() => selectTab(tab.name)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[colors.transparent, colors.background]}
+        locations={[0, 0.7]}
+        style={[styles.gradient, { height: insets.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, isCompact && styles.compact, { bottom: insets.bottom }]}>
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            isCompact={isCompact}
+            onPress={() => selectTab(tab.name)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: BAR_MARGIN,

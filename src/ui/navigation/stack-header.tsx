@@ -37,7 +37,12 @@ export function StackHeader({
 }: StackHeaderProps): ReactElement {
   return (
     <Row gap="sm">
-      <IconButton {...BACK_BUTTONS[variant]} variant={isOverImage ? 'raised' : 'muted'} onPress={onBack} />
+      <IconButton
+        {...BACK_BUTTONS[variant]}
+        iconWeight="bold"
+        variant={isOverImage ? 'raised' : 'muted'}
+        onPress={onBack}
+      />
       <Column flex={1}>
         {Boolean(title) && (
           <AppText variant="subheading" role="heading" align="center" numberOfLines={2}>

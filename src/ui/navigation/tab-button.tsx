@@ -48,7 +48,8 @@ export function TabButton({ tab, isSelected, isCompact, onPress }: TabButtonProp
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={isCompact ? 1 : MAX_LABEL_SCALE}
-        style={isCompact && styles.compactLabel}
+        align="center"
+        style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}
       </AppText>
@@ -59,12 +60,12 @@ export function TabButton({ tab, isSelected, isCompact, onPress }: TabButtonProp
 const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
   },
   selected: { backgroundColor: colors.primarySoft },
+  label: { minWidth: sizes.touchTarget },
   compactLabel: { fontSize: 11 },
   badge: {
     position: 'absolute',

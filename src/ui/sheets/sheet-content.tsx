@@ -41,7 +41,7 @@ export function SheetContent({
               </AppText>
             </Column>
             {titleTrailing}
-            <IconButton icon={XIcon} label="Close" onPress={onClose} />
+            <IconButton icon={XIcon} iconWeight="bold" label="Close" onPress={onClose} />
           </Row>
           <Column gap="lg">{children}</Column>
         </Column>

@@ -1,6 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /**
  * Presents the modal behind the returned ref while the calling component is mounted,
@@ -23,6 +23,9 @@ export function useSheetPresentation(onClose: () => void): RefObject<BottomSheet
 
   // Subscribe once: the newest listener runs first, so the topmost sheet closes first.
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBackPress();
       return true;

@@ -25,7 +25,12 @@ export function Card({
   style,
   children,
 }: CardProps): ReactElement {
-  const cardStyle = [styles.card, styles[variant], { gap: spacing[gap], padding: spacing[padding] }, style];
+  const cardStyle = StyleSheet.flatten([
+    styles.card,
+    styles[variant],
+    { gap: spacing[gap], padding: spacing[padding] },
+    style,
+  ]);
   if (onPress) {
     return (
       <PressableScale label={label ?? null} onPress={onPress} style={cardStyle}>

@@ -21,7 +21,7 @@ export const colors = {
   verified: '#2F8A62',
   unread: '#CB654E',
   scrim: 'rgba(31, 38, 34, 0.42)',
-  transparent: 'transparent',
+  transparent: 'rgba(255, 255, 255, 0)',
 } as const;
 
 export type ColorName = keyof typeof colors;
