@@ -1,0 +1,20 @@
+import { describe, expect, it } from 'vitest';
+import { toSearchKey } from './search-key.js';
+
+describe('toSearchKey', () => {
+  it.each([
+    ['  MÜNCHEN ', 'munchen'],
+    ['Łódź', 'lodz'],
+    ['Gießen', 'giessen'],
+    ['İstanbul', 'istanbul'],
+    ['Stoke-on-Trent', 'stoke on trent'],
+    ['King’s Lynn', 'kings lynn'],
+    ['Saint Louis', 'st louis'],
+    ['St. Louis', 'st louis'],
+    ['Washington D.C.', 'washington dc'],
+    ['Москва', 'москва'],
+    ['%_\\', ''],
+  ])('converts %j to %j', (text, expectedKey) => {
+    expect(toSearchKey(text)).toBe(expectedKey);
+  });
+});
