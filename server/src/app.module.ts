@@ -7,6 +7,7 @@ import {
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { AccountsModule } from './modules/accounts/accounts.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
+import { AvailabilityModule } from './modules/availability/availability.module.js';
 import { GeocodingModule } from './modules/geocoding/geocoding.module.js';
 import { HealthModule } from './modules/health/health.module.js';
 import { ImagesModule } from './modules/images/images.module.js';
@@ -26,6 +27,7 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
   imports: [
     AccountsModule,
     AuthModule,
+    AvailabilityModule,
     GeocodingModule,
     HealthModule,
     ImagesModule,

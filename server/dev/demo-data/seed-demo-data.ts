@@ -2,6 +2,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { Clock } from '../../src/platform/clock.js';
 import { Database } from '../../src/platform/database/database.js';
 import { seedAccounts } from './accounts.js';
+import { seedAvailability } from './availability.js';
 import { DemoSeeder } from './demo-seeder.js';
 import { seedHealthRecords } from './health-records.js';
 import { seedPets } from './pets.js';
@@ -17,6 +18,7 @@ export function seedDemoData(app: INestApplicationContext): Promise<void> {
     const seeder = new DemoSeeder(app, transaction, app.get(Clock).now());
     await seedAccounts(seeder);
     await seedVets(seeder);
+    await seedAvailability(seeder);
     await seedPets(seeder);
     await seedHealthRecords(seeder);
   });

@@ -35,6 +35,10 @@ const HTTP_STATUS_BY_ERROR_CODE = {
   photo_limit_reached: 409,
   record_limit_reached: 409,
   pet_has_upcoming_booking: 409,
+
+  // Availability
+  blocked_period_limit_reached: 409,
+  affected_bookings_changed: 409,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

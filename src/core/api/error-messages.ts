@@ -36,6 +36,10 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   photo_limit_reached: 'A pet can have up to 10 photos. Remove one to add another.',
   record_limit_reached: 'This part of the record is full. Delete an old entry to add another.',
   pet_has_upcoming_booking: 'This pet has an upcoming visit. Cancel the booking first.',
+
+  // Availability
+  blocked_period_limit_reached: 'You can plan up to 100 periods of time off. Remove one to add another.',
+  affected_bookings_changed: 'Someone has just booked in this time. Check the list and confirm again.',
 };
 
 export function getErrorMessage(error: unknown): string {

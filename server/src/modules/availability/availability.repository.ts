@@ -1,0 +1,77 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable, Transaction } from '../../platform/database/database.js';
+import type { AvailabilityRule } from './availability.schemas.js';
+import type { VetCalendar } from './vet-calendar.js';
+
+interface VetCalendarRow extends VetCalendar {
+  vetId: string;
+  isVerified: boolean;
+}
+
+/** The sorted rules of the enclosing query's vet_profiles row. */
+export const AVAILABILITY_RULES_JSON = `(
+  SELECT coalesce(json_agg(json_build_object(
+    'weekday', weekday, 'start', to_char(start_time, 'HH24:MI'), 'end', to_char(end_time, 'HH24:MI'),
+    'slotMinutes', slot_minutes
+  ) ORDER BY weekday, start_time), '[]')
+  FROM availability_rules WHERE vet_id = vet_profiles.account_id
+)`;
+
+// In the next two fragments, $2 is the current time. Today's date differs by at most 2 days between zones.
+const BLOCKED_PERIODS_JSON = `(
+  SELECT coalesce(json_agg(json_build_object(
+    'startDate', start_date, 'start', to_char(start_time, 'HH24:MI'),
+    'endDate', end_date, 'end', to_char(end_time, 'HH24:MI')
+  )), '[]')
+  FROM blocked_periods WHERE vet_id = vet_profiles.account_id AND end_date >= $2::timestamptz::date - 2
+)`;
+
+// A booking that has started ends within the minimum lead time, so it overlaps no offered slot.
+const BOOKED_RANGES_JSON = `(
+  SELECT coalesce(json_agg(json_build_object(
+    'startMs', date_part('epoch', starts_at) * 1000, 'endMs', date_part('epoch', ends_at) * 1000
+  )), '[]')
+  FROM bookings
+  WHERE vet_id = vet_profiles.account_id AND starts_at > $2
+    AND (status = 'accepted' OR (status = 'requested' AND expires_at > $2))
+)`;
+
+const CALENDAR_COLUMNS = `
+  account_id AS vet_id, status = 'verified' AS is_verified, time_zone, ${AVAILABILITY_RULES_JSON} AS rules,
+  ${BLOCKED_PERIODS_JSON} AS blocked_periods, ${BOOKED_RANGES_JSON} AS booked_ranges`;
+
+@Injectable()
+export class AvailabilityRepository {
+  async findCalendar(database: Queryable, vetId: string, now: Date): Promise<VetCalendarRow | undefined> {
+    const [calendar] = await database.query<VetCalendarRow>(
+      `SELECT ${CALENDAR_COLUMNS} FROM vet_profiles WHERE account_id = $1`,
+      [vetId, now],
+    );
+    return calendar;
+  }
+
+  listCalendars(database: Queryable, vetIds: string[], now: Date): Promise<VetCalendarRow[]> {
+    return database.query(`SELECT ${CALENDAR_COLUMNS} FROM vet_profiles WHERE account_id = ANY($1)`, [
+      vetIds,
+      now,
+    ]);
+  }
+
+  listRules(database: Queryable, vetId: string): Promise<AvailabilityRule[]> {
+    return database.query(
+      `SELECT weekday, to_char(start_time, 'HH24:MI') AS start, to_char(end_time, 'HH24:MI') AS end, slot_minutes
+       FROM availability_rules WHERE vet_id = $1 ORDER BY weekday, start_time`,
+      [vetId],
+    );
+  }
+
+  async replaceRules(transaction: Transaction, vetId: string, rules: AvailabilityRule[]): Promise<void> {
+    await transaction.query('DELETE FROM availability_rules WHERE vet_id = $1', [vetId]);
+    await transaction.query(
+      `INSERT INTO availability_rules (vet_id, weekday, start_time, end_time, slot_minutes)
+       SELECT $1, rule.*
+       FROM json_to_recordset($2) AS rule (weekday integer, start time, "end" time, "slotMinutes" integer)`,
+      [vetId, JSON.stringify(rules)],
+    );
+  }
+}
