@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+
+import type { Actors, Session } from '../../support/actors';
+import type { DeviceOptions } from '../../support/device';
+import { test, type OpenApp, type OpenAppOptions } from '../../support/fixtures';
+import { goOffline } from '../../support/network';
+import type { TestServer } from '../../support/test-server';
+import { failRequests, lengthenNames, stallRequests } from './api-faults';
+import {
+  checkAccessibility,
+  expandViewport,
+  getLoadingIndicators,
+  saveScreenshot,
+  waitUntilSettled,
+} from './capture';
+
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+/** The test logins of dev/README.md. */
+const DEMO_EMAILS = {
+  owner: 'owner@tailwell.test',
+  vet: 'vet@tailwell.test',
+  pendingVet: 'pending@tailwell.test',
+  moderator: 'moderator@tailwell.test',
+};
+
+interface Fixtures {
+  server: TestServer;
+  actors: Actors;
+  openApp: OpenApp;
+}
+
+interface Scenario extends DeviceOptions {
+  /** A demo account, a function that creates an account and its data, or null for the signed-out app. */
+  actor: keyof typeof DEMO_EMAILS | ((fixtures: Fixtures) => Promise<Session>) | null;
+  url: string;
+  /** Runs after the screen has opened, for example to open a sheet or to submit an invalid form. */
+  prepare?: (page: Page, fixtures: Fixtures) => Promise<unknown>;
+}
+
+type StateOpener = (scenario: Scenario, fixtures: Fixtures) => Promise<Page>;
+
+const STATE_OPENERS = {
+  content: (scenario, fixtures) => openSettledScreen(scenario, fixtures),
+
+  async loading(scenario, fixtures) {
+    const page = await openScreen(scenario, fixtures, (page) => stallRequests(page, fixtures.server.apiUrl));
+    await getLoadingIndicators(page).first().waitFor();
+    return page;
+  },
+
+  error: (scenario, fixtures) =>
+    openSettledScreen(scenario, fixtures, (page) => failRequests(page, fixtures.server.apiUrl)),
+
+  async offline(scenario, fixtures) {
+    const page = await openSettledScreen(scenario, fixtures);
+    await goOffline(page);
+    await waitUntilSettled(page);
+    return page;
+  },
+
+  small: (scenario, fixtures) =>
+    openSettledScreen(scenario, fixtures, async (page) => {
+      await page.setViewportSize(SMALL_VIEWPORT);
+      await lengthenNames(page, fixtures.server.apiUrl);
+    }),
+
+  async full(scenario, fixtures) {
+    const page = await openSettledScreen(scenario, fixtures);
+    await expandViewport(page);
+    await waitUntilSettled(page);
+    return page;
+  },
+} satisfies Record<string, StateOpener>;
+
+type ScreenState = keyof typeof STATE_OPENERS;
+
+const DEFAULT_STATES: ScreenState[] = ['content', 'loading', 'error', 'offline', 'small'];
+
+interface ScreenScenario extends Scenario {
+  /** A screen that loads no data has no `loading` or `error` state. */
+  states?: ScreenState[];
+  /** Adds the `full` state, which shows a scrolling screen at its full height. */
+  isScrollable?: boolean;
+}
+
+/** Declares one screenshot, `<name>-<state>.png`, for each state of a screen. */
+export function captureScreen(
+  name: string,
+  { states = DEFAULT_STATES, isScrollable, ...scenario }: ScreenScenario,
+): void {
+  const allStates: ScreenState[] = isScrollable ? [...states, 'full'] : states;
+  for (const state of allStates) {
+    declareScreenshot(`${name}-${state}`, scenario, STATE_OPENERS[state]);
+  }
+}
+
+/** Declares the single screenshot `<name>.png`. */
+export function captureState(name: string, scenario: Scenario): void {
+  declareScreenshot(name, scenario, STATE_OPENERS.content);
+}
+
+function declareScreenshot(name: string, scenario: Scenario, openState: StateOpener): void {
+  test(name, async ({ server, actors, openApp }) => {
+    const page = await openState(scenario, { server, actors, openApp });
+    await saveScreenshot(page, name);
+    await checkAccessibility(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  });
+}
+
+async function openScreen(
+  { actor, url, prepare, ...deviceOptions }: Scenario,
+  fixtures: Fixtures,
+  beforeLoad?: OpenAppOptions['beforeLoad'],
+): Promise<Page> {
+  const page = await fixtures.openApp(await createSession(actor, fixtures), url, {
+    ...deviceOptions,
+    beforeLoad,
+  });
+  await prepare?.(page, fixtures);
+  return page;
+}
+
+async function openSettledScreen(
+  scenario: Scenario,
+  fixtures: Fixtures,
+  beforeLoad?: OpenAppOptions['beforeLoad'],
+): Promise<Page> {
+  const page = await openScreen(scenario, fixtures, beforeLoad);
+  await waitUntilSettled(page);
+  return page;
+}
+
+async function createSession(actor: Scenario['actor'], fixtures: Fixtures): Promise<Session | null> {
+  if (actor === null) return null;
+  return typeof actor === 'string' ? fixtures.actors.signInAs(DEMO_EMAILS[actor]) : actor(fixtures);
+}
