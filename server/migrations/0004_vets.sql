@@ -9,6 +9,8 @@ CREATE TABLE vet_profiles (
   status text NOT NULL CHECK (status IN ('pending', 'verified', 'rejected')),
   rejection_reason text,
   clinic_name text NOT NULL,
+  -- normalize_text of the vet's name and the clinic's name, so that a search needs no join.
+  search_text text NOT NULL,
   clinic_phone text,
   address text NOT NULL,
   lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
@@ -26,6 +28,7 @@ CREATE TABLE vet_profiles (
   CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL))
 );
 CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point) WHERE status = 'verified';
+CREATE INDEX vet_profiles_by_search_text ON vet_profiles USING gin (search_text gin_trgm_ops) WHERE status = 'verified';
 CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
 
 CREATE TABLE favourite_vets (

@@ -16,6 +16,7 @@ import { ModerationModule } from './modules/moderation/moderation.module.js';
 import { PetsModule } from './modules/pets/pets.module.js';
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
+import { RemindersModule } from './modules/reminders/reminders.module.js';
 import { SessionsModule } from './modules/sessions/sessions.module.js';
 import { VetsModule } from './modules/vets/vets.module.js';
 import { Config } from './platform/config.js';
@@ -36,6 +37,7 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
     ModerationModule,
     PetsModule,
     RealtimeModule,
+    RemindersModule,
     SessionsModule,
     VetsModule,
   ],
