@@ -27,8 +27,9 @@ CREATE TABLE vet_profiles (
   CHECK ((rating_avg IS NULL) = (rating_count = 0)),
   CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL))
 );
-CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point) WHERE status = 'verified';
-CREATE INDEX vet_profiles_by_search_text ON vet_profiles USING gin (search_text gin_trgm_ops) WHERE status = 'verified';
+-- The included columns let a search filter the vets of a whole city without reading the table.
+CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point)
+  INCLUDE (account_id, specialty, rating_avg, search_text) WHERE status = 'verified';
 CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
 
 CREATE TABLE favourite_vets (

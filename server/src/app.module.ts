@@ -8,16 +8,20 @@ import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { AccountsModule } from './modules/accounts/accounts.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { AvailabilityModule } from './modules/availability/availability.module.js';
+import { DeletionModule } from './modules/deletion/deletion.module.js';
 import { GeocodingModule } from './modules/geocoding/geocoding.module.js';
+import { HealthRecordsModule } from './modules/health-records/health-records.module.js';
 import { HealthModule } from './modules/health/health.module.js';
 import { ImagesModule } from './modules/images/images.module.js';
 import { JobsModule } from './modules/jobs/jobs.module.js';
 import { ModerationModule } from './modules/moderation/moderation.module.js';
 import { PetsModule } from './modules/pets/pets.module.js';
+import { NotificationScheduleModule } from './modules/notification-schedule/notification-schedule.module.js';
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
 import { RemindersModule } from './modules/reminders/reminders.module.js';
 import { SessionsModule } from './modules/sessions/sessions.module.js';
+import { VetSearchModule } from './modules/vet-search/vet-search.module.js';
 import { VetsModule } from './modules/vets/vets.module.js';
 import { Config } from './platform/config.js';
 import { Database } from './platform/database/database.js';
@@ -29,16 +33,20 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
     AccountsModule,
     AuthModule,
     AvailabilityModule,
+    DeletionModule,
     GeocodingModule,
     HealthModule,
+    HealthRecordsModule,
     ImagesModule,
     JobsModule,
+    NotificationScheduleModule,
     NotificationsModule,
     ModerationModule,
     PetsModule,
     RealtimeModule,
     RemindersModule,
     SessionsModule,
+    VetSearchModule,
     VetsModule,
   ],
   providers: [

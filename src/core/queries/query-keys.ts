@@ -9,12 +9,13 @@ export const queryKeys = {
   blocks: ['blocks'],
   bookings: ['bookings'],
   cities: ['cities'],
-  doses: ['doses'],
-  favouriteVets: ['favouriteVets'],
+  /** Derived from reminders, so it is invalidated with them. */
+  doses: ['reminders', 'doses'],
   geocoding: ['geocoding'],
   moderation: ['moderation'],
   notifications: ['notifications'],
-  notificationSchedule: ['notificationSchedule'],
+  /** Derived from reminders and bookings. It is invalidated with the reminders. */
+  notificationSchedule: ['reminders', 'notificationSchedule'],
   /** A vet's view of a booked pet's record. Never persisted. */
   patientRecords: ['patientRecords'],
   permissions: ['permissions'],

@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../platform/database/database.js';
+import { AVAILABILITY_RULES_JSON } from '../availability/availability.repository.js';
+import type { NearbyVet, Vet, VetQuery, VetSearchQuery, WithoutSlots } from './vet-search.schemas.js';
+
+/** `chordMetres` is the straight-line distance by which the location index orders vets. */
+type NearbyVetRow = WithoutSlots<NearbyVet> & { chordMetres: number };
+
+/** Needs vet_profiles joined with accounts. */
+export const VET_LISTING_COLUMNS = `
+  accounts.id, accounts.name, specialty, clinic_name, photo_path, vet_profiles.status = 'verified' AS is_verified,
+  lat, lng, vet_profiles.time_zone, rating_avg, rating_count, is_auto_accept_enabled`;
+
+// The inner query must stay a nearest-neighbour scan of the location index, which stops at the limit:
+// - It orders by distance alone and keeps ties, because the index cannot order by (distance, id).
+// - coalesce hides the filters' selectivity. With a low row estimate, the planner sorts the whole box.
+// - Each (SELECT ...) of parameters runs once instead of once per row.
+const SELECT_NEARBY_VETS = `
+  SELECT ${VET_LISTING_COLUMNS}, chord_metres, round(sec_to_gc(chord_metres)) / 1000 AS distance_km
+  FROM (
+    SELECT account_id, chord_metres
+    FROM vet_profiles,
+         LATERAL (SELECT earth_point <-> (SELECT to_earth_point($1, $2)) AS chord_metres) AS distance
+    WHERE status = 'verified'
+      AND earth_point <@ (SELECT earth_box(ll_to_earth($1, $2), $3))
+      AND coalesce(
+        ($4::text IS NULL OR specialty = $4)
+        AND ($5::float8 = 0 OR rating_avg >= $5)
+        AND search_text LIKE ALL (ARRAY(SELECT normalize_text(unnest($6::text[]))))
+        AND ($8::uuid IS NULL OR (chord_metres, account_id) > ($7, $8)),
+        false
+      )
+    ORDER BY chord_metres
+    FETCH FIRST $9 ROWS WITH TIES
+  ) AS nearest
+  JOIN vet_profiles USING (account_id)
+  JOIN accounts ON accounts.id = account_id
+  WHERE chord_metres <= (SELECT gc_to_sec($3))
+  ORDER BY chord_metres, account_id
+  LIMIT $9`;
+
+@Injectable()
+export class VetSearchRepository {
+  listNearbyVets(database: Queryable, query: VetSearchQuery, limit: number): Promise<NearbyVetRow[]> {
+    const { lat, lng, radius, specialty, minRating = 0, name = '', cursor } = query;
+    const [cursorChordMetres, cursorVetId] = cursor ?? [];
+    return database.query(SELECT_NEARBY_VETS, [
+      lat,
+      lng,
+      radius * 1000,
+      specialty,
+      minRating,
+      createWordPatterns(name),
+      cursorChordMetres,
+      cursorVetId,
+      limit,
+    ]);
+  }
+
+  /** An unverified vet is visible to that vet and, while pending, to the owners who have booked them. */
+  async findVisibleVet(
+    database: Queryable,
+    viewerId: string,
+    vetId: string,
+    { lat, lng }: VetQuery,
+  ): Promise<WithoutSlots<Vet> | undefined> {
+    const [vet] = await database.query<WithoutSlots<Vet>>(
+      `SELECT ${VET_LISTING_COLUMNS}, address, clinic_phone, fee_note, bio,
+              round(sec_to_gc(earth_point <-> to_earth_point($3, $4))) / 1000 AS distance_km,
+              ${AVAILABILITY_RULES_JSON} AS opening_hours,
+              EXISTS (SELECT FROM favourite_vets WHERE owner_id = $1 AND vet_id = $2) AS is_saved
+       FROM vet_profiles JOIN accounts ON accounts.id = account_id
+       WHERE account_id = $2 AND (
+         status = 'verified'
+         OR account_id = $1
+         OR (status = 'pending' AND EXISTS (SELECT FROM bookings WHERE owner_id = $1 AND vet_id = $2))
+       )`,
+      [viewerId, vetId, lat, lng],
+    );
+    return vet;
+  }
+}
+
+/** Returns one LIKE pattern per word of `text`, with the word's wildcard characters escaped. */
+function createWordPatterns(text: string): string[] {
+  return text.split(/[\s.,]+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+}
