@@ -24,23 +24,22 @@ interface TestFixtures {
   openApp: OpenApp;
 }
 
-export const test = baseTest.extend<TestFixtures, { controlUrl: string }>({
+export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>({
   initialData: ['empty', { option: true }],
 
-  controlUrl: [
-    async ({}, provide) => {
+  workerServer: [
+    async ({ browser }, provide) => {
       const serverProcess = await startServerProcess();
-      await provide(serverProcess.controlUrl);
+      await provide(new TestServer(serverProcess.controlUrl, browser));
       await serverProcess.stop();
     },
     { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
   ],
 
   server: [
-    async ({ controlUrl, browser, initialData }, provide) => {
-      const server = new TestServer(controlUrl, browser);
-      await server.reset(initialData);
-      await provide(server);
+    async ({ workerServer, initialData }, provide) => {
+      await workerServer.reset(initialData);
+      await provide(workerServer);
     },
     { timeout: SERVER_START_TIMEOUT_MS },
   ],

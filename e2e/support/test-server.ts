@@ -17,7 +17,7 @@ interface Duration {
   seconds?: number;
 }
 
-/** The real server of one test, operated through the control routes in server/test/e2e. */
+/** The real server of one worker, operated through the control routes in server/test/e2e. */
 export class TestServer {
   apiUrl = '';
   /** The server's clock stands still between calls of `setTime`. A browser's clock starts here and runs. */
@@ -29,6 +29,7 @@ export class TestServer {
   ) {}
 
   async reset(initialData: InitialData): Promise<void> {
+    this.now = new Date(START_TIME);
     const response = await this.sendCommand('/reset', { initialData, now: this.now });
     this.apiUrl = await response.text();
   }
