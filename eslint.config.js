@@ -4,11 +4,11 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** A feature may import only the features of an earlier level. */
 const FEATURE_LEVELS = [
   ['photos', 'cities', 'reports', 'notifications'],
-  ['auth', 'account', 'reminders', 'availability'],
+  ['auth', 'account', 'vet-account', 'reminders', 'availability'],
   ['pets', 'articles', 'reviews'],
-  ['vets', 'consultations'],
+  ['vets', 'consultations', 'visit-summaries'],
   ['bookings'],
-  ['home', 'profile', 'schedule', 'moderation'],
+  ['home', 'profile', 'pet-detail', 'schedule', 'moderation', 'visits'],
 ];
 
 const TEST_FILES = ['**/*.test.*', 'dev/testing/**', 'e2e/**'];

@@ -2,6 +2,8 @@ import type { Router } from '../route-types';
 import { registerAccountRoutes } from './accounts';
 import { registerAuthRoutes } from './auth';
 import { registerCityRoutes } from './cities';
+import { registerPetRecordRoutes } from './pet-records';
+import { registerPetRoutes } from './pets';
 import { registerUploadRoutes } from './uploads';
 
 export type ResourceState = ReturnType<typeof registerRoutes>;
@@ -12,10 +14,14 @@ export function registerRoutes(router: Router) {
   const accounts = registerAccountRoutes(router);
   const auth = registerAuthRoutes(router, accounts);
   const uploads = registerUploadRoutes(router);
+  const pets = registerPetRoutes(router);
+  const petRecords = registerPetRecordRoutes(router, pets);
 
   return {
     accounts,
     auth,
+    pets,
+    petRecords,
     uploads,
   };
 }

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { useImageSource, type ImageSize } from '@/core/queries/images';
+
+/** An image on the server (`path`), or a picked file that is not uploaded yet (`uri`). */
+export const photoSchema = z.union([z.object({ path: z.string() }), z.object({ uri: z.string() })]);
+export type Photo = z.output<typeof photoSchema>;
+
+/** Converts a record's optional image path to the value of a PhotoField. */
+export function convertToPhoto(path: string | null | undefined): Photo | null {
+  return path ? { path } : null;
+}
+
+export function getPhotoKey(photo: Photo): string {
+  return 'path' in photo ? photo.path : photo.uri;
+}
+
+export function usePhotoSource(photo: Photo, size: ImageSize): ReturnType<typeof useImageSource> {
+  const uploadedSource = useImageSource('path' in photo ? photo.path : null, size);
+  return 'path' in photo ? uploadedSource : { source: { uri: photo.uri }, cachePolicy: 'none' };
+}
