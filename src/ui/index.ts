@@ -74,6 +74,7 @@ export { RowGroup } from './surfaces/row-group';
 export { AppText } from './text/app-text';
 export { IconLabel } from './text/icon-label';
 export { BoldText, InlineLink } from './text/inline-text';
+export { StepHeading } from './text/step-heading';
 
 export * from './theme';
 export { useToast } from './toast/toast-provider';

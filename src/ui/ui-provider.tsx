@@ -2,7 +2,6 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetTextInputContext, type SheetTextInput } from './fields/text-input-context';
 import { ToastProvider } from './toast/toast-provider';
@@ -18,15 +17,13 @@ export function UiProvider({ sheetTextInput, children }: UiProviderProps): React
   const sheetInputValue = useMemo(() => ({ sheetTextInput }), [sheetTextInput]);
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <SheetTextInputContext value={sheetInputValue}>
-            <ToastProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            </ToastProvider>
-          </SheetTextInputContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <KeyboardProvider>
+        <SheetTextInputContext value={sheetInputValue}>
+          <ToastProvider>
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          </ToastProvider>
+        </SheetTextInputContext>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

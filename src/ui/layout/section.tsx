@@ -19,7 +19,7 @@ type SectionProps = {
 export function Section({ title, action, trailing, children }: SectionProps): ReactElement {
   return (
     <Column style={styles.section}>
-      <Row gap="md" justify="space-between" style={styles.titleRow}>
+      <Row justify="space-between" isWrapping style={styles.titleRow}>
         <AppText variant="heading" role="heading">
           {title}
         </AppText>
@@ -41,10 +41,10 @@ export function Section({ title, action, trailing, children }: SectionProps): Re
 
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.xs, gap: spacing.xxs },
-  titleRow: { minHeight: sizes.touchTarget },
+  titleRow: { columnGap: spacing.md, alignContent: 'center', minHeight: sizes.touchTarget },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '50%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -6,6 +6,7 @@ import { AppText } from '../text/app-text';
 
 // `actions` move under the title when they would leave it less than this width.
 const MIN_TITLE_WIDTH = 128;
+const MAX_TITLE_SCALE = 1.5;
 
 type TabHeaderProps = {
   title: string;
@@ -21,7 +22,13 @@ export function TabHeader({ title, subtitle, leading, actions }: TabHeaderProps)
   return (
     <Row gap="md" isWrapping>
       {leading}
-      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+      <Column
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE),
+        }}
+      >
         <AppText variant={leading ? 'titleSmall' : 'title'} role="heading" numberOfLines={2}>
           {title}
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, type Action } from '../buttons/button';
 import { Artwork } from '../images/artwork';
@@ -10,6 +10,8 @@ import { AppText } from '../text/app-text';
 import { spacing } from '../theme';
 
 const COMPACT_ARTWORK_WIDTH = 132;
+// In a shorter window, full-size artwork would push the action below the viewport.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 type EmptyStateProps = {
   artwork: ArtworkName;
@@ -31,10 +33,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isCompact = variant === 'compact';
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   const content = (
     <>
       <Column gap="xs" align="center">
-        <Artwork name={artwork} width={isCompact ? COMPACT_ARTWORK_WIDTH : undefined} />
+        <Artwork name={artwork} width={isCompact || isShortWindow ? COMPACT_ARTWORK_WIDTH : undefined} />
         <AppText
           variant={isCompact ? 'subheading' : 'heading'}
           role="heading"
@@ -55,7 +58,7 @@ export function EmptyState({
   );
   if (variant === 'plain') {
     return (
-      <Column gap="lg" align="center" style={styles.plain}>
+      <Column gap="lg" align="center" style={!isShortWindow && styles.plain}>
         {content}
       </Column>
     );
