@@ -39,6 +39,9 @@ const HTTP_STATUS_BY_ERROR_CODE = {
   // Availability
   blocked_period_limit_reached: 409,
   affected_bookings_changed: 409,
+
+  // Reminders
+  reminder_limit_reached: 409,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

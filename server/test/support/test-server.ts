@@ -14,6 +14,7 @@ import {
   SignInCodeGenerator,
 } from '../../src/modules/auth/sign-in-code-generator.js';
 import { JobsService } from '../../src/modules/jobs/jobs.service.js';
+import { NotificationDispatcher } from '../../src/modules/notifications/notification-dispatcher.js';
 import { Clock } from '../../src/platform/clock.js';
 import { Database } from '../../src/platform/database/database.js';
 import { Mailer } from '../../src/platform/mail/mailer.js';
@@ -74,6 +75,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     anonymous: createApiClient(url),
     runJobs: () => app.get(JobsService).runJobs(),
     async resetState() {
+      await app.get(NotificationDispatcher).waitForBackgroundPushes();
       await clearDatabase(database);
       await removeUploads();
       clock.setTime(TEST_START_TIME);

@@ -40,6 +40,9 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   // Availability
   blocked_period_limit_reached: 'You can plan up to 100 periods of time off. Remove one to add another.',
   affected_bookings_changed: 'Someone has just booked in this time. Check the list and confirm again.',
+
+  // Reminders
+  reminder_limit_reached: 'You can have up to 1,000 reminders. Delete one to add another.',
 };
 
 export function getErrorMessage(error: unknown): string {

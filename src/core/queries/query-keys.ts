@@ -9,6 +9,7 @@ export const queryKeys = {
   blocks: ['blocks'],
   bookings: ['bookings'],
   cities: ['cities'],
+  devicePosition: ['devicePosition'],
   /** Derived from reminders, so it is invalidated with them. */
   doses: ['reminders', 'doses'],
   geocoding: ['geocoding'],

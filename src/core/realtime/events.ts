@@ -12,17 +12,15 @@ export const realtimeEvents = [
       queryKeys.patientRecords,
       queryKeys.recordAccess,
       queryKeys.slots,
+      queryKeys.vets,
       queryKeys.visitSummaries,
     ],
   },
   { name: 'answer:new', invalidatedKeys: [queryKeys.questions] },
   { name: 'question:updated', invalidatedKeys: [queryKeys.questions] },
   { name: 'account:updated', invalidatedKeys: [queryKeys.account, queryKeys.vetProfile] },
-  {
-    name: 'notification:new',
-    invalidatedKeys: [queryKeys.notifications, queryKeys.reminders, queryKeys.doses],
-  },
-  { name: 'push:message', invalidatedKeys: [] },
+  { name: 'notification:new', invalidatedKeys: [queryKeys.notifications] },
+  { name: 'push:message', invalidatedKeys: [queryKeys.notifications, queryKeys.reminders] },
 ] as const satisfies { name: string; invalidatedKeys: QueryKey[] }[];
 
 export type RealtimeEventName = (typeof realtimeEvents)[number]['name'];

@@ -1,0 +1,25 @@
+import { Injectable } from '@nestjs/common';
+import type { Account } from '../accounts/accounts.schemas.js';
+import type { ScheduledNotification } from '../notifications/notifications.schemas.js';
+import { ReminderDeliveryService } from '../reminders/reminder-delivery.service.js';
+import { mergeSchedules } from './merge-schedules.js';
+
+// iOS keeps at most 64 scheduled notifications for an app.
+const MAX_SCHEDULED_COUNT = 60;
+
+@Injectable()
+export class NotificationScheduleService {
+  constructor(private readonly reminderDelivery: ReminderDeliveryService) {}
+
+  /** Lists what the phone schedules itself, so that it is notified while the app is closed or offline. */
+  async listScheduledNotifications(account: Account): Promise<ScheduledNotification[]> {
+    if (!account.pushEnabled) {
+      return [];
+    }
+    const reminderSchedules = await this.reminderDelivery.listFutureNotifications(
+      account.id,
+      MAX_SCHEDULED_COUNT,
+    );
+    return mergeSchedules(reminderSchedules, MAX_SCHEDULED_COUNT);
+  }
+}

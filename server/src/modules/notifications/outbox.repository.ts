@@ -1,0 +1,60 @@
+import { Injectable } from '@nestjs/common';
+import type { Queryable } from '../../platform/database/database.js';
+import type { NotificationContent } from './notifications.schemas.js';
+
+/** Also the prefix of the channel's columns: notifications.*_due_at and accounts.*_enabled. */
+export type Channel = 'push' | 'email';
+
+export interface OutboxMessage extends NotificationContent {
+  accountId: string;
+  email: string;
+  isChannelEnabled: boolean;
+  createdAt: Date;
+}
+
+export interface Lease {
+  channel: Channel;
+  startsAt: Date;
+  endsAt: Date;
+}
+
+@Injectable()
+export class OutboxRepository {
+  leaseDueMessages(database: Queryable, lease: Lease, limit: number): Promise<OutboxMessage[]> {
+    const sql = buildLeaseSql(lease.channel, `ORDER BY ${lease.channel}_due_at LIMIT $3`);
+    return database.query(sql, [lease.startsAt, lease.endsAt, limit]);
+  }
+
+  leaseMessagesById(database: Queryable, lease: Lease, ids: string[]): Promise<OutboxMessage[]> {
+    const sql = buildLeaseSql(lease.channel, 'AND id = ANY($3)');
+    return database.query(sql, [lease.startsAt, lease.endsAt, ids]);
+  }
+
+  /** A null `nextAttemptAt` removes the messages from the channel's outbox. */
+  async releaseLeases(
+    database: Queryable,
+    channel: Channel,
+    ids: string[],
+    nextAttemptAt: Date | null,
+  ): Promise<void> {
+    if (ids.length > 0) {
+      await database.query(
+        `UPDATE notifications SET ${channel}_due_at = $2 WHERE id = ANY($1) AND NOT is_read`,
+        [ids, nextAttemptAt],
+      );
+    }
+  }
+}
+
+function buildLeaseSql(channel: Channel, selectionSql: string): string {
+  return `
+    WITH leased AS (
+      UPDATE notifications SET ${channel}_due_at = $2
+      WHERE id = ANY(ARRAY(
+        SELECT id FROM notifications WHERE ${channel}_due_at <= $1 ${selectionSql} FOR UPDATE SKIP LOCKED
+      ))
+      RETURNING id, account_id, kind, subject_id, title, body, created_at
+    )
+    SELECT leased.*, auth_subject AS email, ${channel}_enabled AS is_channel_enabled
+    FROM leased JOIN accounts ON accounts.id = account_id`;
+}
