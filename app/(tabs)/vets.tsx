@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen, TabHeader } from '@/ui';
-
-export default function VetsRoute(): ReactElement {
-  return (
-    <Screen isTab header={<TabHeader title="Vets" />}>
-      {null}
-    </Screen>
-  );
-}
+export { VetSearchScreen as default } from '@/features/vets/search/vet-search-screen';

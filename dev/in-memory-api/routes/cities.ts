@@ -3,7 +3,7 @@ import type { City } from '@/core/queries/cities';
 import type { Router } from '../route-types';
 
 function buildCity(name: string, lat: number, lng: number): City {
-  const label = `${name}, England, United Kingdom`;
+  const label = `${name}, England`;
   return { name, label, region: 'England', countryCode: 'GB', timeZone: 'Europe/London', lat, lng };
 }
 
@@ -17,4 +17,9 @@ export function registerCityRoutes(router: Router): void {
   }));
 
   router.get('/cities/nearest', () => BRISTOL);
+
+  router.get('/geocode', ({ query: { address } }) => {
+    const city = CITIES.find(({ name }) => address.includes(name));
+    return { match: city ? { ...city, precision: 'city' as const } : null };
+  });
 }

@@ -5,6 +5,8 @@ import { registerCityRoutes } from './cities';
 import { registerPetRecordRoutes } from './pet-records';
 import { registerPetRoutes } from './pets';
 import { registerUploadRoutes } from './uploads';
+import { registerVetProfileRoutes } from './vet-profiles';
+import { registerVetRoutes } from './vets';
 
 export type ResourceState = ReturnType<typeof registerRoutes>;
 
@@ -14,6 +16,8 @@ export function registerRoutes(router: Router) {
   const accounts = registerAccountRoutes(router);
   const auth = registerAuthRoutes(router, accounts);
   const uploads = registerUploadRoutes(router);
+  const vetProfiles = registerVetProfileRoutes(router);
+  const vets = registerVetRoutes(router);
   const pets = registerPetRoutes(router);
   const petRecords = registerPetRecordRoutes(router, pets);
 
@@ -23,5 +27,7 @@ export function registerRoutes(router: Router) {
     pets,
     petRecords,
     uploads,
+    vetProfiles,
+    vets,
   };
 }

@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type keepPreviousData,
   type QueryKey,
   type QueryMeta,
   useInfiniteQuery,
@@ -19,6 +20,7 @@ interface PagedQueryOptions<Item> {
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   meta?: QueryMeta;
   enabled?: boolean;
+  placeholderData?: typeof keepPreviousData;
 }
 
 export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {

@@ -20,6 +20,7 @@ export function useNearbyVets(origin: Position, filters: VetFilters): PagedQuery
     queryKey: [...queryKeys.vets, 'nearby', origin, filters],
     fetchPage: (cursor) =>
       readData(api.GET('/vets', { params: { query: { ...origin, ...filters, cursor } } })),
+    placeholderData: keepPreviousData,
   });
 }
 

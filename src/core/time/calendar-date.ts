@@ -15,6 +15,17 @@ export function getCalendarDate(instant: Instant, timeZone = getDeviceTimeZone()
   return `${year}-${month}-${day}`;
 }
 
+/** The `HH:mm` time that `timeZone` shows at `instant`. */
+export function getTimeOfDay(instant: Instant, timeZone = getDeviceTimeZone()): string {
+  const format = getDateTimeFormat('en-GB', {
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+    timeZone,
+  });
+  return format.format(new Date(instant));
+}
+
 export function getToday(timeZone?: string): CalendarDate {
   return getCalendarDate(new Date(), timeZone);
 }

@@ -3,6 +3,7 @@ export {
   type CalendarDate,
   countDaysBetween,
   getCalendarDate,
+  getTimeOfDay,
   getToday,
   getWeekday,
 } from './calendar-date';

@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { ApiError, getErrorMessage } from '@/core/api';
 import { useSignIn } from '@/core/queries/auth';
-import { Banner, BoldText, Button, FormScreen, playWarningHaptic, StackHeader } from '@/ui';
+import { Banner, BoldText, Button, FormScreen, playWarningHaptic, StackHeader, StepHeading } from '@/ui';
 
 import { CODE_LENGTH, CodeInput } from './code-input';
 import { ResendCodeButton } from './resend-code-button';
-import { StepHeading } from './step-heading';
 
 interface CodeScreenProps {
   email: string;

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { getErrorMessage, hasErrorCode } from '@/core/api';
 import { FormTextField } from '@/core/forms';
 import { useRequestCode } from '@/core/queries/auth';
-import { Button, Column } from '@/ui';
+import { Button, Column, useToast } from '@/ui';
 
 import { getResendTime } from './resend-time';
 
@@ -23,16 +23,21 @@ const emailFormSchema = z.object({
 
 export function EmailForm(): ReactElement {
   const requestCode = useRequestCode();
+  const { showToast } = useToast();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
 
-  const submitForm = form.handleSubmit(({ email }) => {
-    requestCode.mutate({ email }, { onSettled: (_data, error) => handleResult(email, error) });
+  const submitForm = form.handleSubmit((values) => {
+    requestCode.mutate(values, {
+      onSuccess: () => openCodeScreen(values.email, getResendTime(null)),
+      onError: (error) => handleError(values.email, error),
+    });
   });
 
-  function handleResult(email: string, error: Error | null): void {
-    // At the limit the user already has a code, and must still be able to enter it.
-    if (error === null || hasErrorCode(error, 'code_limit_reached')) {
-      router.push({ pathname: '/code', params: { email, resendAt: getResendTime(error).toISOString() } });
+  function handleError(email: string, error: Error): void {
+    if (hasErrorCode(error, 'code_limit_reached')) {
+      // The previous code may still be valid, so the user must be able to enter it.
+      showToast({ tone: 'info', message: getErrorMessage(error) });
+      openCodeScreen(email, getResendTime(error));
     } else {
       form.setError('email', { message: getErrorMessage(error) });
     }
@@ -56,4 +61,8 @@ export function EmailForm(): ReactElement {
       <Button label="Email me a code" isLoading={requestCode.isPending} onPress={submitForm} />
     </Column>
   );
+}
+
+function openCodeScreen(email: string, resendAt: Date): void {
+  router.push({ pathname: '/code', params: { email, resendAt: resendAt.toISOString() } });
 }

@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,9 +16,7 @@ import {
 } from '@/core/forms';
 import { useCreateAccount } from '@/core/queries/account';
 import { CityField } from '@/features/cities/city-field';
-import { Button, FormScreen, StackHeader } from '@/ui';
-
-import { StepHeading } from './step-heading';
+import { Button, FormScreen, StackHeader, StepHeading } from '@/ui';
 
 const ownerSetupSchema = z.object({
   name: createRequiredTextSchema(limits.CreateAccountRequest.name, 'Enter your name.'),
@@ -47,6 +47,8 @@ export function OwnerSetupScreen(): ReactElement {
         control={form.control}
         name="name"
         label="Name"
+        placeholder="First and last name"
+        icon={UserIcon}
         hint="Questions and reviews show only your first name."
         autoComplete="name"
         autoCapitalize="words"
@@ -58,6 +60,8 @@ export function OwnerSetupScreen(): ReactElement {
         control={form.control}
         name="phone"
         label="Phone (optional)"
+        placeholder="Mobile number"
+        icon={PhoneIcon}
         hint="Only a vet you book can see it."
         inputMode="tel"
         autoComplete="tel"

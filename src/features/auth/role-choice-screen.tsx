@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSignOut } from '@/core/queries/auth';
-import { Button, Logo, Row, Screen } from '@/ui';
+import { Button, Logo, Row, Screen, StepHeading } from '@/ui';
 
 import { RoleCard } from './role-card';
-import { StepHeading } from './step-heading';
 
 export function RoleChoiceScreen(): ReactElement {
   const signOut = useSignOut();

@@ -65,6 +65,15 @@ describe('code screen', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
+  it('keeps a plus sign in the address', async () => {
+    const { api, user } = await renderApp();
+    await requestCode(user, 'maya+pets@example.com');
+
+    await enterCode(user, SIGN_IN_CODE);
+
+    expect([...api.auth.emailsByToken.values()]).toEqual(['maya+pets@example.com']);
+  });
+
   it('opens the role choice for a new address', async () => {
     const { user, getPathname } = await renderApp();
     await requestCode(user);

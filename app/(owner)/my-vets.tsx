@@ -1,0 +1,1 @@
+export { FavouriteVetsScreen as default } from '@/features/vets/favourite-vets-screen';

@@ -1,0 +1,1 @@
+export { EditVetProfileScreen as default } from '@/features/vet-account/edit-vet-profile-screen';

@@ -1,0 +1,1 @@
+export { VetSetupScreen as default } from '@/features/vet-account/vet-setup-screen';

@@ -1,0 +1,60 @@
+import type { Actors } from '../support/actors';
+import {
+  completeClinicStep,
+  completeLicenceStep,
+  completePersonalStep,
+  fillVetSetup,
+} from '../support/vet-setup';
+import { captureScreen, captureState } from './support';
+
+const SETUP = { actor: ({ actors }: { actors: Actors }) => actors.signInAs(), url: '/setup/vet' };
+
+function signInAsRejectedVet({ actors }: { actors: Actors }) {
+  return actors.signInAs('victor@tailwell.test');
+}
+
+captureScreen('setup-personal', { ...SETUP, states: ['content', 'small'] });
+captureState('setup-validation', {
+  ...SETUP,
+  prepare: (page) => page.getByRole('button', { name: 'Continue' }).click(),
+});
+captureState('setup-licence', { ...SETUP, prepare: completePersonalStep });
+captureState('setup-clinic', {
+  ...SETUP,
+  prepare: async (page) => {
+    await completePersonalStep(page);
+    await completeLicenceStep(page);
+  },
+});
+captureState('setup-unmatched-address', {
+  ...SETUP,
+  prepare: async (page) => {
+    await completePersonalStep(page);
+    await completeLicenceStep(page);
+    await completeClinicStep(page);
+    await page.getByRole('textbox', { name: 'Clinic address' }).fill('14 Quillfeather Yard');
+    await page.getByText("We can't place this address").waitFor();
+  },
+});
+captureScreen('setup-location', {
+  ...SETUP,
+  states: ['content', 'small'],
+  prepare: (page) => fillVetSetup(page),
+});
+
+captureScreen('edit-profile', {
+  actor: 'vet',
+  url: '/vet-profile/edit',
+  states: ['content', 'loading', 'error', 'small'],
+  isScrollable: true,
+});
+captureState('edit-profile-warning', {
+  actor: 'vet',
+  url: '/vet-profile/edit',
+  prepare: async (page) => {
+    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Dr Amara Lind');
+    await page.getByRole('button', { name: 'Save' }).click();
+  },
+});
+captureState('edit-profile-rejected', { actor: signInAsRejectedVet, url: '/vet-profile/edit' });
+captureState('status-rejected', { actor: signInAsRejectedVet, url: '/schedule' });

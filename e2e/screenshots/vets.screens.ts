@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, captureState, getDemoId } from './support';
+
+const SEARCH = { actor: 'owner', url: '/vets' } as const;
+
+async function chooseWells(page: Page) {
+  await page.getByRole('button', { name: /^Search area/ }).click();
+  await page.getByRole('searchbox', { name: 'Town or city' }).fill('Wells, England');
+  await page.getByRole('button', { name: /^Wells, England/ }).click();
+}
+
+function showMap(page: Page) {
+  return page.getByRole('button', { name: 'Map', exact: true }).click();
+}
+
+captureScreen('search', SEARCH);
+captureScreen('map', { ...SEARCH, states: ['content', 'small'], prepare: showMap });
+captureState('search-empty', { ...SEARCH, prepare: chooseWells });
+captureState('map-empty', {
+  ...SEARCH,
+  prepare: async (page) => {
+    await chooseWells(page);
+    await showMap(page);
+  },
+});
+captureState('search-soonest', {
+  ...SEARCH,
+  prepare: (page) => page.getByRole('checkbox', { name: 'Soonest' }).click(),
+});
+captureState('search-specialty', {
+  ...SEARCH,
+  prepare: (page) => page.getByRole('button', { name: 'Specialty' }).click(),
+});
+captureState('search-area', {
+  ...SEARCH,
+  prepare: (page) => page.getByRole('button', { name: /^Search area/ }).click(),
+});
+captureState('search-end-of-day', {
+  ...SEARCH,
+  prepare: async (page, { server }) => {
+    await server.setTime('2027-04-05T14:20:00Z');
+    await page.reload();
+  },
+});
+captureState('location-undetermined', { ...SEARCH, permissions: { location: 'undetermined' } });
+captureState('location-denied', { ...SEARCH, permissions: { location: 'denied' } });
+captureState('location-blocked', { ...SEARCH, permissions: { location: 'blocked' } });
+captureState('location-unavailable', { ...SEARCH, position: null });
+
+captureScreen('vet', { actor: 'owner', url: `/vets/${getDemoId('amara')}`, isScrollable: true });
+captureState('vet-new', { actor: 'owner', url: `/vets/${getDemoId('andre')}` });
+captureState('vet-long-names', { actor: 'owner', url: `/vets/${getDemoId('maximilian')}` });
+captureState('vet-unavailable', { actor: 'owner', url: `/vets/${getDemoId('victor')}` });
+captureState('vet-own-pending', { actor: 'pendingVet', url: `/vets/${getDemoId('sam')}` });
+
+captureScreen('my-vets', { actor: 'owner', url: '/my-vets' });
+captureState('my-vets-empty', { actor: 'moderator', url: '/my-vets' });

@@ -1,0 +1,23 @@
+import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+import type { ReactElement } from 'react';
+
+import { useErrorToast } from '@/core/components';
+import { useUpdateAutoAccept, useVetProfile } from '@/core/queries/vet-profile';
+import { SwitchRow } from '@/ui';
+
+export function AutoAcceptRow(): ReactElement {
+  const { data: profile } = useVetProfile();
+  const update = useUpdateAutoAccept();
+  const showErrorToast = useErrorToast();
+
+  return (
+    <SwitchRow
+      icon={LightningIcon}
+      title="Instant confirmation"
+      subtitle="Accept new requests automatically"
+      isOn={update.isPending ? update.variables : profile?.isAutoAcceptEnabled === true}
+      isDisabled={profile === undefined || update.isPending}
+      onChange={(isEnabled) => update.mutate(isEnabled, { onError: showErrorToast })}
+    />
+  );
+}

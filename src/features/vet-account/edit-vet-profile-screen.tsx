@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+
+import { QueryView, WriteErrorBanner } from '@/core/components';
+import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
+import { useVetProfile, type VetProfile } from '@/core/queries/vet-profile';
+import {
+  Banner,
+  Button,
+  Column,
+  ConfirmSheet,
+  DetailSkeleton,
+  FormScreen,
+  goBack,
+  Screen,
+  Section,
+  StackHeader,
+  useSheetState,
+  useToast,
+} from '@/ui';
+
+import { SETUP_STEPS } from './setup-steps';
+import { useSubmitVetProfile } from './use-submit-vet-profile';
+import { hasIdentityChange, useVetProfileForm, type VetProfileValues } from './vet-profile-form';
+
+const header = <StackHeader title="Edit profile" variant="close" fallbackHref="/profile" />;
+
+export function EditVetProfileScreen(): ReactElement {
+  const query = useVetProfile();
+  if (query.data) return <EditVetProfileForm profile={query.data} />;
+  return (
+    <Screen header={header}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EditVetProfileForm({ profile }: { profile: VetProfile }): ReactElement {
+  const form = useVetProfileForm(profile);
+  const submitProfile = useSubmitVetProfile();
+  const { showToast } = useToast();
+  const warningSheet = useSheetState();
+
+  function saveProfile(values: VetProfileValues): void {
+    warningSheet.close();
+    submitProfile.mutate(values, {
+      onSuccess: ({ status }) => {
+        showToast({ message: status === 'pending' ? 'Profile sent for review' : 'Profile saved' });
+        goBack('/profile');
+      },
+      onError: (error) => showFieldErrors(form, error),
+    });
+  }
+
+  const submitForm = form.handleSubmit((values) => {
+    if (profile.status === 'verified' && hasIdentityChange(profile, values)) warningSheet.open();
+    else saveProfile(values);
+  });
+
+  return (
+    <FormScreen
+      header={header}
+      banner={<WriteErrorBanner error={submitProfile.error} />}
+      footer={
+        <Button
+          label={profile.status === 'rejected' ? 'Send for review' : 'Save'}
+          isLoading={submitProfile.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      {profile.rejectionReason !== null && (
+        <Banner tone="danger" lead="Not verified." message={profile.rejectionReason} />
+      )}
+      {SETUP_STEPS.map(({ title, Fields }) => (
+        <Section key={title} title={title}>
+          <Column gap="lg">
+            <Fields form={form} uploadProgress={submitProfile.uploadProgress} />
+          </Column>
+        </Section>
+      ))}
+      <ConfirmSheet
+        {...warningSheet.props}
+        title="We'll need to verify you again"
+        message="You changed your name or licence. Until a moderator has checked it, owners can't find or book you, and you can't accept requests, answer or publish. Confirmed visits stay."
+        confirmLabel="Send for review"
+        cancelLabel="Keep editing"
+        onConfirm={form.handleSubmit(saveProfile)}
+      />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={submitProfile} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import type { Position } from '@/core/device/types/location';
+import { type GeocodeMatch, useGeocodeMatch } from '@/core/queries/geocoding';
+import { useDebouncedValue } from '@/core/time';
+
+import type { VetProfileForm } from './vet-profile-form';
+
+export interface ClinicPin {
+  position: Position | null;
+  error: string | undefined;
+  /** The address's match, while the pin follows the address. */
+  followedMatch: GeocodeMatch | null;
+  /** The address's match, when the address was edited after the vet placed the pin. */
+  suggestedMatch: GeocodeMatch | null;
+  isAddressUnmatched: boolean;
+  placePin: (position: Position) => void;
+}
+
+/** The pin follows the typed address until the vet places it. After that, an edit never moves it by itself. */
+export function useClinicPin({ control, getValues }: VetProfileForm): ClinicPin {
+  const { field, fieldState } = useController({ control, name: 'position' });
+  const address = useDebouncedValue(useWatch({ control, name: 'address' }).trim());
+  const [addressAtPlacement, setAddressAtPlacement] = useState(field.value ? address : null);
+  const { data: match = null, isPending } = useGeocodeMatch(address);
+
+  const isPlaced = addressAtPlacement !== null;
+  const followedMatch = isPlaced ? null : match;
+
+  const followMatch = useEffectEvent(({ lat, lng }: Position) => field.onChange({ lat, lng }));
+  useEffect(() => {
+    if (followedMatch) followMatch(followedMatch);
+  }, [followedMatch]);
+
+  function placePin({ lat, lng }: Position): void {
+    setAddressAtPlacement(getValues('address').trim());
+    field.onChange({ lat, lng });
+  }
+
+  return {
+    position: field.value,
+    error: fieldState.error?.message,
+    followedMatch,
+    suggestedMatch: isPlaced && address !== addressAtPlacement ? match : null,
+    isAddressUnmatched: address !== '' && !isPending && match === null,
+    placePin,
+  };
+}

@@ -1,0 +1,98 @@
+import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OfflineBanner, QueryView } from '@/core/components';
+import { useAdapters } from '@/core/device/adapters';
+import { formatDistance } from '@/core/format';
+import { useNow } from '@/core/time';
+import { Button, colors, Column, Row, sizes, spacing, useScreenInsets } from '@/ui';
+
+import { VetCardSkeleton } from '../vet-card-skeleton';
+import { FilterChips, NameSearchField } from './filter-controls';
+import { NoVetsState } from './no-vets-state';
+import { RatingMarker } from './rating-marker';
+import { VetCard } from './vet-card';
+import type { SearchViewProps } from './vet-list';
+
+// Typical heights. Measured ones would move the map each time a card of another height is selected.
+const FILTERS_HEIGHT = 80;
+const CARD_HEIGHT = 150;
+
+export function VetMap({
+  query,
+  originState: { origin },
+  onChooseCity,
+  onShowList,
+  ...filterProps
+}: SearchViewProps & { onShowList: () => void }): ReactElement {
+  const { MarkerMap } = useAdapters();
+  const insets = useScreenInsets();
+  const now = useNow();
+  const [selectedVetId, setSelectedVetId] = useState<string | null>(null);
+
+  const vets = query.data ?? [];
+  const selectedVet = vets.find((vet) => vet.id === selectedVetId) ?? vets[0];
+  const markers = vets.map((vet) => ({
+    id: vet.id,
+    position: { lat: vet.lat, lng: vet.lng },
+    accessibilityLabel: `Show ${vet.name}, ${formatDistance(vet.distanceKm)} away`,
+    content: <RatingMarker average={vet.ratingAvg} isSelected={vet === selectedVet} />,
+    isSelected: vet === selectedVet,
+    onPress: () => setSelectedVetId(vet.id),
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <MarkerMap
+        accessibilityLabel="Map of vets"
+        markers={markers}
+        userPosition={origin?.position}
+        edgePadding={{
+          top: insets.top + FILTERS_HEIGHT,
+          bottom: insets.tabBar + CARD_HEIGHT,
+          left: 0,
+          right: 0,
+        }}
+        style={StyleSheet.absoluteFill}
+      />
+      <Column gap="md" style={[styles.overlay, styles.filters, { top: insets.top }]}>
+        <Row gap="sm">
+          <Column flex={1}>
+            <NameSearchField {...filterProps} variant="raised" />
+          </Column>
+          <Button label="List" icon={ListBulletsIcon} variant="outline" size="small" onPress={onShowList} />
+        </Row>
+        <FilterChips {...filterProps} />
+        <OfflineBanner query={query} />
+      </Column>
+      <Column gap="sm" padding="md" style={[styles.overlay, { bottom: insets.tabBar }]}>
+        {query.hasNextPage && (
+          <Button
+            label="Show more vets"
+            variant="outline"
+            size="small"
+            align="center"
+            isLoading={query.isFetchingNextPage}
+            onPress={query.fetchNextPage}
+          />
+        )}
+        <QueryView query={query} variant="compact" skeleton={<VetCardSkeleton count={1} />}>
+          {() =>
+            selectedVet ? (
+              <VetCard vet={selectedVet} now={now} />
+            ) : (
+              <NoVetsState {...filterProps} variant="compact" onChooseCity={onChooseCity} />
+            )
+          }
+        </QueryView>
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surfaceMuted },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  filters: { paddingHorizontal: sizes.pageMargin },
+});
