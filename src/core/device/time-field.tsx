@@ -15,6 +15,8 @@ export interface TimeFieldProps {
   onChange: (time: string) => void;
   /** When set, a field that has a value shows a clear button. */
   onClear?: () => void;
+  /** Hides the label and the icon, for fields that share a row. */
+  isCompact?: boolean;
   placeholder?: string;
   hint?: string;
   error?: string;
@@ -23,6 +25,7 @@ export interface TimeFieldProps {
 export function TimeField({
   value,
   onChange,
+  isCompact = false,
   placeholder = 'Choose a time',
   ...fieldProps
 }: TimeFieldProps): ReactElement {
@@ -33,7 +36,8 @@ export function TimeField({
     <>
       <PickerField
         {...fieldProps}
-        icon={ClockIcon}
+        isLabelHidden={isCompact}
+        icon={isCompact ? null : ClockIcon}
         placeholder={placeholder}
         value={value ? formatTimeOfDay(value) : null}
         onPress={() => setIsPickerOpen(true)}
