@@ -1,4 +1,4 @@
-// Mocks the native side of the packages that the native adapters use. Import it before the adapter under test.
+// Mocks the native side of the packages that the native adapters use. It must be the first import.
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
@@ -6,6 +6,8 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
+process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
 
 const expoModulesCore = jest.requireMock('expo-modules-core');
 const createModuleMock = expoModulesCore.requireNativeModule;

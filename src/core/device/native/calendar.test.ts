@@ -1,6 +1,6 @@
-import { Platform } from 'react-native';
-
 import { getNativeModule } from '@dev/testing/native-modules';
+
+import { Platform } from 'react-native';
 
 import { nativeCalendar } from './calendar';
 

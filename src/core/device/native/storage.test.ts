@@ -1,6 +1,6 @@
-import { Storage } from 'expo-sqlite/kv-store';
-
 import { getNativeModule } from '@dev/testing/native-modules';
+
+import { Storage } from 'expo-sqlite/kv-store';
 
 import { nativeKeyValueStore, nativeSecureStore } from './storage';
 
