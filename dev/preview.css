@@ -14,6 +14,11 @@ textarea {
   outline: none;
 }
 
+/* A browser scrolls an `overflow: hidden` container when a field gets the focus while its sheet slides in. */
+div[style*='overflow']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 .system-banner,
 .system-settings {
   box-sizing: border-box;
