@@ -1,4 +1,5 @@
 export { showFieldErrors } from './field-errors';
+export { FormDateField } from './form-date-field';
 export { FormTextField } from './form-text-field';
 export { createOptionalTextSchema, createRequiredTextSchema, optionalPhoneSchema } from './text-schemas';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';

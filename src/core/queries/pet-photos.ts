@@ -6,6 +6,8 @@ import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 export type PetPhoto = Schemas['PetPhoto'];
 
+export const MAX_PET_PHOTO_COUNT = 10;
+
 /** An owner's bookings show the pet's cover photo. */
 const COVER_PHOTO_KEYS = [queryKeys.pets, queryKeys.bookings];
 

@@ -1,0 +1,1 @@
+export { AddPetScreen as default } from '@/features/pets/details/add-pet-screen';

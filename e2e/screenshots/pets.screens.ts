@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+
+import { goOffline, pickDate, pickPhotos } from '../support';
+import { captureScreen, captureState, getDemoId } from './support';
+
+const BISCUIT_URL = `/pets/${getDemoId('biscuit')}`;
+const MISO_URL = `/pets/${getDemoId('miso')}`;
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+captureScreen('pet', { actor: 'owner', url: BISCUIT_URL, isScrollable: true });
+captureState('pet-without-photos', { actor: 'owner', url: MISO_URL });
+captureScreen('pet-without-records', {
+  actor: ({ actors }) => actors.signInAs('oliver@tailwell.test'),
+  url: `/pets/${getDemoId('sheldon')}`,
+  permissions: { photos: 'blocked' },
+  states: ['full'],
+});
+captureScreen('pet-long-names', {
+  actor: ({ actors }) => actors.signInAs('alexandria@tailwell.test'),
+  url: `/pets/${getDemoId('bartholomew')}`,
+  states: ['full'],
+});
+captureState('pet-delete', {
+  actor: 'owner',
+  url: MISO_URL,
+  prepare: async (page) => {
+    await pressButton(page, 'More options');
+    await page.getByRole('menuitem', { name: 'Delete pet' }).click();
+  },
+});
+
+captureScreen('add-pet', { actor: 'owner', url: '/pets/new', states: ['content', 'small', 'full'] });
+captureState('edit-pet-validation', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/edit`,
+  prepare: async (page) => {
+    await pickDate(page.getByRole('button', { name: /^Birth date/ }), '2027-04-06');
+    await pressButton(page, 'Save');
+  },
+});
+captureState('edit-pet-offline', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/edit`,
+  prepare: async (page) => {
+    await page.getByRole('textbox', { name: 'Name' }).waitFor();
+    await goOffline(page);
+    await pressButton(page, 'Save');
+  },
+});
+
+captureState('photo-viewer', {
+  actor: 'owner',
+  url: BISCUIT_URL,
+  prepare: (page) => pressButton(page, 'Photo 2'),
+});
+captureState('photo-upload-offline', {
+  actor: 'owner',
+  url: MISO_URL,
+  prepare: async (page) => {
+    await pressButton(page, 'Add photo');
+    await goOffline(page);
+    await pickPhotos(page.getByRole('menuitem', { name: 'Choose from library' }), 2);
+    await page.getByRole('button', { name: 'Retry upload' }).waitFor();
+  },
+});
+
+captureState('vaccination', {
+  actor: 'owner',
+  url: BISCUIT_URL,
+  prepare: (page) => pressButton(page, /^Leptospirosis Due/),
+});
+captureState('vaccination-book', {
+  actor: 'owner',
+  url: BISCUIT_URL,
+  prepare: (page) => pressButton(page, 'Book Leptospirosis'),
+});
+captureScreen('vaccination-form', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/vaccinations/new?name=Rabies`,
+  states: ['content', 'small'],
+  prepare: (page) => page.getByRole('radio', { name: '1 year' }).click(),
+});
+
+captureState('prescription', {
+  actor: 'owner',
+  url: BISCUIT_URL,
+  prepare: (page) => pressButton(page, /^Meloxicam.*Day 3/),
+});
+captureScreen('prescription-form', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/prescriptions/${getDemoId('biscuit-meloxicam')}`,
+  states: ['full'],
+});
+
+captureScreen('weights', { actor: 'owner', url: `${BISCUIT_URL}/weights` });
+captureState('weight-form', { actor: 'owner', url: `${BISCUIT_URL}/weights/new` });

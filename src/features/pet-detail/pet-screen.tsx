@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import { isUnavailableError } from '@/core/api';
+import { OfflineBanner, QueryView } from '@/core/components';
+import { MAX_PET_PHOTO_COUNT } from '@/core/queries/pet-photos';
+import { type PetRecord, usePetRecord } from '@/core/queries/pets';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefresh } from '@/core/queries/use-refresh';
+import { getCalendarDate, useNow } from '@/core/time';
+import { AllergyBanner } from '@/features/pets/allergy-banner';
+import { PetAttributes } from '@/features/pets/pet-attributes';
+import { PhotoSourceSheet } from '@/features/photos/photo-source-sheet';
+import { PetRemindersSection } from '@/features/reminders/pet-reminders-section';
+import { CardSkeleton, HeroScreen, Section, StackHeader, useSheetState } from '@/ui';
+
+import { PetHeading } from './pet-heading';
+import { PetHero } from './pet-hero';
+import { PetMenu } from './pet-menu';
+import { PhotoQueueStatus } from './photo-queue-status';
+import { PhotosSection } from './photos-section';
+import { PrescriptionsSection } from './prescriptions-section';
+import { usePhotoQueue } from './use-photo-queue';
+import { VaccinationsSection } from './vaccinations-section';
+import { WeightSection } from './weight-section';
+
+export function PetScreen({ petId }: { petId: string }): ReactElement {
+  const query = usePetRecord(petId);
+  const refresh = useRefresh(queryKeys.pets, queryKeys.reminders, queryKeys.recordAccess);
+  const photoQueue = usePhotoQueue(petId);
+  const photoSheet = useSheetState();
+
+  const record = isUnavailableError(query.error) ? undefined : query.data;
+  const remainingPhotoCount = record ? MAX_PET_PHOTO_COUNT - record.photos.length : 0;
+  const hasQueuedPhotos = photoQueue.queuedCount > 0;
+  const onAddPhoto = remainingPhotoCount > 0 && !hasQueuedPhotos ? photoSheet.open : undefined;
+
+  return (
+    <HeroScreen
+      hero={<PetHero pet={record?.pet} onAddPhoto={onAddPhoto} />}
+      header={
+        <StackHeader fallbackHref="/profile" isOverImage actions={record && <PetMenu record={record} />} />
+      }
+      banner={<OfflineBanner query={query} />}
+      footer={hasQueuedPhotos && <PhotoQueueStatus queue={photoQueue} />}
+      onRefresh={refresh}
+    >
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {(loadedRecord) => <PetSections record={loadedRecord} onAddPhoto={onAddPhoto} />}
+      </QueryView>
+      <PhotoSourceSheet
+        {...photoSheet.props}
+        selectionLimit={remainingPhotoCount}
+        onPick={photoQueue.addPhotos}
+      />
+    </HeroScreen>
+  );
+}
+
+function PetSections({ record, onAddPhoto }: { record: PetRecord; onAddPhoto?: () => void }): ReactElement {
+  const { pet } = record;
+  const today = getCalendarDate(useNow());
+  return (
+    <>
+      <PetHeading pet={pet} today={today} />
+      <AllergyBanner allergies={pet.allergies} />
+      <VaccinationsSection petId={pet.id} vaccinations={record.vaccinations} today={today} />
+      <PrescriptionsSection petId={pet.id} prescriptions={record.prescriptions} today={today} />
+      <WeightSection petId={pet.id} weights={record.weights} />
+      <PetRemindersSection petId={pet.id} />
+      <PhotosSection petId={pet.id} photos={record.photos} onAddPhoto={onAddPhoto} />
+      <Section title="Details">
+        <PetAttributes pet={pet} />
+      </Section>
+    </>
+  );
+}

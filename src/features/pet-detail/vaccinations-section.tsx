@@ -1,0 +1,90 @@
+import { SyringeIcon } from 'phosphor-react-native/src/icons/Syringe';
+import { type ReactElement, useState } from 'react';
+
+import { useDeleteVaccination, type Vaccination } from '@/core/queries/vaccinations';
+import { type CalendarDate, formatDate } from '@/core/time';
+import { DeleteSheet } from '@/features/pets/forms/delete-sheet';
+import { VaccinationList } from '@/features/pets/vaccinations/vaccination-list';
+
+import { BookVaccinationSheet } from './book-vaccination-sheet';
+import { EditDeleteButtons } from './edit-delete-buttons';
+import { RecordSection } from './record-section';
+import { SheetLink } from './sheet-link';
+
+interface VaccinationsSectionProps {
+  petId: string;
+  vaccinations: Vaccination[];
+  today: CalendarDate;
+}
+
+export function VaccinationsSection({ petId, vaccinations, today }: VaccinationsSectionProps): ReactElement {
+  const [vaccinationToBook, setVaccinationToBook] = useState<Vaccination | null>(null);
+  const [vaccinationToDelete, setVaccinationToDelete] = useState<Vaccination | null>(null);
+  const addPath = `/pets/${petId}/vaccinations/new`;
+
+  return (
+    <>
+      <RecordSection
+        title="Vaccinations"
+        addLabel="Add vaccination"
+        addHref={addPath}
+        isEmpty={vaccinations.length === 0}
+        emptyRow={{
+          icon: SyringeIcon,
+          title: 'No vaccinations yet',
+          subtitle: 'Get a reminder when the next is due',
+        }}
+      >
+        <VaccinationList
+          vaccinations={vaccinations}
+          today={today}
+          onBook={setVaccinationToBook}
+          renderActions={(vaccination, closeSheet) => (
+            <>
+              {!vaccination.isSuperseded && (
+                <SheetLink
+                  label="Record the next dose"
+                  href={{ pathname: addPath, params: { name: vaccination.name } }}
+                  onClose={closeSheet}
+                />
+              )}
+              <EditDeleteButtons
+                editHref={`/pets/${petId}/vaccinations/${vaccination.id}`}
+                onDelete={() => setVaccinationToDelete(vaccination)}
+                onClose={closeSheet}
+              />
+            </>
+          )}
+        />
+      </RecordSection>
+      {vaccinationToBook && (
+        <BookVaccinationSheet vaccination={vaccinationToBook} onClose={() => setVaccinationToBook(null)} />
+      )}
+      {vaccinationToDelete && (
+        <DeleteVaccinationSheet
+          vaccination={vaccinationToDelete}
+          onClose={() => setVaccinationToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface DeleteVaccinationSheetProps {
+  vaccination: Vaccination;
+  onClose: () => void;
+}
+
+function DeleteVaccinationSheet({ vaccination, onClose }: DeleteVaccinationSheetProps): ReactElement {
+  const deleteVaccination = useDeleteVaccination(vaccination);
+  return (
+    <DeleteSheet
+      title={`Delete ${vaccination.name}?`}
+      message={`The dose given on ${formatDate(vaccination.givenOn, 'long')} and any reminder for it will be removed.`}
+      confirmLabel="Delete vaccination"
+      successMessage="Vaccination deleted"
+      mutation={deleteVaccination}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { WriteErrorBanner } from '@/core/components';
+import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
+import { Button, FormScreen, goBack, StackHeader, useToast } from '@/ui';
+
+interface SaveMutation<Output> {
+  mutate: (values: Output, callbacks: { onSuccess: () => void; onError: (error: Error) => void }) => void;
+  error: Error | null;
+  isPending: boolean;
+  isSuccess: boolean;
+}
+
+interface RecordFormScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  parentHref: Href;
+  form: UseFormReturn<Values, unknown, Output>;
+  mutation: SaveMutation<NoInfer<Output>>;
+  successMessage: string;
+  children: ReactNode;
+}
+
+/** The frame of the pet, weight, vaccination and prescription forms. Save runs `mutation` and goes back. */
+export function RecordFormScreen<Values extends FieldValues, Output>({
+  title,
+  parentHref,
+  form,
+  mutation,
+  successMessage,
+  children,
+}: RecordFormScreenProps<Values, Output>): ReactElement {
+  const { isDirty } = useFormState({ control: form.control });
+  const { showToast } = useToast();
+
+  function saveValues(values: Output): void {
+    mutation.mutate(values, {
+      onSuccess: () => {
+        showToast({ message: successMessage });
+        goBack(parentHref);
+      },
+      onError: (error) => showFieldErrors(form, error),
+    });
+  }
+
+  // A date field takes no focus, so its error may be outside the visible part of the form.
+  function reportInvalidForm(): void {
+    showToast({ tone: 'error', message: 'Check the highlighted fields.' });
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader title={title} variant="close" fallbackHref={parentHref} />}
+      banner={<WriteErrorBanner error={mutation.error} />}
+      footer={
+        <Button
+          label="Save"
+          isLoading={mutation.isPending}
+          onPress={form.handleSubmit(saveValues, reportInvalidForm)}
+        />
+      }
+    >
+      {children}
+      <UnsavedChangesGuard hasChanges={isDirty} mutation={mutation} />
+    </FormScreen>
+  );
+}
