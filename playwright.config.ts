@@ -6,7 +6,7 @@ import { defineConfig } from '@playwright/test';
 import { DEFAULT_TIME_ZONE } from './e2e/support/defaults';
 import type { InitialData } from './e2e/support/test-server';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns undefined when PATH has no Chromium, which selects the browser of `npx playwright install`. */
 function findChromium(): string | undefined {
