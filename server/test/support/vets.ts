@@ -3,6 +3,8 @@ import { getSuccessBody } from './api-client.js';
 import { uploadTestImage } from './images.js';
 import type { TestServer } from './test-server.js';
 
+const KILOMETRES_PER_DEGREE_OF_LATITUDE = 111.32;
+
 export const BERLIN_CENTRE = { lat: 52.52, lng: 13.405 };
 
 export const VET_PROFILE_FIELDS = {
@@ -14,6 +16,11 @@ export const VET_PROFILE_FIELDS = {
   timeZone: 'Europe/Berlin',
   bio: 'Twelve years with dogs, cats and rabbits.',
 };
+
+/** Returns the position that is `distanceKm` north of BERLIN_CENTRE. */
+export function getPositionAtDistance(distanceKm: number) {
+  return { ...BERLIN_CENTRE, lat: BERLIN_CENTRE.lat + distanceKm / KILOMETRES_PER_DEGREE_OF_LATITUDE };
+}
 
 export function createVetWithoutProfile(server: TestServer) {
   return createTestAccount(server, { role: 'vet', name: 'Dr Amara Okafor' });

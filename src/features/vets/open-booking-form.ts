@@ -1,6 +1,11 @@
 import { router } from 'expo-router';
 
-/** `startsAt` and `petId` are preselected in the form. */
-export function openBookingForm(params: { vetId: string; startsAt?: string; petId?: string }): void {
+/** `startsAt`, `petId` and `reason` are preselected in the form. */
+export function openBookingForm(params: {
+  vetId: string;
+  startsAt?: string;
+  petId?: string;
+  reason?: string;
+}): void {
   router.push({ pathname: '/book/[vetId]', params });
 }

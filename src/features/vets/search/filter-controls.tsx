@@ -48,13 +48,6 @@ export function FilterChips({ filters, onFiltersChange }: FilterProps): ReactEle
         value={filters.radius}
         onChange={(radius) => onFiltersChange({ ...filters, radius })}
       />
-      <Chip
-        role="checkbox"
-        label="Soonest"
-        icon={ClockIcon}
-        isSelected={isSortedBySlot}
-        onPress={() => onFiltersChange({ ...filters, sort: isSortedBySlot ? undefined : 'earliestSlot' })}
-      />
       <FilterChip
         title="Specialty"
         options={SPECIALTY_OPTIONS}
@@ -66,6 +59,13 @@ export function FilterChips({ filters, onFiltersChange }: FilterProps): ReactEle
         options={RATING_OPTIONS}
         value={filters.minRating}
         onChange={(minRating) => onFiltersChange({ ...filters, minRating })}
+      />
+      <Chip
+        role="checkbox"
+        label="Soonest"
+        icon={ClockIcon}
+        isSelected={isSortedBySlot}
+        onPress={() => onFiltersChange({ ...filters, sort: isSortedBySlot ? undefined : 'earliestSlot' })}
       />
     </ChipRow>
   );

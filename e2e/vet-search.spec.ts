@@ -1,0 +1,49 @@
+import { expect, getPositionAtDistance, test } from './support';
+
+test('the nearest verified vet is listed first and a pending vet is absent', async ({ actors, openApp }) => {
+  await actors.createVerifiedVet({ name: 'Dr Tomas Lind', ...getPositionAtDistance(8) });
+  await actors.createVerifiedVet({ name: 'Dr Amara Okafor', ...getPositionAtDistance(2) });
+  await actors.createPendingVet({ name: 'Dr Sam Whitlock', ...getPositionAtDistance(1) });
+  const page = await openApp(await actors.createOwner({ city: 'Manchester, England' }));
+
+  await page.getByRole('tab', { name: 'Vets' }).click();
+
+  await expect(page.getByRole('button', { name: /^Dr / })).toHaveText([
+    /Dr Amara Okafor.* 2 km/,
+    /Dr Tomas Lind.* 8 km/,
+  ]);
+});
+
+test('Soonest selects the vet with the earliest free slot', async ({ actors, openApp }) => {
+  const nearVet = await actors.createVerifiedVet(getPositionAtDistance(2));
+  await nearVet.api.PUT('/me/blocked-dates/{date}', { params: { path: { date: '2027-04-05' } } });
+  await actors.createVerifiedVet({ name: 'Dr Tomas Lind', ...getPositionAtDistance(8) });
+  const page = await openApp(await actors.createOwner(), '/vets');
+  await page.getByRole('button', { name: 'Map' }).click();
+
+  await page.getByRole('checkbox', { name: 'Soonest' }).click();
+
+  await expect(page.getByRole('button', { name: /^Dr / })).toHaveText([/Dr Tomas Lind/]);
+});
+
+test('an owner who denied location finds vets around a chosen city', async ({ actors, openApp }) => {
+  await actors.createVerifiedVet({ name: 'Dr Helen Marsh', lat: 51.3878, lng: -2.3651 });
+  const page = await openApp(await actors.createOwner(), '/vets', { permissions: { location: 'denied' } });
+
+  await page.getByRole('button', { name: 'Choose a city' }).click();
+  await page.getByRole('searchbox', { name: 'Town or city' }).fill('bath');
+  await page.getByRole('button', { name: 'Bath, England' }).click();
+
+  await expect(page.getByRole('button', { name: /^Dr Helen Marsh/ })).toBeVisible();
+});
+
+test('a saved vet appears in My vets', async ({ actors, openApp }) => {
+  const vet = await actors.createVerifiedVet();
+  const page = await openApp(await actors.createOwner(), `/vets/${vet.id}`);
+
+  await page.getByRole('button', { name: 'Save Dr Amara Okafor' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'My vets', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Book with Dr Amara Okafor' })).toBeVisible();
+});

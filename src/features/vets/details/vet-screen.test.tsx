@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildVet } from '@dev/in-memory-api/routes/vets';
+import { buildOwnerAccount, buildVetAccount, createInMemoryApi, renderApp } from '@dev/testing';
+
+function openVet(vet, account = buildOwnerAccount()) {
+  const api = createInMemoryApi();
+  api.vets.push(vet);
+  return renderApp({ url: `/vets/${vet.id}`, api, account });
+}
+
+it('shows "New" for a vet without reviews', async () => {
+  await openVet(buildVet());
+
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+it('calls the clinic phone', async () => {
+  const { user, device } = await openVet(buildVet({ clinicPhone: '0117 496 0142' }));
+
+  await user.press(screen.getByRole('button', { name: 'Call' }));
+
+  expect(device.links.callPhoneNumber).toHaveBeenCalledWith('0117 496 0142');
+});
+
+it('opens directions to the pin', async () => {
+  const { user, device } = await openVet(buildVet({ lat: 51.46, lng: -2.6 }));
+
+  await user.press(screen.getByRole('button', { name: 'Directions' }));
+
+  expect(device.links.openDirections).toHaveBeenCalledWith({ lat: 51.46, lng: -2.6 });
+});
+
+it('reports a save that fails offline', async () => {
+  const { user, setOnline } = await openVet(buildVet());
+  await setOnline(false);
+
+  await user.press(screen.getByRole('button', { name: 'Save Dr Amara Okafor' }));
+
+  expect(await screen.findByText(/You're offline. Check your connection/)).toBeOnTheScreen();
+});
+
+it('offers neither Book nor Save to a vet', async () => {
+  await openVet(buildVet(), buildVetAccount());
+
+  expect(screen.getByRole('heading', { name: 'Dr Amara Okafor' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Book|Save)/ })).not.toBeOnTheScreen();
+});
+
+it('explains why an unverified vet has no Book button', async () => {
+  await openVet(buildVet({ isVerified: false }));
+
+  expect(screen.getByText(/takes no new bookings/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Book' })).not.toBeOnTheScreen();
+});

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildVet } from '@dev/in-memory-api/routes/vets';
+import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+
+function openSearch(vets) {
+  const api = createInMemoryApi();
+  api.vets.push(...vets);
+  return renderApp({ url: '/vets', api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
+}
+
+function buildSlot(startsAt) {
+  return { startsAt, endsAt: new Date(Date.parse(startsAt) + 30 * 60_000).toISOString() };
+}
+
+it('widens the radius from the empty state', async () => {
+  const { user } = await openSearch([buildVet({ distanceKm: 18 })]);
+
+  await user.press(screen.getByRole('button', { name: 'Search within 25 km' }));
+
+  expect(await screen.findByText('Dr Amara Okafor')).toBeOnTheScreen();
+});
+
+it('lists only vets of the chosen specialty', async () => {
+  const { user } = await openSearch([buildVet(), buildVet({ name: 'Dr Priya Nair', specialty: 'exotics' })]);
+
+  await user.press(screen.getByRole('button', { name: 'Specialty' }));
+  await user.press(screen.getByRole('radio', { name: 'Exotics' }));
+  await flushRequests();
+
+  expect(screen.getByText(/^Dr /)).toHaveTextContent('Dr Priya Nair');
+});
+
+it('clears a name that matches no vet', async () => {
+  const { user } = await openSearch([buildVet()]);
+  await user.paste(screen.getByLabelText('Vet or clinic name'), 'Dolittle');
+
+  await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+  expect(await screen.findByText('Dr Amara Okafor')).toBeOnTheScreen();
+});
+
+it('names the day of a slot that is later than the first day', async () => {
+  await openSearch([
+    buildVet({ nextSlots: [buildSlot('2027-01-12T16:30:00Z'), buildSlot('2027-01-13T09:00:00Z')] }),
+  ]);
+
+  expect(screen.getByRole('button', { name: /^Book Wed 13 Jan/ })).toHaveTextContent('Wed 13 09:00');
+});
+
+it("labels slot times when the clinic's zone differs from the phone's", async () => {
+  await openSearch([
+    buildVet({ timeZone: 'America/New_York', nextSlots: [buildSlot('2027-01-12T14:00:00Z')] }),
+  ]);
+
+  expect(screen.getByText('09:00')).toBeOnTheScreen();
+  expect(screen.getByText('New York time')).toBeOnTheScreen();
+});
+
+it('marks a vet with auto-accept as "Instant confirmation"', async () => {
+  await openSearch([buildVet({ isAutoAcceptEnabled: true })]);
+
+  expect(screen.getByText('Instant confirmation')).toBeOnTheScreen();
+});
+
+it('shows the card of the pressed map marker', async () => {
+  const { user } = await openSearch([buildVet(), buildVet({ name: 'Dr Priya Nair' })]);
+  await user.press(screen.getByRole('button', { name: 'Map' }));
+
+  await user.press(screen.getByRole('button', { name: /^Show Dr Priya Nair/ }));
+
+  expect(screen.getByText(/^Dr /)).toHaveTextContent('Dr Priya Nair');
+});
