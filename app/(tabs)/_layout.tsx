@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 
 import { TabNavigator } from '@/core/navigation/tab-navigator';
 import { usePetRecordPrefetch } from '@/core/queries/pets';
+import { useSchedule } from '@/core/queries/schedule';
 import { useAccount } from '@/core/session';
 import { useNotificationDelivery } from '@/features/notifications/use-notification-delivery';
 import { TimeZonePrompt } from '@/features/reminders/time-zone-prompt';
 
 export default function TabsLayout(): ReactElement {
   const { role } = useAccount();
+  const { data: schedule } = useSchedule();
   useNotificationDelivery();
   usePetRecordPrefetch();
   return (
     <>
-      <TabNavigator />
+      <TabNavigator badgeCounts={{ schedule: schedule?.requestCount }} />
       {role === 'owner' && <TimeZonePrompt />}
     </>
   );

@@ -1,9 +1,14 @@
 import type { Router } from '../route-types';
 import { registerAccountRoutes } from './accounts';
 import { registerAuthRoutes } from './auth';
+import { registerBookingRoutes } from './bookings';
 import { registerCityRoutes } from './cities';
+import { registerDoseRoutes } from './doses';
+import { registerNotificationRoutes } from './notifications';
 import { registerPetRecordRoutes } from './pet-records';
 import { registerPetRoutes } from './pets';
+import { registerReminderRoutes } from './reminders';
+import { registerSlotRoutes } from './slots';
 import { registerUploadRoutes } from './uploads';
 import { registerVetProfileRoutes } from './vet-profiles';
 import { registerVetRoutes } from './vets';
@@ -18,14 +23,24 @@ export function registerRoutes(router: Router) {
   const uploads = registerUploadRoutes(router);
   const vetProfiles = registerVetProfileRoutes(router);
   const vets = registerVetRoutes(router);
+  const slots = registerSlotRoutes(router);
+  const bookings = registerBookingRoutes(router, slots);
   const pets = registerPetRoutes(router);
   const petRecords = registerPetRecordRoutes(router, pets);
+  const reminders = registerReminderRoutes(router);
+  const doseLogs = registerDoseRoutes(router);
+  const notifications = registerNotificationRoutes(router, reminders);
 
   return {
     accounts,
     auth,
+    bookings,
+    doseLogs,
+    notifications,
     pets,
     petRecords,
+    reminders,
+    slots,
     uploads,
     vetProfiles,
     vets,

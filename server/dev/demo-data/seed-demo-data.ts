@@ -3,9 +3,12 @@ import { Clock } from '../../src/platform/clock.js';
 import { Database } from '../../src/platform/database/database.js';
 import { seedAccounts } from './accounts.js';
 import { seedAvailability } from './availability.js';
+import { seedBookings } from './bookings.js';
 import { DemoSeeder } from './demo-seeder.js';
 import { seedHealthRecords } from './health-records.js';
+import { seedOtherOwners } from './other-owners.js';
 import { seedPets } from './pets.js';
+import { seedReminders } from './reminders.js';
 import { seedVets } from './vets.js';
 
 /** Fills a database that has no account, in one transaction. Dates are relative to the app's clock. */
@@ -21,5 +24,8 @@ export function seedDemoData(app: INestApplicationContext): Promise<void> {
     await seedAvailability(seeder);
     await seedPets(seeder);
     await seedHealthRecords(seeder);
+    await seedOtherOwners(seeder);
+    await seedBookings(seeder);
+    await seedReminders(seeder);
   });
 }

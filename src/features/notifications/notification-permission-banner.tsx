@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
+import type { ReactElement } from 'react';
+
+import { useErrorToast } from '@/core/components';
+import { usePermission } from '@/core/device/use-permission';
+import { useAccount } from '@/core/session';
+import { type Action, Banner } from '@/ui';
+
+interface NotificationPermissionBannerProps {
+  /** One sentence that says what the notifications are for. */
+  reason: string;
+}
+
+/** Offers the next step towards receiving notifications. Renders nothing once they can arrive. */
+export function NotificationPermissionBanner({
+  reason,
+}: NotificationPermissionBannerProps): ReactElement | null {
+  const { status, requestPermission, openSettings } = usePermission('notifications');
+  const { pushEnabled } = useAccount();
+  const showError = useErrorToast();
+  const requestAction = {
+    label: 'Turn on notifications',
+    onPress: () => void requestPermission().catch(showError),
+  };
+  const systemSettingsAction = {
+    label: 'Open settings',
+    onPress: () => void openSettings().catch(showError),
+  };
+  const appSettingsAction = { label: 'Open settings', onPress: () => router.push('/settings') };
+
+  switch (status) {
+    case undefined:
+      return null;
+    case 'undetermined':
+      return <Banner tone="info" icon={BellIcon} message={reason} action={requestAction} />;
+    case 'denied':
+      return <NotificationsOffBanner message={reason} action={requestAction} />;
+    case 'blocked':
+      return <NotificationsOffBanner message={reason} action={systemSettingsAction} />;
+    case 'granted':
+      return pushEnabled ? null : <NotificationsOffBanner message={reason} action={appSettingsAction} />;
+  }
+}
+
+function NotificationsOffBanner(props: { message: string; action: Action }): ReactElement {
+  return <Banner tone="warning" icon={BellSlashIcon} lead="Notifications are off." {...props} />;
+}

@@ -1,0 +1,26 @@
+import type { Dose, DoseLog } from '@/core/queries/doses';
+import { formatDate } from '@/core/time';
+import type { ColorName, Tone } from '@/ui';
+
+export const DOSE_STATUSES: Record<Dose['status'], { label: string; tone: Tone; color: ColorName }> = {
+  upcoming: { label: 'Upcoming', tone: 'neutral', color: 'textMuted' },
+  due: { label: 'Due now', tone: 'warning', color: 'warning' },
+  missed: { label: 'Missed', tone: 'danger', color: 'danger' },
+  given: { label: 'Given', tone: 'primary', color: 'primary' },
+  skipped: { label: 'Skipped', tone: 'neutral', color: 'textMuted' },
+};
+
+export function formatCourseTitle({ drug, dose }: DoseLog): string {
+  return `${drug}, ${dose}`;
+}
+
+export function formatCourseDates({ startOn, endOn }: DoseLog): string {
+  return endOn ? `${formatDate(startOn, 'dayMonth')} to ${formatDate(endOn)}` : `From ${formatDate(startOn)}`;
+}
+
+export function countPastDoses({ doses }: DoseLog): { label: string; count: number }[] {
+  return (['given', 'skipped', 'missed'] as const).map((status) => ({
+    label: DOSE_STATUSES[status].label,
+    count: doses.filter((dose) => dose.status === status).length,
+  }));
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { QueryView } from '@/core/components';
+import { type Reminder, useReminders } from '@/core/queries/reminders';
+import { DetailSkeleton, EmptyState, Screen, StackHeader } from '@/ui';
+
+interface ReminderLoaderProps {
+  reminderId: string;
+  children: (reminder: Reminder) => ReactElement;
+}
+
+/** Renders the screen of one reminder, or its loading, error or not-found state. */
+export function ReminderLoader({ reminderId, children }: ReminderLoaderProps): ReactElement {
+  const query = useReminders();
+  const reminder = query.data?.find(({ id }) => id === reminderId);
+  if (reminder) return children(reminder);
+
+  return (
+    <Screen header={<StackHeader title="Reminder" fallbackHref="/reminders" />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {() => (
+          <EmptyState
+            artwork="reminders"
+            title="Reminder not found"
+            message="It may have been deleted."
+            action={{ label: 'See all reminders', onPress: () => router.replace('/reminders') }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner } from '@/core/components';
+import { type Reminder, useReminders } from '@/core/queries/reminders';
+import { useNow } from '@/core/time';
+import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
+import { Button, IconButton, Screen, StackHeader } from '@/ui';
+
+import { DeleteReminderButton } from './delete-reminder-button';
+import { ReminderDetailRows } from './reminder-detail-rows';
+import { ReminderLoader } from './reminder-loader';
+import { ReminderSummaryCard } from './reminder-summary-card';
+import { isReminderDue } from './reminder-timing';
+import { useReminderCompletion } from './use-reminder-completion';
+
+export function ReminderScreen({ reminderId }: { reminderId: string }): ReactElement {
+  useMarkSubjectRead(reminderId);
+  return (
+    <ReminderLoader reminderId={reminderId}>
+      {(reminder) => <ReminderDetail reminder={reminder} />}
+    </ReminderLoader>
+  );
+}
+
+function ReminderDetail({ reminder }: { reminder: Reminder }): ReactElement {
+  const query = useReminders();
+  const now = useNow();
+  const completion = useReminderCompletion();
+  const isDue = isReminderDue(reminder, now);
+
+  const editButton = (
+    <IconButton
+      icon={PencilSimpleIcon}
+      label="Edit reminder"
+      onPress={() => router.push(`/reminders/${reminder.id}/edit`)}
+    />
+  );
+  const completeButton = (
+    <Button
+      label={isDue ? 'Mark as done' : 'Mark as done early'}
+      icon={CheckIcon}
+      variant={isDue ? 'primary' : 'soft'}
+      isLoading={completion.pendingId === reminder.id}
+      onPress={() => completion.completeOccurrence(reminder)}
+    />
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title="Reminder" fallbackHref="/reminders" actions={editButton} />}
+      banner={<OfflineBanner query={query} />}
+      footer={reminder.status === 'active' && completeButton}
+      onRefresh={query.refetch}
+    >
+      <ReminderSummaryCard reminder={reminder} now={now} />
+      <ReminderDetailRows reminder={reminder} now={now} />
+      <DeleteReminderButton reminder={reminder} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { focusManager } from '@tanstack/react-query';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { z } from 'zod';
+
+import { getErrorMessage } from '@/core/api';
+import { useChangeReminderTimeZone, useReminderTimeZones } from '@/core/queries/reminders';
+import { useStoredValue } from '@/core/storage/use-stored-value';
+import { formatTime, formatTimeZoneLabel, getDeviceTimeZone, useNow } from '@/core/time';
+import { ConfirmSheet, useToast } from '@/ui';
+
+const timeZoneSchema = z.string();
+
+/** Asks, once for each zone that the phone moves to, whether reminders keep their zone or follow the phone. */
+export function TimeZonePrompt(): ReactElement | null {
+  const deviceTimeZone = useSyncExternalStore(focusManager.subscribe, getDeviceTimeZone);
+  const storedTimeZone = useStoredValue('answeredTimeZone', timeZoneSchema);
+  const [answeredTimeZone, setAnsweredTimeZone] = useState(storedTimeZone.readValue);
+  const { data: reminderTimeZones = [] } = useReminderTimeZones();
+  const change = useChangeReminderTimeZone();
+  const { showToast } = useToast();
+  const now = useNow();
+
+  const homeTimeZone = reminderTimeZones.find((timeZone) => formatTimeZoneLabel(now, timeZone) !== null);
+  if (homeTimeZone === undefined) return null;
+  const homeTimeLabel = formatTimeZoneLabel(now, homeTimeZone);
+
+  function closePrompt(): void {
+    storedTimeZone.writeValue(deviceTimeZone);
+    setAnsweredTimeZone(deviceTimeZone);
+  }
+
+  function followDeviceTimeZone(): void {
+    change.mutate(deviceTimeZone, {
+      onSuccess: () => {
+        closePrompt();
+        showToast({ message: 'Reminders now use local time' });
+      },
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={answeredTimeZone !== deviceTimeZone}
+      onClose={closePrompt}
+      title="You're in a new time zone"
+      message={`It's ${formatTime(now)} here and ${formatTime(now, homeTimeZone)} ${homeTimeLabel}. Which should your reminders and doses follow?`}
+      confirmLabel="Use local time"
+      cancelLabel={`Keep ${homeTimeLabel}`}
+      isLoading={change.isPending}
+      errorMessage={change.error && getErrorMessage(change.error)}
+      onConfirm={followDeviceTimeZone}
+    />
+  );
+}
