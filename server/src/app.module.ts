@@ -8,6 +8,7 @@ import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { AccountsModule } from './modules/accounts/accounts.module.js';
 import { AuthModule } from './modules/auth/auth.module.js';
 import { AvailabilityModule } from './modules/availability/availability.module.js';
+import { BookingsModule } from './modules/bookings/bookings.module.js';
 import { DeletionModule } from './modules/deletion/deletion.module.js';
 import { GeocodingModule } from './modules/geocoding/geocoding.module.js';
 import { HealthRecordsModule } from './modules/health-records/health-records.module.js';
@@ -20,6 +21,7 @@ import { NotificationScheduleModule } from './modules/notification-schedule/noti
 import { NotificationsModule } from './modules/notifications/notifications.module.js';
 import { RealtimeModule } from './modules/realtime/realtime.module.js';
 import { RemindersModule } from './modules/reminders/reminders.module.js';
+import { ScheduleModule } from './modules/schedule/schedule.module.js';
 import { SessionsModule } from './modules/sessions/sessions.module.js';
 import { VetSearchModule } from './modules/vet-search/vet-search.module.js';
 import { VetsModule } from './modules/vets/vets.module.js';
@@ -33,6 +35,7 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
     AccountsModule,
     AuthModule,
     AvailabilityModule,
+    BookingsModule,
     DeletionModule,
     GeocodingModule,
     HealthModule,
@@ -45,6 +48,7 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
     PetsModule,
     RealtimeModule,
     RemindersModule,
+    ScheduleModule,
     SessionsModule,
     VetSearchModule,
     VetsModule,

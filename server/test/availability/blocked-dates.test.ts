@@ -56,6 +56,23 @@ describe('DELETE /me/blocked-dates/{date}', () => {
 
     expect(await listSlotStarts(vet, TUESDAY)).toHaveLength(16);
   });
+
+  it('keeps the other days of a longer period', async () => {
+    const vet = await createBookableVet(server);
+    await vet.post('/me/blocked-periods', {
+      startDate: TUESDAY,
+      start: '13:00',
+      endDate: '2027-04-09',
+      end: '24:00',
+    });
+
+    await vet.delete('/me/blocked-dates/2027-04-07');
+
+    expect((await vet.get('/me/blocked-periods')).body.items).toMatchObject([
+      { startDate: TUESDAY, start: '13:00', endDate: TUESDAY, end: '24:00' },
+      { startDate: '2027-04-08', start: '00:00', endDate: '2027-04-09', end: '24:00' },
+    ]);
+  });
 });
 
 describe('GET /me/blocked-periods', () => {
