@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen, TabHeader } from '@/ui';
-
-export default function ScheduleRoute(): ReactElement {
-  return (
-    <Screen isTab header={<TabHeader title="Schedule" />}>
-      {null}
-    </Screen>
-  );
-}
+export { ScheduleScreen as default } from '@/features/schedule/schedule-screen';

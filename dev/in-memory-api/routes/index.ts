@@ -1,6 +1,7 @@
 import type { Router } from '../route-types';
 import { registerAccountRoutes } from './accounts';
 import { registerAuthRoutes } from './auth';
+import { registerAvailabilityRoutes } from './availability';
 import { registerBookingRoutes } from './bookings';
 import { registerCityRoutes } from './cities';
 import { registerDoseRoutes } from './doses';
@@ -8,6 +9,7 @@ import { registerNotificationRoutes } from './notifications';
 import { registerPetRecordRoutes } from './pet-records';
 import { registerPetRoutes } from './pets';
 import { registerReminderRoutes } from './reminders';
+import { registerScheduleRoutes } from './schedule';
 import { registerSlotRoutes } from './slots';
 import { registerUploadRoutes } from './uploads';
 import { registerVetProfileRoutes } from './vet-profiles';
@@ -25,6 +27,8 @@ export function registerRoutes(router: Router) {
   const vets = registerVetRoutes(router);
   const slots = registerSlotRoutes(router);
   const bookings = registerBookingRoutes(router, slots);
+  const availability = registerAvailabilityRoutes(router);
+  const schedule = registerScheduleRoutes(router, availability, bookings);
   const pets = registerPetRoutes(router);
   const petRecords = registerPetRecordRoutes(router, pets);
   const reminders = registerReminderRoutes(router);
@@ -34,12 +38,14 @@ export function registerRoutes(router: Router) {
   return {
     accounts,
     auth,
+    availability,
     bookings,
     doseLogs,
     notifications,
     pets,
     petRecords,
     reminders,
+    schedule,
     slots,
     uploads,
     vetProfiles,

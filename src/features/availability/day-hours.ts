@@ -1,7 +1,7 @@
 import { limits } from '@/core/api';
 import type { AvailabilityRule } from '@/core/queries/availability';
 
-import { formatTimeRange, getDurationMinutes, type TimeRange } from './time-range';
+import { formatTimeRange, getDurationMinutes, REVERSED_RANGE_MESSAGE, type TimeRange } from './time-range';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_RANGE_COUNT = limits.ReplaceAvailabilityRequest.rules / WEEKDAYS.length;
@@ -17,8 +17,9 @@ export const DEFAULT_DAY_HOURS: DayHours = { ranges: [{ start: '09:00', end: '17
 /** Returns null when the vet is closed on `weekday`. */
 export function findDayHours(rules: AvailabilityRule[], weekday: number): DayHours | null {
   const dayRules = rules.filter((rule) => rule.weekday === weekday);
-  if (dayRules.length === 0) return null;
-  return { ranges: dayRules.map(({ start, end }) => ({ start, end })), slotMinutes: dayRules[0].slotMinutes };
+  const slotMinutes = dayRules[0]?.slotMinutes;
+  if (slotMinutes === undefined) return null;
+  return { ranges: dayRules.map(({ start, end }) => ({ start, end })), slotMinutes };
 }
 
 /** A closed weekday starts with the hours of the first open one. */
@@ -48,7 +49,7 @@ export function countSlots({ ranges, slotMinutes }: DayHours): number {
 /** Returns the error text of each range, or undefined for a valid one. */
 export function listRangeErrors({ ranges, slotMinutes }: DayHours): (string | undefined)[] {
   return ranges.map((range, rangeIndex) => {
-    if (range.end <= range.start) return 'The end must be after the start.';
+    if (range.end <= range.start) return REVERSED_RANGE_MESSAGE;
     if (getDurationMinutes(range) < slotMinutes)
       return `This is too short for a ${slotMinutes}-minute visit.`;
     const overlappingRange = ranges

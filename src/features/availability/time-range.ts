@@ -2,6 +2,7 @@ import { formatTimeOfDay } from '@/core/time';
 
 export const DAY_START = '00:00';
 export const DAY_END = '24:00';
+export const REVERSED_RANGE_MESSAGE = 'The end must be after the start.';
 
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
@@ -30,8 +31,7 @@ export function createNextRange(ranges: TimeRange[]): TimeRange {
 }
 
 function convertToMinutes(time: string): number {
-  const [hour, minute] = time.split(':').map(Number);
-  return hour * HOUR_MINUTES + minute;
+  return Number(time.slice(0, 2)) * HOUR_MINUTES + Number(time.slice(3));
 }
 
 function convertToTime(minuteOfDay: number): string {

@@ -62,8 +62,8 @@ function DefaultHoursCard({ onApply }: { onApply: () => void }): ReactElement {
           Start with a standard week
         </AppText>
         <AppText variant="bodySmall" color="textMuted">
-          Monday to Friday, {formatTimeRange(ranges[0])}, in {slotMinutes}-minute visits. Or switch on the
-          days you work below.
+          Monday to Friday, {ranges.map(formatTimeRange).join(', ')}, in {slotMinutes}-minute visits. Or
+          switch on the days you work below.
         </AppText>
       </Column>
       <Button label="Use standard hours" size="small" onPress={onApply} />

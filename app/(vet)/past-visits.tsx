@@ -1,0 +1,1 @@
+export { PastBookingsScreen as default } from '@/features/schedule/past-bookings-screen';

@@ -1,0 +1,1 @@
+export { BlockedPeriodsScreen as default } from '@/features/schedule/blocked-periods/blocked-periods-screen';

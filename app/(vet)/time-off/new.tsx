@@ -1,0 +1,1 @@
+export { NewBlockedPeriodScreen as default } from '@/features/schedule/blocked-periods/new-blocked-period-screen';

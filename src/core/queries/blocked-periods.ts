@@ -1,0 +1,49 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { readData, type Schemas } from '@/core/api';
+import { useApi } from '@/core/services';
+
+import { queryKeys } from './query-keys';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+export type BlockedPeriod = Schemas['BlockedPeriod'];
+export type LocalPeriod = Omit<BlockedPeriod, 'id'>;
+export type AffectedBookings = Schemas['AffectedBookings'];
+
+const BLOCKED_PERIODS_KEY = [...queryKeys.availability, 'blockedPeriods'];
+
+export function useBlockedPeriods(): UseQueryResult<BlockedPeriod[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: BLOCKED_PERIODS_KEY,
+    queryFn: async () => (await readData(api.GET('/me/blocked-periods'))).items,
+    meta: { isPersisted: true },
+  });
+}
+
+export function useAffectedBookings(period: LocalPeriod | undefined): UseQueryResult<AffectedBookings> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...queryKeys.bookings, 'affected', period],
+    queryFn: period
+      ? () => readData(api.GET('/me/schedule/affected-bookings', { params: { query: period } }))
+      : skipToken,
+  });
+}
+
+export function useCreateBlockedPeriod(): ApiMutation<BlockedPeriod, Schemas['CreateBlockedPeriodRequest']> {
+  const api = useApi();
+  return useApiMutation({
+    mutationFn: (body, clientId) =>
+      readData(api.POST('/me/blocked-periods', { body: { ...body, id: clientId } })),
+    invalidatedKeys: [BLOCKED_PERIODS_KEY, queryKeys.bookings, queryKeys.vets],
+  });
+}
+
+export function useDeleteBlockedPeriod(): ApiMutation<unknown, string> {
+  const api = useApi();
+  return useApiMutation({
+    mutationFn: (id) => api.DELETE('/me/blocked-periods/{id}', { params: { path: { id } } }),
+    invalidatedKeys: [BLOCKED_PERIODS_KEY, queryKeys.bookings, queryKeys.vets],
+  });
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner, QueryView } from '@/core/components';
+import { type BlockedPeriod, useBlockedPeriods } from '@/core/queries/blocked-periods';
+import { AppText, Button, EmptyState, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
+
+import { ConflictsSection } from '../conflicts-section';
+import { BlockedPeriodRow } from './blocked-period-row';
+
+export function BlockedPeriodsScreen(): ReactElement {
+  const periodsQuery = useBlockedPeriods();
+  return (
+    <Screen
+      header={<StackHeader title="Time off" fallbackHref="/schedule" />}
+      banner={<OfflineBanner query={periodsQuery} />}
+      footer={<Button label="Add time off" icon={PlusIcon} onPress={() => router.push('/time-off/new')} />}
+      onRefresh={periodsQuery.refetch}
+    >
+      <QueryView query={periodsQuery} skeleton={<ListSkeleton count={2} />}>
+        {(periods) => <BlockedPeriodList periods={periods} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function BlockedPeriodList({ periods }: { periods: BlockedPeriod[] }): ReactElement {
+  if (periods.length === 0) {
+    return (
+      <EmptyState
+        artwork="bookings"
+        title="No time off planned"
+        message="Block a holiday, a day or a few hours, and owners won't be able to book it."
+      />
+    );
+  }
+
+  return (
+    <>
+      <AppText color="textMuted">Owners see no slots during these times.</AppText>
+      <RowGroup>
+        {periods.map((period) => (
+          <BlockedPeriodRow key={period.id} period={period} />
+        ))}
+      </RowGroup>
+      <ConflictsSection />
+    </>
+  );
+}

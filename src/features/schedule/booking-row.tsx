@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Booking } from '@/core/queries/bookings';
+import { formatRelativeDateTime } from '@/core/time';
+import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
+import { ListRow, PetAvatar } from '@/ui';
+
+import { openBooking } from './open-booking';
+
+interface BookingRowProps {
+  booking: Booking;
+  now: Date;
+  badge?: ReactNode;
+}
+
+export function BookingRow({ booking, now, badge }: BookingRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<PetAvatar species={booking.pet?.species ?? 'other'} />}
+      title={getPetName(booking)}
+      subtitle={`${formatRelativeDateTime(booking.startsAt, now, booking.timeZone)}\n${getOwnerName(booking)}`}
+      subtitleLineCount={2}
+      badge={badge}
+      onPress={() => openBooking(booking.id)}
+    />
+  );
+}

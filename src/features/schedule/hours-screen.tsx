@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner, QueryView } from '@/core/components';
+import { useAvailabilityRules } from '@/core/queries/availability';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefresh } from '@/core/queries/use-refresh';
+import { WeeklyHoursEditor } from '@/features/availability/weekly-hours-editor';
+import { AutoAcceptRow } from '@/features/vet-account/auto-accept-row';
+import { ListRow, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
+
+import { ClinicTimeZoneLabel } from './clinic-time-zone-label';
+import { ConflictsSection } from './conflicts-section';
+
+export function HoursScreen(): ReactElement {
+  const rulesQuery = useAvailabilityRules();
+  const refreshScreen = useRefresh(queryKeys.availability, queryKeys.bookings, queryKeys.vetProfile);
+
+  return (
+    <Screen
+      header={<StackHeader title="Weekly hours" fallbackHref="/schedule" />}
+      banner={<OfflineBanner query={rulesQuery} />}
+      onRefresh={refreshScreen}
+    >
+      <QueryView query={rulesQuery} skeleton={<ListSkeleton count={7} />}>
+        {(rules) => (
+          <>
+            <ConflictsSection />
+            <ClinicTimeZoneLabel />
+            <WeeklyHoursEditor savedRules={rules} />
+            <RowGroup>
+              <AutoAcceptRow />
+              <ListRow
+                icon={CalendarXIcon}
+                title="Time off"
+                subtitle="Block days or part of a day"
+                onPress={() => router.push('/time-off')}
+              />
+            </RowGroup>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

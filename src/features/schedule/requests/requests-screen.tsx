@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react';
+
+import { PagedListScreen } from '@/core/components';
+import { type Booking, useBookingRequests } from '@/core/queries/bookings';
+import { useNow } from '@/core/time';
+import { DeclineSheet } from '@/features/bookings/decline-sheet';
+import { EmptyState, goBack, StackHeader } from '@/ui';
+
+import { RequestCard } from './request-card';
+
+export function RequestsScreen(): ReactElement {
+  const requestsQuery = useBookingRequests();
+  const now = useNow();
+  const [bookingToDecline, setBookingToDecline] = useState<Booking | null>(null);
+
+  return (
+    <>
+      <PagedListScreen
+        query={requestsQuery}
+        header={<StackHeader title="Requests" fallbackHref="/schedule" />}
+        renderItem={(booking) => <RequestCard booking={booking} now={now} onDecline={setBookingToDecline} />}
+        getItemKey={(booking) => booking.id}
+        empty={
+          <EmptyState
+            artwork="bookings"
+            title="No requests waiting"
+            message="New booking requests appear here for you to accept or decline."
+            action={{ label: 'Back to schedule', onPress: () => goBack('/schedule') }}
+          />
+        }
+      />
+      {bookingToDecline && (
+        <DeclineSheet isOpen booking={bookingToDecline} onClose={() => setBookingToDecline(null)} />
+      )}
+    </>
+  );
+}

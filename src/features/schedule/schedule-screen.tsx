@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner, QueryView } from '@/core/components';
+import { queryKeys } from '@/core/queries/query-keys';
+import { type Schedule, useSchedule } from '@/core/queries/schedule';
+import { useRefresh } from '@/core/queries/use-refresh';
+import { useNow } from '@/core/time';
+import { VetStatusCard } from '@/features/vet-account/vet-status-card';
+import { EmptyState, ListRow, RowGroup, Screen } from '@/ui';
+
+import { AgendaSection } from './agenda/agenda-section';
+import { RequestsSection } from './requests/requests-section';
+import { ScheduleHeader } from './schedule-header';
+import { ScheduleSkeleton } from './schedule-skeleton';
+import { UnclosedBookingsSection } from './unclosed-bookings-section';
+
+export function ScheduleScreen(): ReactElement {
+  const scheduleQuery = useSchedule();
+  const now = useNow();
+  const refreshScreen = useRefresh(
+    queryKeys.account,
+    queryKeys.availability,
+    queryKeys.bookings,
+    queryKeys.notifications,
+  );
+
+  return (
+    <Screen
+      isTab
+      header={<ScheduleHeader schedule={scheduleQuery.data} now={now} />}
+      banner={<OfflineBanner query={scheduleQuery} />}
+      onRefresh={refreshScreen}
+    >
+      <VetStatusCard />
+      <QueryView query={scheduleQuery} skeleton={<ScheduleSkeleton />}>
+        {(schedule) => <ScheduleSections schedule={schedule} now={now} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ScheduleSections({ schedule, now }: { schedule: Schedule; now: Date }): ReactElement {
+  const hasAgenda = schedule.hasRules || schedule.days.some((day) => day.bookingCount > 0);
+  return (
+    <>
+      {!schedule.hasRules && (
+        <EmptyState
+          variant="card"
+          artwork="bookings"
+          title="Set your weekly hours"
+          message="Owners can only book the times that you offer."
+          action={{ label: 'Set hours', onPress: () => router.push('/hours') }}
+        />
+      )}
+      {schedule.requestCount > 0 && <RequestsSection requestCount={schedule.requestCount} now={now} />}
+      {hasAgenda && <AgendaSection schedule={schedule} now={now} />}
+      {schedule.unclosedCount > 0 && (
+        <UnclosedBookingsSection unclosedCount={schedule.unclosedCount} now={now} />
+      )}
+      <RowGroup>
+        <ListRow
+          icon={ClockCounterClockwiseIcon}
+          title="Past visits"
+          onPress={() => router.push('/past-visits')}
+        />
+      </RowGroup>
+    </>
+  );
+}
