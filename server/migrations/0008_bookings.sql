@@ -18,6 +18,11 @@ CREATE TABLE bookings (
   cancelled_by text CHECK (cancelled_by IN ('owner', 'vet', 'moderator')),
   cancellation_reason text,
   completed_at timestamptz(3),
+  -- When the booking was declined, cancelled, completed or marked as a no-show.
+  closed_at timestamptz(3),
+  -- The vet can read the pet's record before this instant. Null means no access.
+  record_access_ends_at timestamptz(3),
+  next_reminder_at timestamptz(3),
   rescheduled_from_id uuid UNIQUE REFERENCES bookings ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL,
   CHECK ((status = 'completed') = (completed_at IS NOT NULL)),
@@ -32,3 +37,4 @@ CREATE INDEX bookings_by_owner ON bookings (owner_id, starts_at, id);
 CREATE INDEX bookings_by_vet ON bookings (vet_id, starts_at, id);
 CREATE INDEX bookings_by_pet ON bookings (pet_id);
 CREATE INDEX bookings_by_expiry ON bookings (expires_at) WHERE status = 'requested';
+CREATE INDEX bookings_by_next_reminder ON bookings (next_reminder_at) WHERE next_reminder_at IS NOT NULL;

@@ -40,6 +40,15 @@ const HTTP_STATUS_BY_ERROR_CODE = {
   blocked_period_limit_reached: 409,
   affected_bookings_changed: 409,
 
+  // Bookings
+  slot_taken: 409,
+  booking_limit_reached: 409,
+  pet_already_booked: 409,
+  booking_expired: 409,
+  booking_not_started: 409,
+  cancellation_cutoff_passed: 409,
+  invalid_transition: 409,
+
   // Reminders
   reminder_limit_reached: 409,
 } as const;

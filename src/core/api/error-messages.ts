@@ -16,7 +16,7 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   service_unavailable: 'Tailwell is unavailable right now. Try again in a few minutes.',
 
   // Sign-in and access
-  code_incorrect: "That code isn't right. Check the latest email and try again.",
+  code_incorrect: "That code isn't right. Check your latest email.",
   code_expired: 'That code has expired. Send a new one to continue.',
   code_attempts_exceeded: 'Too many wrong attempts. Send a new code to continue.',
   account_required: 'Finish setting up your account first.',
@@ -40,6 +40,15 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   // Availability
   blocked_period_limit_reached: 'You can plan up to 100 periods of time off. Remove one to add another.',
   affected_bookings_changed: 'Someone has just booked in this time. Check the list and confirm again.',
+
+  // Bookings
+  slot_taken: 'Slot just taken. Choose another time.',
+  booking_limit_reached: 'You can have 3 open bookings at a time. Cancel one, or book again after a visit.',
+  pet_already_booked: 'This pet already has a visit at that time. Choose another time.',
+  booking_expired: 'This request expired before it was answered.',
+  booking_not_started: 'You can close this visit once it has started.',
+  cancellation_cutoff_passed: 'This visit starts in less than 2 hours, so it can only be changed by phone.',
+  invalid_transition: 'This booking has just changed. Check its latest status.',
 
   // Reminders
   reminder_limit_reached: 'You can have up to 1,000 reminders. Delete one to add another.',

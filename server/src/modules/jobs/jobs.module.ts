@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.js';
+import { BookingsModule } from '../bookings/bookings.module.js';
 import { ImagesModule } from '../images/images.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { RemindersModule } from '../reminders/reminders.module.js';
@@ -8,7 +9,7 @@ import { JobScheduler } from './job-scheduler.js';
 import { JobsService } from './jobs.service.js';
 
 @Module({
-  imports: [AuthModule, ImagesModule, NotificationsModule, RemindersModule, SessionsModule],
+  imports: [AuthModule, BookingsModule, ImagesModule, NotificationsModule, RemindersModule, SessionsModule],
   providers: [JobsService, JobScheduler],
 })
 export class JobsModule {}

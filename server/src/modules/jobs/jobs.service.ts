@@ -1,5 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { AuthService } from '../auth/auth.service.js';
+import { BookingExpiryService } from '../bookings/booking-expiry.service.js';
+import { VisitRemindersService } from '../bookings/visit-reminders.service.js';
 import { ImagesService } from '../images/images.service.js';
 import { NotificationDispatcher } from '../notifications/notification-dispatcher.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -12,15 +14,19 @@ export class JobsService {
 
   constructor(
     private readonly auth: AuthService,
+    private readonly bookingExpiry: BookingExpiryService,
     private readonly images: ImagesService,
     private readonly dispatcher: NotificationDispatcher,
     private readonly notifications: NotificationsService,
     private readonly reminderDelivery: ReminderDeliveryService,
     private readonly sessions: SessionsService,
+    private readonly visitReminders: VisitRemindersService,
   ) {}
 
   /** Every job is safe to run in several processes at once. A failed job does not stop the later ones. */
   async runJobs(): Promise<void> {
+    await this.runJob('expireRequests', () => this.bookingExpiry.expireRequests());
+    await this.runJob('enqueueVisitReminders', () => this.visitReminders.enqueueDueReminders());
     await this.runJob('enqueueDueReminders', () => this.reminderDelivery.enqueueDueReminders());
     await this.runJob('dispatchPushMessages', () => this.dispatcher.dispatchDueMessages('push'));
     await this.runJob('dispatchEmails', () => this.dispatcher.dispatchDueMessages('email'));

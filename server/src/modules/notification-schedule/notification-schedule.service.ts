@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Account } from '../accounts/accounts.schemas.js';
+import { VisitRemindersService } from '../bookings/visit-reminders.service.js';
 import type { ScheduledNotification } from '../notifications/notifications.schemas.js';
 import { ReminderDeliveryService } from '../reminders/reminder-delivery.service.js';
 import { mergeSchedules } from './merge-schedules.js';
@@ -9,7 +10,10 @@ const MAX_SCHEDULED_COUNT = 60;
 
 @Injectable()
 export class NotificationScheduleService {
-  constructor(private readonly reminderDelivery: ReminderDeliveryService) {}
+  constructor(
+    private readonly reminderDelivery: ReminderDeliveryService,
+    private readonly visitReminders: VisitRemindersService,
+  ) {}
 
   /** Lists what the phone schedules itself, so that it is notified while the app is closed or offline. */
   async listScheduledNotifications(account: Account): Promise<ScheduledNotification[]> {
@@ -20,6 +24,7 @@ export class NotificationScheduleService {
       account.id,
       MAX_SCHEDULED_COUNT,
     );
-    return mergeSchedules(reminderSchedules, MAX_SCHEDULED_COUNT);
+    const visitSchedules = await this.visitReminders.listFutureNotifications(account);
+    return mergeSchedules([...reminderSchedules, ...visitSchedules], MAX_SCHEDULED_COUNT);
   }
 }

@@ -1,0 +1,65 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../platform/clock.js';
+import type { Transaction } from '../../platform/database/database.js';
+import type { Account } from '../accounts/accounts.schemas.js';
+import type { NewNotification } from '../notifications/notifications.schemas.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { composeTransitionNotification } from './booking-notifications.js';
+import { BookingNotifier } from './booking-notifier.js';
+import { applyExpiry, applyTransition } from './booking-state.js';
+import { assertBookingVisible, createBookingView } from './booking-view.js';
+import { BookingsRepository } from './bookings.repository.js';
+import type { Booking, BookingRow, TransitionBookingRequest } from './bookings.schemas.js';
+import { assertTransitionAllowed, isRepeatedTransition } from './transition-rules.js';
+
+@Injectable()
+export class BookingTransitionsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly repository: BookingsRepository,
+    private readonly notifications: NotificationsService,
+    private readonly notifier: BookingNotifier,
+  ) {}
+
+  /** Repeating a transition changes nothing and returns the booking. */
+  async transitionBooking(
+    transaction: Transaction,
+    account: Account,
+    bookingId: string,
+    request: TransitionBookingRequest,
+  ): Promise<Booking> {
+    const now = this.clock.now();
+    const booking = await this.lockBooking(transaction, account.id, bookingId, now);
+    const transition = { ...request, actor: account.role };
+    if (isRepeatedTransition(booking, transition)) {
+      return createBookingView(booking, account.role, now);
+    }
+    assertTransitionAllowed(booking, transition, now);
+    const changedBooking = applyTransition(booking, transition, now);
+    await this.saveTransition(transaction, changedBooking, composeTransitionNotification(changedBooking));
+    return createBookingView(changedBooking, account.role, now);
+  }
+
+  /** The access check for a write. */
+  async lockBooking(
+    transaction: Transaction,
+    accountId: string,
+    bookingId: string,
+    now: Date,
+  ): Promise<BookingRow> {
+    const booking = await this.repository.lockBooking(transaction, bookingId);
+    assertBookingVisible(booking, accountId, bookingId);
+    return applyExpiry(booking, now);
+  }
+
+  /** Stores the new state of a locked booking. `notification` replaces those about its earlier states. */
+  async saveTransition(
+    transaction: Transaction,
+    booking: BookingRow,
+    notification?: NewNotification,
+  ): Promise<void> {
+    await this.repository.updateState(transaction, booking);
+    await this.notifications.deleteNotifications(transaction, [booking.id]);
+    await this.notifier.notifyParties(transaction, booking, notification);
+  }
+}
