@@ -33,3 +33,15 @@ export const queryKeys = {
   vets: ['vets'],
   visitSummaries: ['visitSummaries'],
 } as const;
+
+/** Everything that a change to a booking makes stale. */
+export const BOOKING_DEPENDENT_KEYS = [
+  queryKeys.bookings,
+  queryKeys.notifications,
+  queryKeys.notificationSchedule,
+  queryKeys.patientRecords,
+  queryKeys.recordAccess,
+  queryKeys.slots,
+  queryKeys.vets,
+  queryKeys.visitSummaries,
+];

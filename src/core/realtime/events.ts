@@ -1,21 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import { queryKeys } from '@/core/queries/query-keys';
+import { BOOKING_DEPENDENT_KEYS, queryKeys } from '@/core/queries/query-keys';
 
 /** Each event that the server emits, with the queries that it makes stale. */
 export const realtimeEvents = [
-  {
-    name: 'booking:updated',
-    invalidatedKeys: [
-      queryKeys.bookings,
-      queryKeys.notificationSchedule,
-      queryKeys.patientRecords,
-      queryKeys.recordAccess,
-      queryKeys.slots,
-      queryKeys.vets,
-      queryKeys.visitSummaries,
-    ],
-  },
+  { name: 'booking:updated', invalidatedKeys: BOOKING_DEPENDENT_KEYS },
   { name: 'answer:new', invalidatedKeys: [queryKeys.questions] },
   { name: 'question:updated', invalidatedKeys: [queryKeys.questions] },
   { name: 'account:updated', invalidatedKeys: [queryKeys.account, queryKeys.vetProfile] },

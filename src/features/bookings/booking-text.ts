@@ -1,0 +1,29 @@
+import dayjs from 'dayjs';
+
+import { formatCount, joinDetails } from '@/core/format';
+import type { Booking } from '@/core/queries/bookings';
+import type { Slot } from '@/core/queries/slots';
+
+const DELETED_ACCOUNT_NAME = 'Former user';
+
+export function getOwnerName({ owner }: Booking): string {
+  return owner?.name ?? DELETED_ACCOUNT_NAME;
+}
+
+export function getVetName({ vet }: Booking): string {
+  return vet?.name ?? DELETED_ACCOUNT_NAME;
+}
+
+export function getPetName({ pet }: Booking): string {
+  return pet?.name ?? 'Deleted pet';
+}
+
+/** "Biscuit · Limping on back leg" */
+export function formatPetAndReason(booking: Booking): string {
+  return joinDetails(getPetName(booking), booking.reason);
+}
+
+/** "30 minutes" */
+export function formatSlotDuration({ startsAt, endsAt }: Slot): string {
+  return formatCount(dayjs(endsAt).diff(startsAt, 'minute'), 'minute');
+}
