@@ -19,6 +19,7 @@ export function attachSocket(
     });
   }
   refetchAfterInterruption(socket, queryClient);
+  checkSessionAfterRefusal(socket, queryClient);
 
   function reconnectSocket(isAvailable: boolean): void {
     if (isAvailable) socket.connect();
@@ -37,15 +38,25 @@ export function attachSocket(
 function refetchAfterInterruption(socket: RealtimeSocket, queryClient: QueryClient): void {
   let wasInterrupted = false;
 
-  socket.on('connect_error', () => {
+  function markInterrupted(): void {
     wasInterrupted = true;
-  });
-  socket.on('disconnect', (reason) => {
-    wasInterrupted = true;
-    // The server closes the sockets of a revoked session; the refetch then receives the 401.
-    if (reason === 'io server disconnect') void invalidateKeys(queryClient, [queryKeys.account]);
-  });
+  }
+
+  socket.on('connect_error', markInterrupted);
+  socket.on('disconnect', markInterrupted);
   socket.on('connect', () => {
     if (wasInterrupted) void queryClient.invalidateQueries();
+  });
+}
+
+/** The server closes or refuses the socket of a revoked session. Refetching the account then receives the 401. */
+function checkSessionAfterRefusal(socket: RealtimeSocket, queryClient: QueryClient): void {
+  const refetchAccount = (): void => void invalidateKeys(queryClient, [queryKeys.account]);
+
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') refetchAccount();
+  });
+  socket.on('connect_error', (error) => {
+    if (error instanceof Error && error.message === 'unauthenticated') refetchAccount();
   });
 }
