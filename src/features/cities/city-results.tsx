@@ -2,6 +2,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
+import { joinDetails } from '@/core/format';
 import { type City, useCitySearch } from '@/core/queries/cities';
 import { Column, EmptyState, ListRow, ListSkeleton } from '@/ui';
 
@@ -17,10 +18,9 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactEl
       {(cities) =>
         cities.length === 0 ? (
           <EmptyState
-            variant="compact"
             artwork="search"
             title="No matching city"
-            message="Check the spelling, or try the nearest larger town."
+            message="Check the spelling, or try a larger town."
           />
         ) : (
           <Column>
@@ -29,7 +29,7 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactEl
                 key={city.label}
                 icon={MapPinIcon}
                 title={city.name}
-                subtitle={formatCityArea(city)}
+                subtitle={joinDetails(city.region, city.countryCode)}
                 label={city.label}
                 onPress={() => onSelect(city)}
               />
@@ -39,8 +39,4 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactEl
       }
     </QueryView>
   );
-}
-
-function formatCityArea({ label, name }: City): string {
-  return label.replace(`${name}, `, '');
 }

@@ -10,7 +10,7 @@ import { CityResults } from './city-results';
 const MIN_SEARCH_LENGTH = 2;
 
 /** Keeps the sheet from resizing, and the search field from moving, as results come and go. */
-const CONTENT_HEIGHT_RATIO = 0.75;
+const CONTENT_HEIGHT_RATIO = 0.82;
 
 interface CitySearchProps {
   onSelect: (city: City) => void;

@@ -1,0 +1,67 @@
+import { type Actors, goOffline } from '../support';
+import { enterCode, requestCode, searchCities } from '../support/sign-up';
+import { captureScreen, captureState } from './support';
+
+const EMAIL = 'maya.rossi@example.com';
+
+const welcome = { actor: null, url: '/welcome' };
+const roleChoice = { actor: ({ actors }: { actors: Actors }) => actors.signInAs(), url: '/setup' };
+const ownerSetup = { ...roleChoice, url: '/setup/owner' };
+
+captureScreen('welcome', { ...welcome, states: ['content', 'small'] });
+captureState('welcome-validation', {
+  ...welcome,
+  prepare: (page) => page.getByRole('button', { name: 'Email me a code' }).click(),
+});
+
+captureScreen('code', {
+  ...welcome,
+  states: ['content', 'small'],
+  prepare: async (page) => {
+    await requestCode(page, EMAIL);
+    await enterCode(page, '481');
+  },
+});
+captureState('code-incorrect', {
+  ...welcome,
+  prepare: async (page, { server }) => {
+    await requestCode(page, EMAIL);
+    const sentCode = await server.getSignInCode(EMAIL);
+    await enterCode(page, sentCode === '000000' ? '111111' : '000000');
+    await page.getByRole('alert').waitFor();
+  },
+});
+
+captureScreen('role-choice', { ...roleChoice, states: ['content', 'small'] });
+
+captureScreen('owner-setup', { ...ownerSetup, states: ['content', 'small'] });
+captureState('owner-setup-validation', {
+  ...ownerSetup,
+  prepare: (page) => page.getByRole('button', { name: 'Get started' }).click(),
+});
+captureState('owner-setup-offline', {
+  ...ownerSetup,
+  prepare: async (page) => {
+    await page.getByRole('textbox', { name: 'Name' }).fill('Maya Rossi');
+    await searchCities(page, 'bristol');
+    await page.getByRole('button', { name: 'Bristol, England' }).click();
+    await goOffline(page);
+    await page.getByRole('button', { name: 'Get started' }).click();
+  },
+});
+
+captureState('city-search-prompt', { ...ownerSetup, prepare: (page) => searchCities(page, '') });
+captureState('city-search-results', {
+  ...ownerSetup,
+  prepare: async (page) => {
+    await searchCities(page, 'bris');
+    await page.getByRole('button', { name: 'Bristol, England' }).waitFor();
+  },
+});
+captureState('city-search-empty', {
+  ...ownerSetup,
+  prepare: async (page) => {
+    await searchCities(page, 'zzzzzz');
+    await page.getByRole('heading', { name: 'No matching city' }).waitFor();
+  },
+});
