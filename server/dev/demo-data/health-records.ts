@@ -60,7 +60,7 @@ const PRESCRIPTIONS: DemoRecord[] = [
     dayOffsets: [-3, 10],
     columns: {
       drug: 'Amoxicillin with clavulanic acid, chewable',
-      dose: 'One and a half 250 mg tablets',
+      dose: '1.5 tablets',
       frequency: 'Twice a day, with or just after food',
       dose_times: ['08:00', '20:00'],
     },

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Vaccination } from '@/core/queries/vaccinations';
 import { useFavouriteVets } from '@/core/queries/vets';
 import { VetAvatar } from '@/features/photos/vet-avatar';
+import { openBookingForm } from '@/features/vets/open-booking-form';
 import { ListRow, ListSkeleton, RowGroup, Sheet } from '@/ui';
 
 const SUGGESTED_VET_COUNT = 3;
@@ -20,10 +21,7 @@ export function BookVaccinationSheet({ vaccination, onClose }: BookVaccinationSh
 
   function openBooking(vetId: string): void {
     onClose();
-    router.push({
-      pathname: `/book/${vetId}`,
-      params: { petId: vaccination.petId, reason: `Vaccination: ${vaccination.name}` },
-    });
+    openBookingForm({ vetId, petId: vaccination.petId, reason: `Vaccination: ${vaccination.name}` });
   }
 
   function openSearch(): void {

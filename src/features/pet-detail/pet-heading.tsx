@@ -10,20 +10,20 @@ const LONG_NAME_LENGTH = 20;
 
 export function PetHeading({ pet, today }: { pet: Pet; today: CalendarDate }): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
-      <Column flex={1}>
+    <Column>
+      <Row gap="md" justify="space-between">
         <AppText variant={pet.name.length > LONG_NAME_LENGTH ? 'headingLarge' : 'title'} role="heading">
           {pet.name}
         </AppText>
-        <AppText color="textMuted">{formatPetSummary(pet, today)}</AppText>
-      </Column>
-      <Button
-        label="Edit"
-        accessibilityLabel="Edit pet"
-        variant="soft"
-        size="small"
-        onPress={() => router.push(`/pets/${pet.id}/edit`)}
-      />
-    </Row>
+        <Button
+          label="Edit"
+          accessibilityLabel="Edit pet"
+          variant="soft"
+          size="small"
+          onPress={() => router.push(`/pets/${pet.id}/edit`)}
+        />
+      </Row>
+      <AppText color="textMuted">{formatPetSummary(pet, today)}</AppText>
+    </Column>
   );
 }

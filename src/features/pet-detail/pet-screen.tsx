@@ -11,7 +11,7 @@ import { AllergyBanner } from '@/features/pets/allergy-banner';
 import { PetAttributes } from '@/features/pets/pet-attributes';
 import { PhotoSourceSheet } from '@/features/photos/photo-source-sheet';
 import { PetRemindersSection } from '@/features/reminders/pet-reminders-section';
-import { CardSkeleton, HeroScreen, Section, StackHeader, useSheetState } from '@/ui';
+import { HeroScreen, ListSkeleton, Section, Skeleton, StackHeader, useSheetState } from '@/ui';
 
 import { PetHeading } from './pet-heading';
 import { PetHero } from './pet-hero';
@@ -44,7 +44,7 @@ export function PetScreen({ petId }: { petId: string }): ReactElement {
       footer={hasQueuedPhotos && <PhotoQueueStatus queue={photoQueue} />}
       onRefresh={refresh}
     >
-      <QueryView query={query} skeleton={<CardSkeleton />}>
+      <QueryView query={query} skeleton={<PetSkeleton />}>
         {(loadedRecord) => <PetSections record={loadedRecord} onAddPhoto={onAddPhoto} />}
       </QueryView>
       <PhotoSourceSheet
@@ -53,6 +53,16 @@ export function PetScreen({ petId }: { petId: string }): ReactElement {
         onPick={photoQueue.addPhotos}
       />
     </HeroScreen>
+  );
+}
+
+function PetSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width="40%" height={32} />
+      <Skeleton width="70%" />
+      <ListSkeleton />
+    </>
   );
 }
 

@@ -11,11 +11,10 @@ import {
 } from '@/core/queries/pet-photos';
 import { DeleteSheet } from '@/features/pets/forms/delete-sheet';
 import { AddPhotoTile } from '@/features/photos/add-photo-tile';
-import { PHOTO_COLUMN_COUNT } from '@/features/photos/photo-grid';
 import { PhotoPermissionBanner } from '@/features/photos/photo-permission';
 import { PhotoTile } from '@/features/photos/photo-tile';
 import { PhotoViewer } from '@/features/photos/photo-viewer';
-import { Badge, Button, ButtonRow, Grid, IconLabel, Section, useToast } from '@/ui';
+import { AppText, Badge, Button, ButtonRow, Grid, IconLabel, Section, useToast } from '@/ui';
 
 interface PhotosSectionProps {
   petId: string;
@@ -46,7 +45,12 @@ export function PhotosSection({ petId, photos, onAddPhoto }: PhotosSectionProps)
 
   return (
     <Section title="Photos" trailing={<IconLabel label={`${photos.length} of ${MAX_PET_PHOTO_COUNT}`} />}>
-      <Grid columnCount={PHOTO_COLUMN_COUNT}>
+      {photos.length === 0 && (
+        <AppText variant="bodySmall" color="textMuted">
+          No photos yet. The first one becomes the cover.
+        </AppText>
+      )}
+      <Grid columnCount={4}>
         {photos.map((photo, index) => (
           <PhotoTile
             key={photo.id}

@@ -18,7 +18,7 @@ export function AddPhotoTile({ label, onPress }: AddPhotoTileProps): ReactElemen
   return (
     <PressableScale label={label} onPress={onPress} disabled={isDisabled} style={styles.tile}>
       <AppIcon icon={CameraIcon} size="lg" color={color} />
-      <AppText variant="captionBold" color={color} align="center">
+      <AppText variant="footnoteBold" color={color} align="center">
         Add photo
       </AppText>
     </PressableScale>

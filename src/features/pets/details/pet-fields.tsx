@@ -56,7 +56,7 @@ export function OptionalPetFields({ control }: { control: PetFormControl }): Rea
         control={control}
         name="allergies"
         label="Allergies"
-        hint="A vet you book sees these first. Leave blank if there are none."
+        hint="Your vet sees these first. Leave blank if none."
         characterLimit={petLimits.allergies}
         multiline
         minLineCount={2}

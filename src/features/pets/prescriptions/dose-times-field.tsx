@@ -25,10 +25,7 @@ export function DoseTimesField({ control }: { control: PrescriptionFormControl }
 
   return (
     <>
-      <Field
-        label="Dose times (optional)"
-        hint="We remind you at these times every day and keep a log of the doses."
-      >
+      <Field label="Dose times (optional)" hint="Get a daily reminder and tick off each dose.">
         <RowGroup>
           {times.map((time) => (
             <ListRow
@@ -57,9 +54,7 @@ export function DoseTimesField({ control }: { control: PrescriptionFormControl }
           )}
         </RowGroup>
       </Field>
-      {times.length > 0 && (
-        <NotificationPermissionBanner reason="Turn on notifications to get dose reminders." />
-      )}
+      {times.length > 0 && <NotificationPermissionBanner reason="Get an alert when a dose is due." />}
       <DateTimePicker
         {...picker.props}
         mode="time"

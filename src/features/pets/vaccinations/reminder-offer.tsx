@@ -1,11 +1,12 @@
+import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { type CalendarDate, formatDate, formatTimeOfDay } from '@/core/time';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
-import { RepeatField } from '@/features/reminders/repeat-field';
-import { RowGroup, SwitchRow } from '@/ui';
+import { REPEAT_LABELS, REPEAT_OPTIONS } from '@/features/reminders/repeat-options';
+import { ListRow, OptionSheet, RowGroup, SwitchRow, useSheetState } from '@/ui';
 
 import type { VaccinationFormControl } from './vaccination-form';
 
@@ -19,6 +20,7 @@ interface ReminderOfferProps {
 export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElement {
   const { field: reminderField } = useController({ control, name: 'hasReminder' });
   const { field: repeatField } = useController({ control, name: 'reminderRepeat' });
+  const repeatSheet = useSheetState();
 
   return (
     <>
@@ -30,13 +32,25 @@ export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElem
           isOn={reminderField.value}
           onChange={reminderField.onChange}
         />
+        {reminderField.value && (
+          <ListRow
+            icon={ArrowsClockwiseIcon}
+            title="Repeat"
+            value={REPEAT_LABELS[repeatField.value]}
+            onPress={repeatSheet.open}
+          />
+        )}
       </RowGroup>
       {reminderField.value && (
-        <>
-          <RepeatField value={repeatField.value} onChange={repeatField.onChange} />
-          <NotificationPermissionBanner reason="Turn on notifications to get this reminder." />
-        </>
+        <NotificationPermissionBanner reason="Get an alert when this vaccine is due." />
       )}
+      <OptionSheet
+        {...repeatSheet.props}
+        title="Repeat"
+        options={REPEAT_OPTIONS}
+        value={repeatField.value}
+        onChange={repeatField.onChange}
+      />
     </>
   );
 }
