@@ -49,8 +49,23 @@ const HTTP_STATUS_BY_ERROR_CODE = {
   cancellation_cutoff_passed: 409,
   invalid_transition: 409,
 
+  // Visit summaries
+  record_access_ended: 409,
+
   // Reminders
   reminder_limit_reached: 409,
+
+  // Consultations and articles
+  question_closed: 409,
+  answer_limit_reached: 409,
+  article_hidden: 409,
+  question_limit_reached: 429,
+
+  // Reviews and moderation
+  booking_not_completed: 409,
+  review_exists: 409,
+  submission_changed: 409,
+  decision_conflict: 409,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

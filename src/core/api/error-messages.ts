@@ -51,7 +51,20 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   invalid_transition: 'This booking has just changed. Check its latest status.',
 
   // Reminders
+  record_access_ended: "This pet's record is closed to you now, so a summary can't be sent.",
   reminder_limit_reached: 'You can have up to 1,000 reminders. Delete one to add another.',
+
+  // Reviews and moderation
+  booking_not_completed: 'You can rate this visit once the vet has marked it completed.',
+  review_exists: "You've already rated this visit.",
+  submission_changed: 'This vet has just changed their details. Check them again before you decide.',
+  decision_conflict: 'Another moderator has just decided this. History shows the decision.',
+
+  // Consultations and articles
+  question_closed: 'The owner has closed this question, so it takes no more answers.',
+  answer_limit_reached: 'This question already has 50 answers, which is the most it can take.',
+  article_hidden: "A moderator has hidden this article, so it can't be changed.",
+  question_limit_reached: 'You can ask 5 questions in 24 hours.',
 };
 
 export function getErrorMessage(error: unknown): string {

@@ -13,6 +13,9 @@ export type ImageSize = z.output<typeof imageSizeSchema>;
 
 export const imagePathSchema = z.string().regex(/^[0-9a-f-]{36}\.jpg$/, 'must be a path from POST /uploads');
 
+export const imageQuerySchema = z.object({ size: imageSizeSchema.default('full') });
+export type ImageQuery = z.output<typeof imageQuerySchema>;
+
 export const uploadQuerySchema = z.object({ purpose: imagePurposeSchema });
 export type UploadQuery = z.output<typeof uploadQuerySchema>;
 
