@@ -15,6 +15,8 @@ import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 export type Booking = Schemas['Booking'];
+export type BookingVet = NonNullable<Booking['vet']>;
+export type BookingPeriod = 'upcoming' | 'past';
 type BookingPage = Schemas['BookingPage'];
 type TransitionVariables = Schemas['TransitionBookingRequest'] & { id: string };
 
@@ -92,7 +94,7 @@ export function useRescheduleBooking(id: string): ApiMutation<Booking, string> {
   );
 }
 
-function useBookings(period: 'upcoming' | 'past'): PagedQuery<Booking> {
+function useBookings(period: BookingPeriod): PagedQuery<Booking> {
   const api = useApi();
   return useBookingPages(period, (cursor) =>
     readData(api.GET('/bookings', { params: { query: { period, cursor } } })),

@@ -5,11 +5,17 @@ import type { Booking } from '@/core/queries/bookings';
 import { useAccount } from '@/core/session';
 import { Badge } from '@/ui';
 
-export function BookingStatusBadge({ booking }: { booking: Booking }): ReactElement {
+interface BookingStatusBadgeProps {
+  booking: Booking;
+  /** Uses one-word labels only. */
+  isCompact?: boolean;
+}
+
+export function BookingStatusBadge({ booking, isCompact = false }: BookingStatusBadgeProps): ReactElement {
   const isOwner = useAccount().role === 'owner';
   switch (booking.status) {
     case 'requested':
-      return <Badge label={isOwner ? 'Waiting for the vet' : 'Requested'} tone="warning" />;
+      return <Badge label={isOwner && !isCompact ? 'Waiting for the vet' : 'Requested'} tone="warning" />;
     case 'accepted':
       return <Badge label="Confirmed" icon={isOwner ? CheckIcon : undefined} />;
     case 'declined':

@@ -150,6 +150,7 @@ export class BookingsRepository {
       `UPDATE bookings SET next_reminder_at = input."nextReminderAt"
        FROM json_to_recordset($1) AS input (id uuid, "nextReminderAt" timestamptz) WHERE bookings.id = input.id`,
       [JSON.stringify(bookings)],
+      { isPrepared: false },
     );
   }
 

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { hasErrorCode, limits, type Schemas } from '@/core/api';
+import { createOptionalTextSchema, FormTextField, UnsavedChangesGuard } from '@/core/forms';
+import { type Booking, useCreateBooking, useUpcomingBookings } from '@/core/queries/bookings';
+import { usePets } from '@/core/queries/pets';
+import { FormScreen, IconLabel, playWarningHaptic, useToast } from '@/ui';
+
+import { BookingLimitBanner, MAX_ACTIVE_BOOKING_COUNT } from './booking-limit-banner';
+import { PetSection } from './pet-section';
+import { SlotErrorBanner } from './slot-error-banner';
+import { SlotPicker } from './slot-picker';
+import { DisabledSubmitButton, SlotSubmitButton } from './slot-submit-button';
+import type { SlotFormProps } from './slots-loader';
+import { useSlotSelection } from './use-slot-selection';
+import { VetSummary } from './vet-summary';
+
+const formSchema = z.object({ reason: createOptionalTextSchema(limits.CreateBookingRequest.reason) });
+
+export interface BookingDefaults {
+  startsAt?: string;
+  petId?: string;
+  reason?: string;
+}
+
+export function BookingForm({
+  header,
+  vet,
+  slots,
+  defaults,
+}: SlotFormProps & { defaults: BookingDefaults }): ReactElement {
+  const { data: pets = [] } = usePets();
+  const { data: upcomingBookings = [] } = useUpcomingBookings();
+  const createBooking = useCreateBooking();
+  const { showToast } = useToast();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { reason: defaults.reason ?? '' },
+  });
+  const selection = useSlotSelection(slots.days, createBooking, defaults.startsAt);
+  const [petId, setPetId] = useState(defaults.petId);
+
+  const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
+  // After an attempt, the upcoming bookings may include the one that it created.
+  const isLimitReached = createBooking.isIdle
+    ? upcomingBookings.length >= MAX_ACTIVE_BOOKING_COUNT
+    : hasErrorCode(createBooking.error, 'booking_limit_reached');
+
+  function openBooking(booking: Booking, request: Schemas['CreateBookingRequest']): void {
+    showToast({ message: getSuccessMessage(booking, request) });
+    router.replace(`/bookings/${booking.id}`);
+  }
+
+  function submitForm(fields: { petId: string; startsAt: string }): void {
+    void form.handleSubmit(({ reason }) =>
+      createBooking.mutate(
+        { ...fields, vetId: vet.id, reason },
+        { onSuccess: openBooking, onError: playWarningHaptic },
+      ),
+    )();
+  }
+
+  const footer = pet ? (
+    <>
+      <IconLabel
+        icon={LockSimpleIcon}
+        label={`Free to book. This vet will see ${pet.name}'s record.`}
+        isCentered
+      />
+      <SlotSubmitButton
+        labelPrefix={vet.isAutoAcceptEnabled ? 'Book' : 'Request'}
+        startsAt={selection.startsAt}
+        timeZone={slots.timeZone}
+        isLoading={createBooking.isPending}
+        onPress={(startsAt) => submitForm({ petId: pet.id, startsAt })}
+      />
+    </>
+  ) : (
+    <DisabledSubmitButton label={pets.length > 0 ? 'Choose a pet' : 'Add your pet first'} />
+  );
+
+  return (
+    <FormScreen
+      header={header}
+      banner={
+        isLimitReached ? (
+          <BookingLimitBanner />
+        ) : (
+          <SlotErrorBanner isSlotTaken={selection.isSlotTaken} error={createBooking.error} />
+        )
+      }
+      footer={footer}
+    >
+      <VetSummary vet={vet} selection={selection} />
+      <PetSection selectedPetId={pet?.id ?? null} onSelect={setPetId} />
+      <SlotPicker slots={slots} selection={selection} />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason (optional)"
+        placeholder="What should the vet know?"
+        multiline
+        minLineCount={1}
+        characterLimit={limits.CreateBookingRequest.reason}
+      />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={createBooking} />
+    </FormScreen>
+  );
+}
+
+function getSuccessMessage(booking: Booking, request: Schemas['CreateBookingRequest']): string {
+  // A retry after a lost response returns the booking of the first attempt, even if the form has changed since.
+  if (booking.startsAt !== request.startsAt || booking.petId !== request.petId) {
+    return 'Your earlier request went through';
+  }
+  return booking.status === 'accepted' ? 'Your visit is booked' : 'Your request is with the vet';
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { ApiError, hasErrorCode } from '@/core/api';
+import type { SlotDay } from '@/core/queries/slots';
+
+import { findInitialDay } from './slot-days';
+
+interface SlotMutation {
+  isIdle: boolean;
+  error: Error | null;
+  reset: () => void;
+}
+
+export interface SlotSelection {
+  /** Undefined when the vet has no free slot. */
+  day: SlotDay | undefined;
+  /** Null until a slot is selected, and once the selected slot is taken. */
+  startsAt: string | null;
+  isSlotTaken: boolean;
+  selectDate: (date: string) => void;
+  selectSlot: (startsAt: string) => void;
+}
+
+/** `mutation` books the selected slot. A new selection clears its error. */
+export function useSlotSelection(
+  days: SlotDay[],
+  mutation: SlotMutation,
+  initialStartsAt?: string,
+): SlotSelection {
+  const [date, setDate] = useState(() => findInitialDay(days, initialStartsAt)?.date);
+  const [startsAt, setStartsAt] = useState(initialStartsAt ?? null);
+
+  // The owner's own booking also removes its slot from `days`. After a lost response, the slot must stay
+  // selected, so that a retry can return that booking.
+  const isRefused = mutation.error instanceof ApiError && mutation.error.status < 500;
+  const mayHaveBooked = !mutation.isIdle && !isRefused;
+  const isOffered = days.some((day) => day.slots.some((slot) => slot.startsAt === startsAt));
+  const isSlotTaken =
+    hasErrorCode(mutation.error, 'slot_taken') || (startsAt !== null && !isOffered && !mayHaveBooked);
+
+  function selectSlot(newStartsAt: string | null): void {
+    setStartsAt(newStartsAt);
+    if (mutation.error) mutation.reset();
+  }
+
+  function selectDate(newDate: string): void {
+    if (newDate === date) return;
+    setDate(newDate);
+    selectSlot(null);
+  }
+
+  return {
+    day: days.find((day) => day.date === date) ?? findInitialDay(days),
+    startsAt: isSlotTaken ? null : startsAt,
+    isSlotTaken,
+    selectDate,
+    selectSlot,
+  };
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { useUnreviewedBookings } from '@/core/queries/bookings';
+import { Section } from '@/ui';
+
+import { RateVisitCard } from '../rate-visit-card';
+
+/** Renders nothing unless a recent visit has no review. */
+export function RateVisitSection(): ReactElement | null {
+  const latestBooking = useUnreviewedBookings().data?.[0];
+  if (!latestBooking) return null;
+  return (
+    <Section title="Rate your visit">
+      <RateVisitCard booking={latestBooking} />
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { PagedListScreen } from '@/core/components';
+import { type BookingPeriod, usePastBookings, useUpcomingBookings } from '@/core/queries/bookings';
+import { useNow } from '@/core/time';
+import { EmptyState, SegmentedControl, StackHeader } from '@/ui';
+
+import { BookingCard } from './booking-card';
+
+const PERIOD_OPTIONS = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+const EMPTY_TEXT_BY_PERIOD = {
+  upcoming: {
+    title: 'No upcoming visits',
+    message: 'Choose a vet near you and a time. Booking is always free.',
+  },
+  past: { title: 'No past visits yet', message: 'After a visit, come here to rate the vet or book again.' },
+};
+
+export function BookingsScreen(): ReactElement {
+  const [period, setPeriod] = useState<BookingPeriod>('upcoming');
+  const queries = { upcoming: useUpcomingBookings(), past: usePastBookings() };
+  const now = useNow();
+  return (
+    <PagedListScreen
+      query={queries[period]}
+      header={<StackHeader title="My bookings" fallbackHref="/" />}
+      listHeader={
+        <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+      }
+      renderItem={(booking) => <BookingCard booking={booking} now={now} />}
+      getItemKey={(booking) => booking.id}
+      empty={
+        <EmptyState
+          artwork="bookings"
+          {...EMPTY_TEXT_BY_PERIOD[period]}
+          action={{ label: 'Find a vet', onPress: () => router.dismissTo('/vets') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Booking } from '@/core/queries/bookings';
+import { formatTimeZoneLabel } from '@/core/time';
+import { AppText, Column, Row } from '@/ui';
+
+import { formatPetAndReason } from './booking-text';
+
+interface VisitHeadingProps {
+  booking: Booking;
+  title: string;
+  badge?: ReactNode;
+  reasonLineCount?: number;
+}
+
+/** The time, pet and reason of a visit, for a FocusCard. */
+export function VisitHeading({ booking, title, badge, reasonLineCount }: VisitHeadingProps): ReactElement {
+  const timeZoneLabel = formatTimeZoneLabel(booking.startsAt, booking.timeZone);
+  return (
+    <Column>
+      <Row gap="xs" justify="space-between" isWrapping>
+        <AppText variant="titleSmall" color="onPrimary">
+          {title}
+        </AppText>
+        {badge}
+      </Row>
+      {timeZoneLabel && (
+        <AppText variant="captionBold" color="onPrimary">
+          {timeZoneLabel}
+        </AppText>
+      )}
+      <AppText color="onPrimaryMuted" numberOfLines={reasonLineCount}>
+        {formatPetAndReason(booking)}
+      </AppText>
+    </Column>
+  );
+}
