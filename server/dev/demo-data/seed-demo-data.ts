@@ -2,14 +2,19 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { Clock } from '../../src/platform/clock.js';
 import { Database } from '../../src/platform/database/database.js';
 import { seedAccounts } from './accounts.js';
+import { seedArticles } from './articles.js';
 import { seedAvailability } from './availability.js';
 import { seedBookings } from './bookings.js';
+import { seedConsultations } from './consultations.js';
 import { DemoSeeder } from './demo-seeder.js';
 import { seedHealthRecords } from './health-records.js';
+import { seedNotifications } from './notifications.js';
 import { seedOtherOwners } from './other-owners.js';
 import { seedPets } from './pets.js';
+import { seedRecordViews } from './record-views.js';
 import { seedReminders } from './reminders.js';
 import { seedVets } from './vets.js';
+import { seedVisitSummaries } from './visit-summaries.js';
 
 /** Fills a database that has no account, in one transaction. Dates are relative to the app's clock. */
 export function seedDemoData(app: INestApplicationContext): Promise<void> {
@@ -26,6 +31,11 @@ export function seedDemoData(app: INestApplicationContext): Promise<void> {
     await seedHealthRecords(seeder);
     await seedOtherOwners(seeder);
     await seedBookings(seeder);
+    await seedRecordViews(seeder);
+    await seedVisitSummaries(seeder);
+    await seedConsultations(seeder);
+    await seedArticles(seeder);
     await seedReminders(seeder);
+    await seedNotifications(seeder);
   });
 }
