@@ -10,6 +10,11 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+async function openDeleteSheet(page: Page) {
+  await pressButton(page, 'More options');
+  await page.getByRole('menuitem', { name: 'Delete pet' }).click();
+}
+
 captureScreen('pet', { actor: 'owner', url: BISCUIT_URL, isScrollable: true });
 captureState('pet-without-photos', { actor: 'owner', url: MISO_URL });
 captureScreen('pet-without-records', {
@@ -23,12 +28,14 @@ captureScreen('pet-long-names', {
   url: `/pets/${getDemoId('bartholomew')}`,
   states: ['full'],
 });
-captureState('pet-delete', {
+captureState('pet-delete', { actor: 'owner', url: MISO_URL, prepare: openDeleteSheet });
+captureState('pet-delete-refused', {
   actor: 'owner',
-  url: MISO_URL,
+  url: BISCUIT_URL,
   prepare: async (page) => {
-    await pressButton(page, 'More options');
-    await page.getByRole('menuitem', { name: 'Delete pet' }).click();
+    await openDeleteSheet(page);
+    await pressButton(page, 'Delete pet');
+    await page.getByRole('button', { name: 'Open my bookings' }).waitFor();
   },
 });
 

@@ -1,27 +1,27 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useImageSource } from '@/core/queries/images';
-import type { Pet } from '@/core/queries/pets';
-import { useIsPhotoAccessDenied } from '@/features/photos/photo-permission';
-import { Chip, colors, radii, sizes, spacing, SpeciesArtwork, speciesTints, useScreenInsets } from '@/ui';
+import type { PetRecord } from '@/core/queries/pets';
+import { colors, radii, sizes, spacing, SpeciesArtwork, speciesTints, useScreenInsets } from '@/ui';
+
+import { HeroPhotoButton } from './hero-photo-button';
 
 const ARTWORK_SIZE = 184;
 const ARTWORK_HERO_HEIGHT = 176;
 const PHOTO_HERO_HEIGHT = 224;
 
 interface PetHeroProps {
-  /** Absent while the record is loading. */
-  pet?: Pet;
+  /** Absent while it is loading. */
+  record?: PetRecord;
   onAddPhoto?: () => void;
 }
 
-export function PetHero({ pet, onAddPhoto }: PetHeroProps): ReactElement {
+export function PetHero({ record, onAddPhoto }: PetHeroProps): ReactElement {
   const insets = useScreenInsets();
-  const isPhotoAccessDenied = useIsPhotoAccessDenied();
+  const pet = record?.pet;
   const coverProps = useImageSource(pet?.coverPhotoPath, 'full');
   const hasCover = coverProps.source !== null;
   const height = insets.top + (hasCover ? PHOTO_HERO_HEIGHT : ARTWORK_HERO_HEIGHT);
@@ -39,9 +39,9 @@ export function PetHero({ pet, onAddPhoto }: PetHeroProps): ReactElement {
           />
         </>
       )}
-      {onAddPhoto && !hasCover && !isPhotoAccessDenied && (
+      {record && (
         <View style={styles.action}>
-          <Chip label="Add photo" icon={CameraIcon} onPress={onAddPhoto} />
+          <HeroPhotoButton photos={record.photos} onAddPhoto={onAddPhoto} />
         </View>
       )}
     </View>

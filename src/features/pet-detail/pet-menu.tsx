@@ -4,6 +4,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 
 import type { PetRecord } from '@/core/queries/pets';
+import { SharePdfButton } from '@/features/record-sharing/share-pdf-button';
 import { ActionSheet, MoreButton, useSheetState } from '@/ui';
 
 import { DeletePetSheet } from './delete-pet-sheet';
@@ -14,6 +15,7 @@ export function PetMenu({ record }: { record: PetRecord }): ReactElement {
 
   return (
     <>
+      <SharePdfButton record={record} />
       <MoreButton variant="raised" onPress={menu.open} />
       <ActionSheet
         {...menu.props}

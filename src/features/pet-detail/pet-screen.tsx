@@ -10,6 +10,7 @@ import { getCalendarDate, useNow } from '@/core/time';
 import { AllergyBanner } from '@/features/pets/allergy-banner';
 import { PetAttributes } from '@/features/pets/pet-attributes';
 import { PhotoSourceSheet } from '@/features/photos/photo-source-sheet';
+import { RecordReadersSection } from '@/features/record-sharing/record-readers-section';
 import { PetRemindersSection } from '@/features/reminders/pet-reminders-section';
 import { HeroScreen, ListSkeleton, Section, Skeleton, StackHeader, useSheetState } from '@/ui';
 
@@ -36,7 +37,7 @@ export function PetScreen({ petId }: { petId: string }): ReactElement {
 
   return (
     <HeroScreen
-      hero={<PetHero pet={record?.pet} onAddPhoto={onAddPhoto} />}
+      hero={<PetHero record={record} onAddPhoto={onAddPhoto} />}
       header={
         <StackHeader fallbackHref="/profile" isOverImage actions={record && <PetMenu record={record} />} />
       }
@@ -81,6 +82,7 @@ function PetSections({ record, onAddPhoto }: { record: PetRecord; onAddPhoto?: (
       <Section title="Details">
         <PetAttributes pet={pet} />
       </Section>
+      <RecordReadersSection petId={pet.id} />
     </>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { speciesLabels } from '@/core/format';
 import type { Pet } from '@/core/queries/pets';
-import { formatDate } from '@/core/time';
 
 import { AttributeList } from './attribute-list';
-import { sexLabels } from './pet-summary';
+import { formatBirthDate, sexLabels } from './pet-summary';
 
 export function PetAttributes({ pet }: { pet: Pet }): ReactElement {
   return (
@@ -20,11 +19,4 @@ export function PetAttributes({ pet }: { pet: Pet }): ReactElement {
       ]}
     />
   );
-}
-
-function formatBirthDate({ birthDate, isBirthDateEstimated }: Pet): string | null {
-  if (birthDate === null) return null;
-  return isBirthDateEstimated
-    ? `Around ${formatDate(birthDate, 'monthYear')}`
-    : formatDate(birthDate, 'long');
 }

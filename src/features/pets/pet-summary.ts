@@ -1,6 +1,6 @@
 import { joinDetails, speciesLabels } from '@/core/format';
 import type { Pet } from '@/core/queries/pets';
-import { type CalendarDate, formatPetAge } from '@/core/time';
+import { type CalendarDate, formatDate, formatPetAge } from '@/core/time';
 
 export const sexLabels: Record<Pet['sex'], string> = { male: 'Male', female: 'Female', unknown: 'Unknown' };
 
@@ -12,6 +12,13 @@ export function formatPetSummary(pet: Pet, today: CalendarDate): string {
 /** "Beagle · 4 years 3 months". */
 export function formatShortPetSummary(pet: Pet, today: CalendarDate): string {
   return joinDetails(formatBreed(pet), formatAge(pet, today));
+}
+
+export function formatBirthDate({ birthDate, isBirthDateEstimated }: Pet): string | null {
+  if (birthDate === null) return null;
+  return isBirthDateEstimated
+    ? `Around ${formatDate(birthDate, 'monthYear')}`
+    : formatDate(birthDate, 'long');
 }
 
 function formatBreed(pet: Pet): string {

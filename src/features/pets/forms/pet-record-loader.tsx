@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { QueryView } from '@/core/components';
+import { ScreenLoader } from '@/core/components';
 import { type PetRecord, usePetRecord } from '@/core/queries/pets';
-import { CardSkeleton, Screen, StackHeader } from '@/ui';
+import { CardSkeleton, StackHeader } from '@/ui';
 
 interface PetRecordLoaderProps {
   petId: string;
@@ -13,13 +13,10 @@ interface PetRecordLoaderProps {
 /** Renders a form screen once the record that supplies its default values is available. */
 export function PetRecordLoader({ petId, title, children }: PetRecordLoaderProps): ReactElement {
   const query = usePetRecord(petId);
-  if (query.data) return children(query.data);
-
+  const header = <StackHeader title={title} variant="close" fallbackHref={`/pets/${petId}`} />;
   return (
-    <Screen header={<StackHeader title={title} variant="close" fallbackHref={`/pets/${petId}`} />}>
-      <QueryView query={query} skeleton={<CardSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <ScreenLoader query={query} header={header} skeleton={<CardSkeleton />}>
+      {children}
+    </ScreenLoader>
   );
 }

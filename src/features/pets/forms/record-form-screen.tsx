@@ -18,16 +18,18 @@ interface RecordFormScreenProps<Values extends FieldValues, Output> {
   parentHref: Href;
   form: UseFormReturn<Values, unknown, Output>;
   mutation: SaveMutation<NoInfer<Output>>;
+  submitLabel?: string;
   successMessage: string;
   children: ReactNode;
 }
 
-/** The frame of the pet, weight, vaccination and prescription forms. Save runs `mutation` and goes back. */
+/** The frame of the forms that write to a pet's record. Submitting runs `mutation` and goes back. */
 export function RecordFormScreen<Values extends FieldValues, Output>({
   title,
   parentHref,
   form,
   mutation,
+  submitLabel = 'Save',
   successMessage,
   children,
 }: RecordFormScreenProps<Values, Output>): ReactElement {
@@ -55,7 +57,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
       banner={<WriteErrorBanner error={mutation.error} />}
       footer={
         <Button
-          label="Save"
+          label={submitLabel}
           isLoading={mutation.isPending}
           onPress={form.handleSubmit(saveValues, reportInvalidForm)}
         />
