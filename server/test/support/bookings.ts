@@ -68,6 +68,13 @@ export async function setUpAcceptedBooking(server: TestServer) {
   return { vet, owner, booking: await createAcceptedBooking(owner, vet) };
 }
 
+/** Creates an accepted booking for TUESDAY_10_AM, and moves the server's clock to its end. */
+export async function setUpEndedBooking(server: TestServer) {
+  const scenario = await setUpAcceptedBooking(server);
+  server.clock.setTime(scenario.booking.endsAt);
+  return scenario;
+}
+
 /** Returns the inbox without the notification of a vet's verification. */
 export async function listBookingNotifications(client: ApiClient) {
   const notifications: { kind: string }[] = await listNotifications(client);

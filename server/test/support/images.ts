@@ -23,3 +23,8 @@ export function listStoredFiles({ config }: TestServer) {
     path.endsWith('.jpg'),
   );
 }
+
+export async function getImageStatus(client: ApiClient, path: string) {
+  const response = await client.get(`/images/${path}`);
+  return response.status;
+}
