@@ -3,11 +3,11 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** A feature may import only the features of an earlier level. */
 const FEATURE_LEVELS = [
-  ['photos', 'cities', 'reports', 'notifications'],
+  ['photos', 'categories', 'cities', 'reports', 'notifications'],
   ['auth', 'account', 'vet-account', 'reminders', 'availability'],
   ['pets', 'articles', 'reviews'],
-  ['vets', 'consultations', 'visit-summaries'],
-  ['bookings'],
+  ['vets', 'visit-summaries', 'record-sharing'],
+  ['bookings', 'consultations'],
   ['home', 'profile', 'pet-detail', 'schedule', 'moderation', 'visits'],
 ];
 

@@ -5,6 +5,7 @@ import type { Booking } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
+import { OwnerSummarySection } from '@/features/visit-summaries/owner-summary-section';
 import { Button, ListRow, RowGroup, Stars, useSheetState } from '@/ui';
 
 import { BookingOutcomeBanner } from '../booking-outcome-banner';
@@ -35,6 +36,7 @@ export function BookingSections({ booking }: { booking: Booking }): ReactElement
       {vet?.isVerified && needsReplacement(booking) && (
         <ReplacementSection booking={booking} vetId={vet.id} />
       )}
+      {status === 'completed' && <OwnerSummarySection bookingId={booking.id} />}
       {permissions.canReview && <RateVisitCard booking={booking} />}
       {reviewStars !== null && (
         <RowGroup>

@@ -1,23 +1,12 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
 
-import { useErrorToast } from '@/core/components';
 import { joinDetails } from '@/core/format';
-import { type Booking, useTransitionBooking } from '@/core/queries/bookings';
+import type { Booking } from '@/core/queries/bookings';
 import { formatRelativeDate, formatTime, getCalendarDate } from '@/core/time';
+import { AcceptButton } from '@/features/bookings/accept-button';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
-import {
-  AppText,
-  Badge,
-  Button,
-  ButtonRow,
-  Card,
-  Column,
-  PetAvatar,
-  PressableScale,
-  Row,
-  useToast,
-} from '@/ui';
+import { AppText, Badge, Button, ButtonRow, Card, Column, PetAvatar, PressableScale, Row } from '@/ui';
 
 import { openBooking } from '../open-booking';
 import { formatExpiry } from './expiry';
@@ -29,17 +18,6 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ booking, now, onDecline }: RequestCardProps): ReactElement {
-  const { showToast } = useToast();
-  const showErrorToast = useErrorToast();
-  const transition = useTransitionBooking();
-
-  function acceptRequest(): void {
-    // The booking:updated event can unmount the card first, which would drop the callbacks of `mutate`.
-    transition
-      .mutateAsync({ id: booking.id, status: 'accepted' })
-      .then(() => showToast({ message: `${getPetName(booking)}'s visit is confirmed` }), showErrorToast);
-  }
-
   return (
     <Card>
       <RequestSummary booking={booking} now={now} />
@@ -50,13 +28,7 @@ export function RequestCard({ booking, now, onDecline }: RequestCardProps): Reac
       </Row>
       <ButtonRow>
         <Button label="Decline" variant="outline" size="small" onPress={() => onDecline(booking)} />
-        <Button
-          label="Accept"
-          size="small"
-          isLoading={transition.isPending && transition.variables.id === booking.id}
-          disabledReason={booking.permissions.canAccept ? null : 'Once you are verified'}
-          onPress={acceptRequest}
-        />
+        <AcceptButton booking={booking} size="small" />
       </ButtonRow>
     </Card>
   );

@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, captureState, getDemoId } from './support';
+
+const CONFIRMED_URL = `/visits/${getDemoId('biscuit-confirmed')}`;
+const UNCLOSED_URL = `/visits/${getDemoId('rufus-unclosed')}`;
+const COMPLETED_BOOKING_ID = getDemoId('biscuit-completed');
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function fillVaccination(page: Page) {
+  await pressButton(page, 'Add a vaccination');
+  await page.getByRole('radio', { name: 'Leptospirosis' }).click();
+  await page.getByRole('radio', { name: '1 year' }).click();
+}
+
+captureScreen('visit', { actor: 'vet', url: CONFIRMED_URL, isScrollable: true });
+captureState('visit-requested', { actor: 'vet', url: `/visits/${getDemoId('miso-requested')}` });
+captureScreen('visit-to-close', { actor: 'vet', url: UNCLOSED_URL, states: ['content', 'small'] });
+captureState('visit-no-show', {
+  actor: 'vet',
+  url: UNCLOSED_URL,
+  prepare: (page) => pressButton(page, 'No-show'),
+});
+captureState('visit-starting-soon', {
+  actor: 'vet',
+  url: CONFIRMED_URL,
+  prepare: async (page, { server }) => {
+    await server.advanceClock({ days: 1, hours: 1 });
+    await page.reload();
+    await page.getByText('Starts within 2 hours.').waitFor();
+  },
+});
+captureState('visit-completed', { actor: 'vet', url: `/visits/${COMPLETED_BOOKING_ID}` });
+captureState('visit-record-closed', {
+  actor: 'vet',
+  url: UNCLOSED_URL,
+  prepare: async (page, { server }) => {
+    await server.advanceClock({ days: 8 });
+    await page.reload();
+    await page.getByText('The health record is closed').waitFor();
+  },
+});
+
+captureScreen('completion', {
+  actor: 'vet',
+  url: `${UNCLOSED_URL}/complete`,
+  states: ['content', 'small'],
+  prepare: async (page) => {
+    await fillVaccination(page);
+    await pressButton(page, 'Add to summary');
+  },
+});
+captureState('completion-vaccination', {
+  actor: 'vet',
+  url: `${UNCLOSED_URL}/complete`,
+  prepare: fillVaccination,
+});
+captureState('completion-prescription', {
+  actor: 'vet',
+  url: `${CONFIRMED_URL}/complete`,
+  prepare: (page) => pressButton(page, 'Add a prescription'),
+});
+
+captureScreen('owner-summary', {
+  actor: 'owner',
+  url: `/bookings/${COMPLETED_BOOKING_ID}`,
+  states: ['content', 'small'],
+});
+captureState('owner-summary-applied', {
+  actor: 'owner',
+  url: `/bookings/${COMPLETED_BOOKING_ID}`,
+  prepare: async (page) => {
+    await pressButton(page, 'Add to health record');
+    await page.getByText('In the record').waitFor();
+  },
+});
+captureState('record-readers', {
+  actor: 'owner',
+  url: `/pets/${getDemoId('biscuit')}`,
+  prepare: (page) => page.getByRole('button', { name: /Last opened/ }).scrollIntoViewIfNeeded(),
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import type { Booking } from '@/core/queries/bookings';
+import { Banner } from '@/ui';
+
+import { useCallOwner } from './use-call-owner';
+
+/** Renders only between the cancellation cutoff and the start of an accepted booking. */
+export function CancellationCutoffBanner({ booking }: { booking: Booking }): ReactElement | null {
+  const callOwner = useCallOwner(booking);
+  const { canCancel, canClose } = booking.permissions;
+  if (booking.status !== 'accepted' || canCancel || canClose) return null;
+
+  return (
+    <Banner
+      tone="info"
+      lead="Starts within 2 hours."
+      message="It's too late to cancel in the app."
+      action={callOwner && { label: 'Call', onPress: callOwner }}
+    />
+  );
+}

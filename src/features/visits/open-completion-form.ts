@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openCompletionForm(bookingId: string): void {
+  router.push(`/visits/${bookingId}/complete`);
+}

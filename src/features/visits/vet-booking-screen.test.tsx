@@ -1,0 +1,130 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildPermissions } from '@dev/in-memory-api/routes/bookings';
+import { buildPrescription, buildVaccination } from '@dev/in-memory-api/routes/pet-records';
+import { buildPet } from '@dev/in-memory-api/routes/pets';
+import { flushRequests } from '@dev/testing';
+import { renderVisitRoute } from '@dev/testing/render-visit-route';
+
+const pet = buildPet({ allergies: 'penicillin' });
+const record = {
+  pet,
+  vaccinations: [buildVaccination({ petId: pet.id, name: 'Rabies' })],
+  prescriptions: [buildPrescription({ petId: pet.id, drug: 'Meloxicam' })],
+  photos: [{ id: 'photo-1', path: 'wound.jpg', sortOrder: 0 }],
+};
+
+describe('the record', () => {
+  it("shows the pet's allergies", async () => {
+    await renderVisitRoute('', { record });
+
+    expect(screen.getByText(/penicillin/)).toBeOnTheScreen();
+  });
+
+  it('opens a vaccination without Edit and Delete', async () => {
+    const { user } = await renderVisitRoute('', { record });
+
+    await user.press(screen.getByText('Rabies'));
+
+    expect(screen.getByText('Given on')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Edit|Delete/ })).not.toBeOnTheScreen();
+  });
+
+  it('is not written to the device, unlike the booking', async () => {
+    const { device } = await renderVisitRoute('', {
+      record,
+      booking: { status: 'completed', reason: 'Limping' },
+      summary: { note: 'A mild strain' },
+    });
+
+    const storedText = [...device.keyValueStore.items.values()].join();
+
+    expect(storedText).toContain('Limping');
+    expect(storedText).not.toMatch(/penicillin|Rabies|Meloxicam|wound\.jpg|A mild strain/);
+  });
+
+  it('closes when the access window ends while the phone is offline', async () => {
+    const { setOnline } = await renderVisitRoute('', {
+      record,
+      booking: { recordAccessEndsAt: '2027-01-13T11:00:20.000Z' },
+    });
+    await setOnline(false);
+
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(screen.queryByText(/penicillin/)).not.toBeOnTheScreen();
+    expect(screen.getByText('A record is shared until 7 days after the visit ends.')).toBeOnTheScreen();
+  });
+});
+
+describe('the booking', () => {
+  it('is confirmed by Accept', async () => {
+    const permissions = buildPermissions({ canAccept: true, canDecline: true });
+    const { user } = await renderVisitRoute('', { booking: { status: 'requested', permissions } });
+
+    await user.press(screen.getByRole('button', { name: 'Accept' }));
+    await flushRequests();
+
+    expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  it('is declined with a reason', async () => {
+    const permissions = buildPermissions({ canDecline: true });
+    const { user, api } = await renderVisitRoute('', { booking: { status: 'requested', permissions } });
+
+    await user.press(screen.getByRole('button', { name: 'Decline' }));
+    await user.paste(screen.getByLabelText('Reason'), 'In surgery');
+    await user.press(screen.getByRole('button', { name: 'Decline request' }));
+    await flushRequests();
+
+    expect(api.bookings).toMatchObject([{ status: 'declined', declineReason: 'In surgery' }]);
+  });
+
+  it('is cancelled from the menu', async () => {
+    const { user, api } = await renderVisitRoute('', {
+      booking: { permissions: buildPermissions({ canCancel: true }) },
+    });
+
+    await user.press(screen.getByRole('button', { name: 'More options' }));
+    await user.press(screen.getByRole('menuitem', { name: 'Cancel booking' }));
+    await user.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+    await flushRequests();
+
+    expect(api.bookings).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it('offers a call to the owner after the cancellation cutoff', async () => {
+    const { user, device } = await renderVisitRoute('', { booking: { permissions: buildPermissions() } });
+
+    await user.press(screen.getByRole('button', { name: 'Call' }));
+
+    expect(device.links.callPhoneNumber).toHaveBeenCalledWith('07700 900123');
+  });
+
+  it('closes the record after a confirmed no-show', async () => {
+    const { user } = await renderVisitRoute('', { record });
+
+    await user.press(screen.getByRole('button', { name: 'No-show' }));
+    await user.press(screen.getByRole('button', { name: 'Mark as no-show' }));
+    await flushRequests();
+
+    expect(screen.getByText(/The visit didn't go ahead/)).toBeOnTheScreen();
+  });
+
+  it('is completed without the summary form when the record is closed', async () => {
+    const { user, api } = await renderVisitRoute('', { booking: { recordAccessEndsAt: null } });
+
+    await user.press(screen.getByRole('button', { name: 'Mark completed' }));
+    expect(screen.getByText('Complete this visit?')).toBeOnTheScreen();
+    await user.press(screen.getByRole('button', { name: 'Complete visit' }));
+    await flushRequests();
+
+    expect(api.bookings).toMatchObject([{ status: 'completed' }]);
+  });
+
+  it('shows the time that the owner moved it from', async () => {
+    await renderVisitRoute('', { booking: { rescheduledFromStartsAt: '2027-01-12T09:00:00.000Z' } });
+
+    expect(screen.getByText('Was Tue 12 Jan, 09:00')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { isUnavailableError } from '@/core/api';
+import { QueryView } from '@/core/components';
+import type { Booking } from '@/core/queries/bookings';
+import { useSharedPetRecord } from '@/core/queries/record-access';
+import { getCalendarDate, useNow } from '@/core/time';
+import { BookingOutcomeBanner } from '@/features/bookings/booking-outcome-banner';
+import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
+import { AllergyBanner } from '@/features/pets/allergy-banner';
+import { VetSummarySection } from '@/features/visit-summaries/vet-summary-section';
+import { EmptyState, ListSkeleton } from '@/ui';
+
+import { BookingRows } from './booking-rows';
+import { CancellationCutoffBanner } from './cancellation-cutoff-banner';
+import { openCompletionForm } from './open-completion-form';
+import { PatientHeading } from './patient-heading';
+import { describeClosedRecord, hasRecordAccess } from './record-access';
+import { SharedRecordSections } from './shared-record-sections';
+
+export function VetBookingSections({ booking }: { booking: Booking }): ReactElement {
+  const now = useNow();
+  const today = getCalendarDate(now);
+  const isRecordShared = hasRecordAccess(booking, now);
+  const recordQuery = useSharedPetRecord(booking.id, isRecordShared);
+  const record = isRecordShared && !isUnavailableError(recordQuery.error) ? recordQuery.data : undefined;
+  useMarkSubjectRead(booking.id);
+
+  return (
+    <>
+      <PatientHeading booking={booking} record={record} today={today} />
+      {record && <AllergyBanner allergies={record.pet.allergies} />}
+      <BookingOutcomeBanner booking={booking} />
+      <BookingRows booking={booking} now={now} />
+      <CancellationCutoffBanner booking={booking} />
+      {booking.status === 'completed' && booking.pet && (
+        <VetSummarySection
+          bookingId={booking.id}
+          onWrite={isRecordShared ? () => openCompletionForm(booking.id) : undefined}
+        />
+      )}
+      {isRecordShared ? (
+        <QueryView query={recordQuery} variant="compact" skeleton={<ListSkeleton count={3} />}>
+          {(loadedRecord) => <SharedRecordSections record={loadedRecord} today={today} />}
+        </QueryView>
+      ) : (
+        <EmptyState
+          variant="compact"
+          artwork="records"
+          title="The health record is closed"
+          message={describeClosedRecord(booking)}
+        />
+      )}
+    </>
+  );
+}
