@@ -1,11 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen, TabHeader } from '@/ui';
+import { ConsultScreen } from '@/features/consultations/lists/consult-screen';
 
 export default function ConsultRoute(): ReactElement {
-  return (
-    <Screen isTab header={<TabHeader title="Consult" />}>
-      {null}
-    </Screen>
-  );
+  const { list } = useLocalSearchParams<{ list?: string }>();
+  return <ConsultScreen listName={list === 'own' ? 'own' : 'answered'} />;
 }

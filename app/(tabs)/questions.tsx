@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen, TabHeader } from '@/ui';
-
-export default function QuestionsRoute(): ReactElement {
-  return (
-    <Screen isTab header={<TabHeader title="Questions" />}>
-      {null}
-    </Screen>
-  );
-}
+export { VetQuestionsScreen as default } from '@/features/consultations/lists/vet-questions-screen';

@@ -1,5 +1,5 @@
 export { formatCount } from './count';
-export { categoryLabels, listOptions, specialtyLabels, speciesLabels } from './labels';
+export { categoryLabels, DELETED_ACCOUNT_NAME, listOptions, specialtyLabels, speciesLabels } from './labels';
 export { deviceLocale } from './locale';
 export { formatDistance, formatWeight, parseWeight } from './measurements';
 export { joinDetails } from './text';

@@ -1,3 +1,5 @@
+export const DELETED_ACCOUNT_NAME = 'Former user';
+
 export const speciesLabels = {
   dog: 'Dog',
   cat: 'Cat',

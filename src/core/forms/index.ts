@@ -1,6 +1,12 @@
 export { showFieldErrors } from './field-errors';
 export { FormDateField } from './form-date-field';
 export { FormTextField } from './form-text-field';
-export { createOptionalTextSchema, createRequiredTextSchema, optionalPhoneSchema } from './text-schemas';
+export { ReasonFormSheet, type ReasonFormText } from './reason-form-sheet';
+export {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  optionalPhoneSchema,
+} from './text-schemas';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { useFormDraft } from './use-form-draft';

@@ -5,7 +5,7 @@ import { limits } from '@/core/api';
 /** At least five digits, with the separators that people type. */
 const PHONE_PATTERN = /^\+?[\s()./-]*(\d[\s()./-]*){5,}$/;
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
 }
 

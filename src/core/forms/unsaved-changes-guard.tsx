@@ -8,10 +8,15 @@ interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   /** The form's save. The guard is off from its start, so that its success callback can leave the screen. */
   mutation: { isPending: boolean; isSuccess: boolean };
+  onDiscard?: () => void;
 }
 
 /** Asks before Back, the swipe gesture or Android's Back button discards a form. */
-export function UnsavedChangesGuard({ hasChanges, mutation }: UnsavedChangesGuardProps): ReactElement {
+export function UnsavedChangesGuard({
+  hasChanges,
+  mutation,
+  onDiscard,
+}: UnsavedChangesGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -20,6 +25,7 @@ export function UnsavedChangesGuard({ hasChanges, mutation }: UnsavedChangesGuar
 
   function discardChanges(): void {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction !== null) navigation.dispatch(blockedAction);
   }
 

@@ -12,12 +12,12 @@ const draftSchema = z.object({
 
 /**
  * Restores the form from the draft stored under `draftKey`, and stores each change, so that the input survives
- * a restart. Call `clearDraft` after a successful save.
+ * a restart. Call `clearDraft` after a successful save; `discardDraft` also resets the form.
  */
 export function useFormDraft<Values extends FieldValues>(
   draftKey: string,
   { getValues, reset, subscribe }: Pick<UseFormReturn<Values>, 'getValues' | 'reset' | 'subscribe'>,
-): { clearDraft: () => void } {
+): { clearDraft: () => void; discardDraft: () => void } {
   const { readValue, writeValue, clearValue } = useStoredValue(`draft:${draftKey}`, draftSchema);
 
   useEffect(() => {
@@ -32,5 +32,10 @@ export function useFormDraft<Values extends FieldValues>(
     });
   }, [getValues, readValue, reset, subscribe, writeValue]);
 
-  return { clearDraft: clearValue };
+  function discardDraft(): void {
+    clearValue();
+    reset();
+  }
+
+  return { clearDraft: clearValue, discardDraft };
 }

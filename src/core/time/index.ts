@@ -16,7 +16,8 @@ export {
   formatTimeOfDay,
   formatTimeZoneLabel,
 } from './format-instant';
-export { formatPetAge } from './pet-age';
+export { formatPetAge, formatShortPetAge } from './pet-age';
 export { getDeviceTimeZone } from './time-zone';
 export { useDebouncedValue } from './use-debounced-value';
+export { useDeviceTimeZone } from './use-device-time-zone';
 export { useNow } from './use-now';

@@ -10,6 +10,11 @@ export function formatPetAge(birthDate: CalendarDate, today: CalendarDate, isEst
   return isEstimated ? `about ${ageParts[0]}` : ageParts.join(' ');
 }
 
+/** Only the largest unit: "5 months", "9 years". */
+export function formatShortPetAge(birthDate: CalendarDate, today: CalendarDate): string {
+  return listAgeParts(birthDate, today)[0];
+}
+
 function listAgeParts(birthDate: CalendarDate, today: CalendarDate): [string, ...string[]] {
   const totalMonthCount = dayjs(today).diff(birthDate, 'month');
   if (totalMonthCount < 1) return [formatCount(Math.max(0, countDaysBetween(birthDate, today)), 'day')];

@@ -1,10 +1,8 @@
 import dayjs from 'dayjs';
 
-import { formatCount, joinDetails } from '@/core/format';
+import { DELETED_ACCOUNT_NAME, formatCount, joinDetails } from '@/core/format';
 import type { Booking } from '@/core/queries/bookings';
 import type { Slot } from '@/core/queries/slots';
-
-const DELETED_ACCOUNT_NAME = 'Former user';
 
 export function getOwnerName({ owner }: Booking): string {
   return owner?.name ?? DELETED_ACCOUNT_NAME;

@@ -39,6 +39,7 @@ export const questionSchema = questionBaseSchema
   .extend({
     body: z.string(),
     askerName: z.string().describe('The first name, or "Former user".'),
+    isAskerDeleted: z.boolean(),
     isOwn: z.boolean().describe('Whether the caller asked the question.'),
     petId: z.string().nullable().describe('Null for everyone but the asker.'),
     helpfulAnswerId: z.string().nullable(),

@@ -16,6 +16,7 @@ export function createQuestionView(viewer: Account, question: StoredQuestion, an
   return {
     ...question,
     askerName: getPublicOwnerName(question.askerFullName),
+    isAskerDeleted: question.askerId === null,
     isOwn,
     petId: isOwn ? question.petId : null,
     answers,

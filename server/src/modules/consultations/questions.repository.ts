@@ -2,7 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { getOnlyRow, type Queryable, type Transaction } from '../../platform/database/database.js';
 import type { Question } from './consultations.schemas.js';
 
-export interface StoredQuestion extends Omit<Question, 'askerName' | 'isOwn' | 'answers' | 'permissions'> {
+export interface StoredQuestion extends Omit<
+  Question,
+  'askerName' | 'isAskerDeleted' | 'isOwn' | 'answers' | 'permissions'
+> {
   askerId: string | null;
   askerFullName: string | null;
 }

@@ -7,7 +7,9 @@ import { queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { useVet, type Vet } from '@/core/queries/vets';
 import { useAccount } from '@/core/session';
+import { VetArticlesSection } from '@/features/articles/vet-articles-section';
 import { OpeningHours } from '@/features/availability/opening-hours';
+import { ReviewsSection } from '@/features/reviews/reviews-section';
 import { AppText, Banner, Button, DetailSkeleton, Screen, Section, StackHeader } from '@/ui';
 
 import { InstantConfirmationLabel } from '../instant-confirmation-label';
@@ -55,6 +57,8 @@ function VetSections({ vet, origin }: { vet: Vet; origin: SearchOrigin | null })
       )}
       <AppText>{vet.bio}</AppText>
       <ClinicCard vet={vet} />
+      <ReviewsSection vetId={vet.id} />
+      <VetArticlesSection vetId={vet.id} />
       {vet.openingHours.length > 0 && (
         <Section title="Opening hours">
           <OpeningHours rules={vet.openingHours} timeZone={vet.timeZone} />

@@ -1,0 +1,1 @@
+export { AskScreen as default } from '@/features/consultations/ask/ask-screen';

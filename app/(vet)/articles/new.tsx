@@ -1,0 +1,1 @@
+export { ArticleEditor as default } from '@/features/articles/editor/article-editor';

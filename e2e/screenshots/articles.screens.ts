@@ -1,0 +1,34 @@
+import { captureScreen, captureState, getDemoId } from './support';
+
+const ARTICLE_URL = `/articles/${getDemoId('article-changing-food')}`;
+
+captureScreen('articles', { actor: 'owner', url: '/articles' });
+captureState('articles-search', {
+  actor: 'owner',
+  url: '/articles',
+  prepare: async (page) => {
+    await page.getByRole('button', { name: 'Search' }).click();
+    await page.getByRole('searchbox').fill('painkill');
+    await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
+  },
+});
+captureScreen('reader', { actor: 'owner', url: ARTICLE_URL, isScrollable: true });
+captureState('articles-by-vet', { actor: 'owner', url: `/vets/${getDemoId('amara')}/articles` });
+
+captureScreen('own-articles', { actor: 'vet', url: '/articles', states: ['content', 'small'] });
+captureState('own-articles-empty', { actor: 'pendingVet', url: '/articles' });
+captureScreen('editor', {
+  actor: 'vet',
+  url: `/articles/${getDemoId('article-fireworks')}/edit`,
+  states: ['content', 'small'],
+});
+captureState('editor-preview', {
+  actor: 'vet',
+  url: `${ARTICLE_URL}/edit`,
+  prepare: (page) => page.getByRole('button', { name: 'Preview' }).click(),
+});
+captureState('editor-validation', {
+  actor: 'pendingVet',
+  url: '/articles/new',
+  prepare: (page) => page.getByRole('button', { name: 'Save draft' }).click(),
+});

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { TextHIcon } from 'phosphor-react-native/src/icons/TextH';
+import { type ReactElement, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { WriteErrorBanner } from '@/core/components';
+import { showFieldErrors, UnsavedChangesGuard, useFormDraft } from '@/core/forms';
+import type { Article } from '@/core/queries/articles';
+import { useAccount } from '@/core/session';
+import { Banner, Column, FormScreen, goBack, IconButton, Row, StackHeader, useToast } from '@/ui';
+
+import { toggleHeading } from '../article-body';
+import { ArticleFields } from './article-fields';
+import {
+  articleFormSchema,
+  type ArticleFormValues,
+  type EditableStatus,
+  getDefaultValues,
+} from './article-form';
+import { PreviewButton } from './preview-button';
+import { SaveButtons } from './save-buttons';
+import { useSaveArticle } from './use-save-article';
+
+/** Edits `article`, or a new article without it. */
+export function ArticleEditor({ article }: { article?: Article }): ReactElement {
+  const canPublish = useAccount().vetStatus === 'verified';
+  const form = useForm<ArticleFormValues>({
+    resolver: zodResolver(articleFormSchema),
+    defaultValues: getDefaultValues(article),
+  });
+  const { clearDraft } = useFormDraft(`article:${article?.id ?? 'new'}`, form);
+  const save = useSaveArticle(article?.id);
+  const { showToast } = useToast();
+  const cursorIndexRef = useRef(0);
+
+  function toggleHeadingAtCursor(): void {
+    form.setValue('body', toggleHeading(form.getValues('body'), cursorIndexRef.current), {
+      shouldDirty: true,
+    });
+    form.setFocus('body');
+  }
+
+  function saveArticle(values: ArticleFormValues, status: EditableStatus): void {
+    if (status === 'published' && values.body === '') {
+      form.setError('body', { message: 'Write some text before you publish.' });
+      return;
+    }
+    save.mutate(
+      { ...values, status },
+      { onSuccess: handleSaved, onError: (error) => showFieldErrors(form, error) },
+    );
+  }
+
+  function handleSaved({ status }: Article): void {
+    clearDraft();
+    showToast({ message: status === 'published' ? 'Article published' : 'Draft saved' });
+    goBack('/articles');
+  }
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader
+          title={article ? 'Edit article' : 'New article'}
+          variant="close"
+          fallbackHref="/articles"
+          actions={<PreviewButton form={form} />}
+        />
+      }
+      banner={<WriteErrorBanner error={save.error} />}
+      footer={
+        <Row gap="sm" align="flex-start">
+          <IconButton icon={TextHIcon} label="Heading" onPress={toggleHeadingAtCursor} />
+          <Column flex={1}>
+            <SaveButtons
+              canPublish={canPublish}
+              isPublished={article?.status === 'published'}
+              pendingStatus={save.isPending ? save.variables.status : undefined}
+              onSave={(status) => form.handleSubmit((values) => saveArticle(values, status))()}
+            />
+          </Column>
+        </Row>
+      }
+    >
+      {!canPublish && (
+        <Banner tone="info" message="Save drafts now, and publish once your licence is verified." />
+      )}
+      <ArticleFields
+        control={form.control}
+        uploadProgress={save.uploadProgress}
+        onCursorChange={(cursorIndex) => (cursorIndexRef.current = cursorIndex)}
+      />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={save} onDiscard={clearDraft} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactElement, ReactNode } from 'react';
+
+import { PagedListScreen } from '@/core/components';
+import { type Article, useOwnArticles } from '@/core/queries/articles';
+import { formatDate, getCalendarDate } from '@/core/time';
+import { AppText, Badge, Button, EmptyState, Row, spacing, TabHeader } from '@/ui';
+
+import { OwnArticleMenu } from '../own-article-menu';
+import { ArticleRow } from './article-row';
+import { ArticlesSkeleton } from './articles-skeleton';
+
+const STATUS_BADGES = {
+  draft: { label: 'Draft', tone: 'warning' },
+  published: { label: 'Published', tone: 'primary' },
+  hidden: { label: 'Hidden', tone: 'danger' },
+} as const;
+
+export function OwnArticlesScreen({ listSelector }: { listSelector: ReactNode }): ReactElement {
+  const query = useOwnArticles();
+  return (
+    <PagedListScreen
+      isTab
+      query={query}
+      header={
+        <TabHeader
+          title="Articles"
+          subtitle="Share what you know"
+          actions={<Button label="Write" icon={PlusIcon} size="small" onPress={openEditor} />}
+        />
+      }
+      listHeader={listSelector}
+      renderItem={(article) => (
+        <ArticleRow
+          article={article}
+          footer={<StatusLine article={article} />}
+          trailing={<OwnArticleMenu key={article.id} article={article} variant="plain" />}
+        />
+      )}
+      getItemKey={(article) => article.id}
+      skeleton={<ArticlesSkeleton rowCount={4} />}
+      empty={
+        <EmptyState
+          artwork="articles"
+          title="Write your first article"
+          message="Owners see your articles on Home and on your profile."
+          action={{ label: 'Write an article', icon: PlusIcon, onPress: openEditor }}
+        />
+      }
+    />
+  );
+}
+
+function StatusLine({ article }: { article: Article }): ReactElement {
+  return (
+    <Row isWrapping style={{ marginTop: spacing.xs, columnGap: spacing.sm }}>
+      <Badge {...STATUS_BADGES[article.status]} />
+      <AppText variant="caption" color="textMuted">
+        {formatDate(getCalendarDate(article.updatedAt), 'dayMonth')}
+      </AppText>
+    </Row>
+  );
+}
+
+function openEditor(): void {
+  router.push('/articles/new');
+}

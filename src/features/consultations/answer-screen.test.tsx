@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQuestion } from '@dev/in-memory-api/routes/questions';
+import { buildVetAccount, createInMemoryApi, renderApp } from '@dev/testing';
+
+const ANSWER_TEXT = 'Bring a urine sample.';
+
+async function renderFilledForm() {
+  const api = createInMemoryApi();
+  const question = buildQuestion();
+  api.questions.push(question);
+  const url = `/questions/${question.id}/answer`;
+  const app = await renderApp({ url, api, account: buildVetAccount() });
+  await app.user.paste(screen.getByLabelText('Your answer'), ANSWER_TEXT);
+  return { ...app, question, url };
+}
+
+it('shows a posted answer under its question', async () => {
+  const { user } = await renderFilledForm();
+
+  await user.press(screen.getByRole('button', { name: 'Post answer' }));
+
+  expect(await screen.findByText(ANSWER_TEXT)).toBeOnTheScreen();
+});
+
+it('restores the draft after a restart', async () => {
+  const { restartApp, url } = await renderFilledForm();
+
+  await restartApp(url);
+
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(ANSWER_TEXT);
+});
+
+it('keeps the text when the question was closed in the meantime', async () => {
+  const { user, question } = await renderFilledForm();
+  question.status = 'closed';
+
+  await user.press(screen.getByRole('button', { name: 'Post answer' }));
+
+  expect(await screen.findByText(/The owner has closed this question/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(ANSWER_TEXT);
+});

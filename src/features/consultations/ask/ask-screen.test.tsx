@@ -1,0 +1,119 @@
+import { screen, type userEvent } from '@testing-library/react-native';
+
+import { buildPet } from '@dev/in-memory-api/routes/pets';
+import { buildQuestion } from '@dev/in-memory-api/routes/questions';
+import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+
+async function renderFilledForm(api = createInMemoryApi()) {
+  const app = await renderApp({
+    url: '/questions/new',
+    api,
+    account: buildOwnerAccount(),
+    now: '2027-01-12T09:00:00Z',
+  });
+  await app.user.paste(screen.getByLabelText('Your question'), 'Is grass safe?');
+  await app.user.paste(screen.getByLabelText('Details'), 'He grazes on every walk.');
+  await app.user.press(screen.getByRole('radio', { name: 'Nutrition' }));
+  return { ...app, api };
+}
+
+async function postQuestion(user: ReturnType<typeof userEvent.setup>) {
+  await user.press(screen.getByRole('button', { name: 'Post question' }));
+  await flushRequests();
+}
+
+it('shows a posted question in My questions', async () => {
+  const { user } = await renderFilledForm();
+
+  await postQuestion(user);
+
+  expect(await screen.findByText('Is grass safe?')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'My questions' })).toBeChecked();
+});
+
+it('sends the selected pet and the uploaded photo', async () => {
+  const api = createInMemoryApi();
+  const pet = buildPet();
+  api.pets.push(pet);
+  const { user } = await renderFilledForm(api);
+  await user.press(screen.getByRole('radio', { name: pet.name }));
+  await user.press(screen.getByRole('button', { name: 'Add photos' }));
+  await user.press(screen.getByRole('menuitem', { name: 'Take a photo' }));
+  await flushRequests();
+
+  await postQuestion(user);
+
+  expect(api.questions).toMatchObject([{ petId: pet.id, photoPaths: [expect.any(String)] }]);
+});
+
+it('refuses a title over the limit and counts the excess', async () => {
+  const { api, user } = await renderFilledForm();
+  await user.paste(screen.getByLabelText('Your question'), 'x'.repeat(123));
+
+  await postQuestion(user);
+
+  expect(screen.getByText('123/120 · 3 too many')).toBeOnTheScreen();
+  expect(api.questions).toEqual([]);
+});
+
+it('shows the first whole minute at which the next question is allowed', async () => {
+  const { api, user } = await renderFilledForm();
+  const createdAt = '2027-01-12T07:15:30.000Z';
+  api.questions.push(...Array.from({ length: 5 }, () => buildQuestion({ isOwn: true, createdAt })));
+
+  await postQuestion(user);
+
+  expect(screen.getByText(/you can post it from Wed 13 Jan, 07:16/)).toBeOnTheScreen();
+});
+
+it('keeps the input when posting fails offline', async () => {
+  const { user, setOnline } = await renderFilledForm();
+  await setOnline(false);
+
+  await postQuestion(user);
+
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Details')).toHaveDisplayValue('He grazes on every walk.');
+});
+
+it('creates one question when a lost response is retried', async () => {
+  const { api, user } = await renderFilledForm();
+  api.setCondition('lostResponse');
+  await postQuestion(user);
+  api.setCondition('online');
+
+  await postQuestion(user);
+
+  expect(api.questions).toHaveLength(1);
+});
+
+describe('the draft', () => {
+  it('is restored after a restart', async () => {
+    const { restartApp } = await renderFilledForm();
+
+    await restartApp('/questions/new');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Is grass safe?');
+    expect(screen.getByRole('radio', { name: 'Nutrition' })).toBeChecked();
+  });
+
+  it('is cleared after posting', async () => {
+    const { user, restartApp } = await renderFilledForm();
+    await postQuestion(user);
+
+    await restartApp('/questions/new');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+  });
+
+  it('can be discarded after a restart', async () => {
+    const { user, restartApp } = await renderFilledForm();
+    await restartApp('/questions/new');
+
+    await user.press(screen.getByRole('button', { name: 'Discard draft' }));
+    await user.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+    expect(screen.getByRole('radio', { name: 'Nutrition' })).not.toBeChecked();
+  });
+});

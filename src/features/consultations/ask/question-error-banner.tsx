@@ -1,0 +1,24 @@
+import dayjs from 'dayjs';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import type { ReactElement } from 'react';
+
+import { ApiError, getErrorMessage } from '@/core/api';
+import { WriteErrorBanner } from '@/core/components';
+import { formatDateTime } from '@/core/time';
+import { Banner } from '@/ui';
+
+export function QuestionErrorBanner({ error }: { error: Error | null }): ReactElement {
+  const isLimitError = error instanceof ApiError && error.body.code === 'question_limit_reached';
+  if (!isLimitError) return <WriteErrorBanner error={error} />;
+
+  // The text has no seconds, so rounding down would name a minute in which the limit still applies.
+  const nextAllowedMinute = dayjs(error.body.nextAllowedAt).add(59_999, 'millisecond').toDate();
+  return (
+    <Banner
+      tone="warning"
+      icon={ClockIcon}
+      lead={getErrorMessage(error)}
+      message={`Your draft is saved, and you can post it from ${formatDateTime(nextAllowedMinute)}.`}
+    />
+  );
+}

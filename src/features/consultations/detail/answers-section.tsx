@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '@/core/format';
+import type { Question } from '@/core/queries/questions';
+import { AppText, EmptyState, Section } from '@/ui';
+
+import { EmergencyBanner } from '../emergency-banner';
+import { AnswerCard } from './answer-card';
+
+export function AnswersSection({ question }: { question: Question }): ReactElement {
+  if (question.answers.length === 0) return <NoAnswersState question={question} />;
+  return (
+    <Section title={formatCount(question.answers.length, 'answer')}>
+      {question.answers.map((answer) => (
+        <AnswerCard key={answer.id} question={question} answer={answer} />
+      ))}
+      <AppText variant="caption" color="textMuted" align="center">
+        Online advice cannot replace an examination.
+      </AppText>
+    </Section>
+  );
+}
+
+function NoAnswersState({ question }: { question: Question }): ReactElement {
+  if (question.status === 'closed' || question.hidden) {
+    return (
+      <EmptyState
+        variant="compact"
+        artwork="questions"
+        title="No answers"
+        message="Vets can no longer reply."
+      />
+    );
+  }
+  if (!question.isOwn) {
+    return (
+      <EmptyState
+        variant="compact"
+        artwork="questions"
+        title="No answers yet"
+        message="The owner is waiting for a vet."
+      />
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        variant="compact"
+        artwork="questions"
+        title="Waiting for a vet"
+        message="We'll tell you as soon as one answers."
+      />
+      <EmergencyBanner />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
+import type { ReactElement } from 'react';
+
+import { categoryLabels, DELETED_ACCOUNT_NAME, formatCount, joinDetails } from '@/core/format';
+import type { QuestionSummary } from '@/core/queries/questions';
+import { formatTimeAgo } from '@/core/time';
+import { VetAvatar } from '@/features/photos/vet-avatar';
+import { AppText, Card, Column, Divider, IconLabel, Row } from '@/ui';
+
+import { HelpfulBadge, QuestionStatusBadge } from '../question-badges';
+import { QuestionCaption } from '../question-caption';
+import { formatShortVetName, formatSpeciesAndAge } from '../question-text';
+
+interface QuestionCardProps {
+  question: QuestionSummary;
+  now: Date;
+  /** Shows the status instead of the helpful mark, for a list that mixes statuses. */
+  hasStatusBadge: boolean;
+}
+
+export function QuestionCard({ question, now, hasStatusBadge }: QuestionCardProps): ReactElement {
+  const { topAnswer } = question;
+  const caption = joinDetails(
+    formatSpeciesAndAge(question),
+    categoryLabels[question.category],
+    formatTimeAgo(question.createdAt, now),
+  );
+
+  return (
+    <Card onPress={() => router.push(`/questions/${question.id}`)}>
+      <Column gap="sm">
+        <QuestionCaption pet={question.petSnapshot} text={caption} />
+        <AppText variant="subheading" numberOfLines={3}>
+          {question.title}
+        </AppText>
+        <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
+          {(topAnswer ?? question).excerpt.replace(/\s+/g, ' ')}
+        </AppText>
+      </Column>
+      <Divider />
+      <Row gap="sm" justify="space-between">
+        <AnswerSummary question={question} />
+        {hasStatusBadge ? (
+          <QuestionStatusBadge question={question} />
+        ) : (
+          topAnswer?.isHelpful && <HelpfulBadge />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function AnswerSummary({ question }: { question: QuestionSummary }): ReactElement {
+  const { topAnswer, answerCount, photoPaths } = question;
+  if (!topAnswer) {
+    const photoCountText = photoPaths.length > 0 && formatCount(photoPaths.length, 'photo');
+    return <IconLabel icon={ChatTextIcon} label={joinDetails('No answers', photoCountText)} />;
+  }
+
+  const vetName = formatShortVetName(topAnswer.vet?.name ?? DELETED_ACCOUNT_NAME);
+  return (
+    <Row gap="sm" flex={1}>
+      {topAnswer.vet && <VetAvatar vet={topAnswer.vet} size="xs" />}
+      <AppText variant="captionBold" numberOfLines={2}>
+        {answerCount > 1 ? `${vetName} and ${answerCount - 1} more` : vetName}
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,19 @@
+import { formatPetSnapshot, formatShortVetName } from './question-text';
+
+it.each([
+  [{ species: 'cat', ageInDays: 3400, weightKg: 4.6 }, 'Cat, 9 years, 4.6 kg'],
+  [{ species: 'dog', ageInDays: 160, weightKg: null }, 'Dog, 5 months'],
+  [{ species: 'bird', ageInDays: null, weightKg: 0.035 }, 'Bird, 35 g'],
+  [null, null],
+] as const)('formatPetSnapshot formats %j as %j', (petSnapshot, expectedText) => {
+  expect(formatPetSnapshot({ petSnapshot, createdAt: '2027-01-12T09:00:00Z' })).toBe(expectedText);
+});
+
+it.each([
+  ['Dr Amara Okafor', 'Dr Okafor'],
+  ['Dr. Siobhán Mary O’Neill', 'Dr. O’Neill'],
+  ['Dr Okafor', 'Dr Okafor'],
+  ['Drew Anne Lee', 'Drew Anne Lee'],
+])('formatShortVetName formats %j as %j', (name, expectedName) => {
+  expect(formatShortVetName(name)).toBe(expectedName);
+});
