@@ -24,9 +24,9 @@ captureState('map-empty', {
     await showMap(page);
   },
 });
-captureState('search-soonest', {
+captureState('search-sort', {
   ...SEARCH,
-  prepare: (page) => page.getByRole('checkbox', { name: 'Soonest' }).click(),
+  prepare: (page) => page.getByRole('button', { name: 'Nearest first' }).click(),
 });
 captureState('search-specialty', {
   ...SEARCH,

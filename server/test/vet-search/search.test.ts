@@ -175,6 +175,13 @@ describe('GET /vets?sort=earliestSlot', () => {
     expect(await searchVetIds({ sort: 'earliestSlot' })).toEqual([nearVet.id, farVet.id]);
   });
 
+  it('sorts only the nearest 50 vets', async () => {
+    const nearVets = await Promise.all(Array.from({ length: 50 }, () => createVerifiedVet(server)));
+    await createBookableVet(server, getPositionAtDistance(8));
+
+    expect(await searchVetIds({ sort: 'earliestSlot' })).toEqual(getIds(nearVets).toSorted());
+  });
+
   it('lists a vet without slots last', async () => {
     const vetWithoutHours = await createVerifiedVet(server, getPositionAtDistance(2));
     const bookableVet = await createBookableVet(server, getPositionAtDistance(8));

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { VetsService } from '../../src/modules/vets/vets.service.js';
 import { createTestOwner } from '../support/accounts.js';
 import { listStoredFiles, uploadTestImage } from '../support/images.js';
 import { useTestServer } from '../support/use-test-server.js';
@@ -76,6 +77,19 @@ describe('PUT /me/vet-profile', () => {
     const response = await changeVetProfile(vet, { licencePhotoPath: await uploadTestImage(vet, 'licence') });
 
     expect(response.body.status).toBe('pending');
+  });
+
+  it('returns a rejected profile to pending and clears the reason', async () => {
+    const vet = await createPendingVet(server);
+    await server.database.runInTransaction((transaction) =>
+      server.app
+        .get(VetsService)
+        .updateVerification(transaction, vet.id, { status: 'rejected', rejectionReason: 'Blurred photo' }),
+    );
+
+    const response = await changeVetProfile(vet, {});
+
+    expect(response.body).toMatchObject({ status: 'pending', rejectionReason: null });
   });
 
   it('deletes the files of a replaced licence photo', async () => {

@@ -53,6 +53,17 @@ it('resubmits a rejected profile', async () => {
   expect(api.vetProfiles).toMatchObject([{ licenceNo: 'VR 2', status: 'pending' }]);
 });
 
+it('uploads a replacement licence photo', async () => {
+  const { api, user } = await openEditor({ status: 'pending' });
+  await pressButton(user, 'Replace licence photo');
+  await user.press(screen.getByRole('menuitem', { name: 'Choose from library' }));
+  await flushRequests();
+
+  await pressButton(user, 'Save');
+
+  expect(api.vetProfiles).toMatchObject([{ licencePhotoPath: api.uploads[0].path }]);
+});
+
 it('keeps a placed pin when the address is edited', async () => {
   const { api, user } = await openEditor({ lat: 51.47, lng: -2.61 });
   await user.paste(screen.getByLabelText('Clinic address'), '16 Elm Street, Bristol');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryView, WriteErrorBanner } from '@/core/components';
+import { ScreenLoader, WriteErrorBanner } from '@/core/components';
 import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
 import { useVetProfile, type VetProfile } from '@/core/queries/vet-profile';
 import {
@@ -11,7 +11,6 @@ import {
   DetailSkeleton,
   FormScreen,
   goBack,
-  Screen,
   Section,
   StackHeader,
   useSheetState,
@@ -26,13 +25,10 @@ const header = <StackHeader title="Edit profile" variant="close" fallbackHref="/
 
 export function EditVetProfileScreen(): ReactElement {
   const query = useVetProfile();
-  if (query.data) return <EditVetProfileForm profile={query.data} />;
   return (
-    <Screen header={header}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <ScreenLoader query={query} header={header} skeleton={<DetailSkeleton />}>
+      {(profile) => <EditVetProfileForm profile={profile} />}
+    </ScreenLoader>
   );
 }
 

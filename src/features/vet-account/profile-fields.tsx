@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '@/core/forms';
 import { PhotoField } from '@/features/photos/photo-field';
 import type { UploadProgress } from '@/features/photos/use-photo-mutation';
 
 import { SpecialtyField } from './specialty-field';
+import { StoredLicenceField } from './stored-licence-field';
 import { PROFILE_LIMITS, type VetProfileForm } from './vet-profile-form';
 
 export interface FieldGroupProps {
@@ -47,6 +48,7 @@ export function PersonalFields(props: FieldGroupProps): ReactElement {
 }
 
 export function LicenceFields(props: FieldGroupProps): ReactElement {
+  const licencePhoto = useWatch({ control: props.form.control, name: 'licencePhoto' });
   return (
     <>
       <FormTextField
@@ -57,12 +59,16 @@ export function LicenceFields(props: FieldGroupProps): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <FormPhotoField
-        {...props}
-        name="licencePhoto"
-        label="Licence photo"
-        hint="Show the whole certificate, with your name and number easy to read. Only our moderators see it."
-      />
+      {licencePhoto && 'path' in licencePhoto ? (
+        <StoredLicenceField form={props.form} />
+      ) : (
+        <FormPhotoField
+          {...props}
+          name="licencePhoto"
+          label="Licence photo"
+          hint="Show the whole certificate, with your name and number easy to read. Only our moderators see it."
+        />
+      )}
     </>
   );
 }

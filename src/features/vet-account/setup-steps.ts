@@ -20,7 +20,7 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   },
   {
     title: 'Your licence',
-    description: 'We check every vet before owners can book them.',
+    description: 'We check it before owners can book you.',
     fieldNames: ['licenceNo', 'licencePhoto'],
     Fields: LicenceFields,
   },

@@ -2,9 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PagedListScreen } from '@/core/components';
+import { joinDetails } from '@/core/format';
 import { type FavouriteVet, useFavouriteVets } from '@/core/queries/vets';
-import { formatDate, formatRelativeDateTime, getCalendarDate, useNow } from '@/core/time';
-import { AppText, BoldText, Button, Card, Column, Divider, EmptyState, Row, StackHeader } from '@/ui';
+import {
+  formatDate,
+  formatRelativeDateTime,
+  formatTimeZoneLabel,
+  getCalendarDate,
+  useNow,
+} from '@/core/time';
+import { AppText, Button, Card, Column, Divider, EmptyState, Row, StackHeader } from '@/ui';
 
 import { openBookingForm } from './open-booking-form';
 import { SaveVetButton } from './save-vet-button';
@@ -38,41 +45,45 @@ function FavouriteVetCard({ vet, now }: { vet: FavouriteVet; now: Date }): React
   const bookLabel = vet.lastBookingAt ? 'Book again' : 'Book';
   return (
     <Card>
-      <Row gap="sm" align="flex-start">
+      <VetProfileLink vet={vet} />
+      <Divider />
+      <Column gap="xs">
+        <DetailRow
+          label={joinDetails('Next free', nextSlot && formatTimeZoneLabel(nextSlot.startsAt, vet.timeZone))}
+          value={nextSlot ? formatRelativeDateTime(nextSlot.startsAt, now, vet.timeZone) : 'None in 30 days'}
+        />
+        {vet.lastBookingAt !== null && (
+          <DetailRow
+            label="Last visit"
+            value={formatDate(getCalendarDate(vet.lastBookingAt, vet.timeZone))}
+          />
+        )}
+      </Column>
+      <Row gap="sm">
         <Column flex={1}>
-          <VetProfileLink vet={vet} />
+          <Button
+            label={bookLabel}
+            accessibilityLabel={`${bookLabel} with ${vet.name}`}
+            variant="soft"
+            size="small"
+            onPress={() => openBookingForm({ vetId: vet.id, petId: vet.lastBookingPetId ?? undefined })}
+          />
         </Column>
         <SaveVetButton vet={vet} />
       </Row>
-      <Divider />
-      <Row gap="md">
-        <Column flex={1} gap="xxs">
-          <AppText variant="caption" color="textMuted">
-            {nextSlot ? (
-              <>
-                Next free{' '}
-                <BoldText color="text">
-                  {formatRelativeDateTime(nextSlot.startsAt, now, vet.timeZone)}
-                </BoldText>
-              </>
-            ) : (
-              'No free times in the next 30 days'
-            )}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {vet.lastBookingAt
-              ? `Last visit ${formatDate(getCalendarDate(vet.lastBookingAt, vet.timeZone))}`
-              : 'No visits yet'}
-          </AppText>
-        </Column>
-        <Button
-          label={bookLabel}
-          accessibilityLabel={`${bookLabel} with ${vet.name}`}
-          variant="soft"
-          size="small"
-          onPress={() => openBookingForm({ vetId: vet.id, petId: vet.lastBookingPetId ?? undefined })}
-        />
-      </Row>
     </Card>
+  );
+}
+
+function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Row accessible gap="md" justify="space-between">
+      <AppText variant="bodySmall" color="textMuted">
+        {label}
+      </AppText>
+      <AppText variant="option" align="right">
+        {value}
+      </AppText>
+    </Row>
   );
 }

@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 
 import type { BookingVet } from '@/core/queries/bookings';
 import { openBookingForm } from '@/features/vets/open-booking-form';
+import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { ActionSheet, MoreButton, type SheetAction, useSheetState } from '@/ui';
-
-import { useClinicLinks } from '../use-clinic-links';
 
 export function BookingMenu({ vet }: { vet: BookingVet }): ReactElement {
   const menu = useSheetState();

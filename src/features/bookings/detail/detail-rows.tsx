@@ -8,10 +8,10 @@ import { specialtyLabels } from '@/core/format';
 import type { Booking, BookingVet } from '@/core/queries/bookings';
 import { formatDateTime } from '@/core/time';
 import { VetAvatar } from '@/features/photos/vet-avatar';
+import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { AppText, ListRow, RowGroup } from '@/ui';
 
 import { getVetName } from '../booking-text';
-import { useClinicLinks } from '../use-clinic-links';
 
 export function DetailRows({ booking }: { booking: Booking }): ReactElement {
   const { vet, pet, status, recordAccessEndsAt } = booking;

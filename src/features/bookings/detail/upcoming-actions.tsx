@@ -4,9 +4,9 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 
 import type { Booking, BookingVet } from '@/core/queries/bookings';
+import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { AppText, Button, ButtonRow, Column } from '@/ui';
 
-import { useClinicLinks } from '../use-clinic-links';
 import { AddToCalendarButton } from './add-to-calendar-button';
 
 interface UpcomingActionsProps {

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import type { Booking, BookingVet } from '@/core/queries/bookings';
 import { formatRelativeDateTime, useNow } from '@/core/time';
 import { VetAvatar } from '@/features/photos/vet-avatar';
+import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { AppText, Column, Divider, FocusCard, IconButton, PressableScale, Row, spacing } from '@/ui';
 
 import { BookingStatusBadge } from '../booking-status-badge';
-import { useClinicLinks } from '../use-clinic-links';
 import { VisitHeading } from '../visit-heading';
 
 export function NextVisitCard({ booking }: { booking: Booking }): ReactElement {

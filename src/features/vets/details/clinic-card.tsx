@@ -3,22 +3,29 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useErrorToast } from '@/core/components';
 import { useAdapters } from '@/core/device/adapters';
 import { PositionDot } from '@/core/device/position-dot';
 import type { Vet } from '@/core/queries/vets';
 import { useNow } from '@/core/time';
 import { AppText, Card, Column, IconButton, Row } from '@/ui';
 
+import { useClinicLinks } from '../use-clinic-links';
 import { formatOpeningStatus } from './opening-status';
 
 const MAP_HEIGHT = 112;
 
-export function ClinicCard({ vet }: { vet: Vet }): ReactElement {
-  const { MarkerMap, links } = useAdapters();
-  const showErrorToast = useErrorToast();
+interface ClinicCardProps {
+  vet: Pick<
+    Vet,
+    'id' | 'clinicName' | 'clinicPhone' | 'address' | 'lat' | 'lng' | 'openingHours' | 'timeZone'
+  >;
+}
+
+export function ClinicCard({ vet }: ClinicCardProps): ReactElement {
+  const { MarkerMap } = useAdapters();
+  const { callClinic, openDirections } = useClinicLinks(vet);
   const openingStatus = formatOpeningStatus(vet, useNow());
-  const { clinicName, clinicPhone } = vet;
+  const { clinicName } = vet;
   const position = { lat: vet.lat, lng: vet.lng };
 
   return (
@@ -41,18 +48,8 @@ export function ClinicCard({ vet }: { vet: Vet }): ReactElement {
             </AppText>
           )}
         </Column>
-        {clinicPhone !== null && (
-          <IconButton
-            icon={PhoneIcon}
-            label="Call"
-            onPress={() => links.callPhoneNumber(clinicPhone).catch(showErrorToast)}
-          />
-        )}
-        <IconButton
-          icon={NavigationArrowIcon}
-          label="Directions"
-          onPress={() => links.openDirections(position).catch(showErrorToast)}
-        />
+        {callClinic && <IconButton icon={PhoneIcon} label="Call" onPress={callClinic} />}
+        <IconButton icon={NavigationArrowIcon} label="Directions" onPress={openDirections} />
       </Row>
     </Card>
   );

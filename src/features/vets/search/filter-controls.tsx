@@ -1,4 +1,3 @@
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
 
 import { listOptions, specialtyLabels } from '@/core/format';
@@ -39,7 +38,6 @@ export function NameSearchField({
 }
 
 export function FilterChips({ filters, onFiltersChange }: FilterProps): ReactElement {
-  const isSortedBySlot = filters.sort === 'earliestSlot';
   return (
     <ChipRow>
       <FilterChip
@@ -59,13 +57,6 @@ export function FilterChips({ filters, onFiltersChange }: FilterProps): ReactEle
         options={RATING_OPTIONS}
         value={filters.minRating}
         onChange={(minRating) => onFiltersChange({ ...filters, minRating })}
-      />
-      <Chip
-        role="checkbox"
-        label="Soonest"
-        icon={ClockIcon}
-        isSelected={isSortedBySlot}
-        onPress={() => onFiltersChange({ ...filters, sort: isSortedBySlot ? undefined : 'earliestSlot' })}
       />
     </ChipRow>
   );

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import type { ReactElement } from 'react';
 
-import { AppIcon, AppText, Button, IconButton, PressableScale, Row, spacing, TabHeader } from '@/ui';
+import { AppIcon, AppText, Button, PressableScale, Row, spacing, TabHeader } from '@/ui';
 
 import type { SearchOriginState } from '../use-search-origin';
 import type { OriginProps } from './location-banner';
@@ -31,12 +29,9 @@ export function SearchHeader({
         </PressableScale>
       }
       actions={
-        <>
-          <IconButton icon={HeartIcon} label="My vets" onPress={() => router.push('/my-vets')} />
-          {onShowMap && (
-            <Button label="Map" icon={MapTrifoldIcon} variant="soft" size="small" onPress={onShowMap} />
-          )}
-        </>
+        onShowMap && (
+          <Button label="Map" icon={MapTrifoldIcon} variant="soft" size="small" onPress={onShowMap} />
+        )
       }
     />
   );

@@ -10,6 +10,7 @@ import { VetCardSkeleton } from '../vet-card-skeleton';
 import { FilterChips, NameSearchField } from './filter-controls';
 import { LocationBanner, type OriginProps } from './location-banner';
 import { NoVetsState } from './no-vets-state';
+import { ResultsToolbar } from './results-toolbar';
 import { SearchHeader } from './search-header';
 import { VetCard } from './vet-card';
 import type { FilterProps } from './vet-filters';
@@ -36,6 +37,7 @@ export function VetList({
           <NameSearchField {...filterProps} />
           <FilterChips {...filterProps} />
           <LocationBanner originState={originState} onChooseCity={onChooseCity} />
+          <ResultsToolbar {...filterProps} />
         </>
       }
       renderItem={(vet) => (

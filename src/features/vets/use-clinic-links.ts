@@ -1,6 +1,6 @@
 import { useErrorToast } from '@/core/components';
 import { useAdapters } from '@/core/device/adapters';
-import type { BookingVet } from '@/core/queries/bookings';
+import type { Vet } from '@/core/queries/vets';
 
 interface ClinicLinks {
   openDirections: () => void;
@@ -8,7 +8,11 @@ interface ClinicLinks {
   callClinic: (() => void) | null;
 }
 
-export function useClinicLinks({ lat, lng, clinicPhone }: BookingVet): ClinicLinks {
+export function useClinicLinks({
+  lat,
+  lng,
+  clinicPhone,
+}: Pick<Vet, 'lat' | 'lng' | 'clinicPhone'>): ClinicLinks {
   const { links } = useAdapters();
   const showErrorToast = useErrorToast();
   return {
