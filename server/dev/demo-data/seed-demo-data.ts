@@ -8,11 +8,13 @@ import { seedBookings } from './bookings.js';
 import { seedConsultations } from './consultations.js';
 import { DemoSeeder } from './demo-seeder.js';
 import { seedHealthRecords } from './health-records.js';
+import { seedModeration } from './moderation.js';
 import { seedNotifications } from './notifications.js';
 import { seedOtherOwners } from './other-owners.js';
 import { seedPets } from './pets.js';
 import { seedRecordViews } from './record-views.js';
 import { seedReminders } from './reminders.js';
+import { seedReviews } from './reviews.js';
 import { seedVets } from './vets.js';
 import { seedVisitSummaries } from './visit-summaries.js';
 
@@ -35,6 +37,8 @@ export function seedDemoData(app: INestApplicationContext): Promise<void> {
     await seedVisitSummaries(seeder);
     await seedConsultations(seeder);
     await seedArticles(seeder);
+    await seedReviews(seeder);
+    await seedModeration(seeder);
     await seedReminders(seeder);
     await seedNotifications(seeder);
   });

@@ -6,7 +6,7 @@ import { DEMO_TIME_ZONE, type DemoSeeder } from './demo-seeder.js';
 import type { DemoVet } from './demo-vet.js';
 import { OTHER_CITY_VETS } from './other-city-vets.js';
 
-const REJECTION_REASON = 'The licence photo is too blurred to read. Please send a sharper one.';
+export const REJECTION_REASON = 'The licence photo is too blurred to read. Please send a sharper one.';
 
 export const DEMO_VETS = [...BRISTOL_AREA_VETS, ...OTHER_CITY_VETS];
 

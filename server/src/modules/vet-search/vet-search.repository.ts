@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../platform/database/database.js';
 import { AVAILABILITY_RULES_JSON } from '../availability/availability.repository.js';
+import { createVetVisibilityCondition } from '../vets/vets.repository.js';
 import type { NearbyVet, Vet, VetQuery, VetSearchQuery, WithoutSlots } from './vet-search.schemas.js';
 
 /** `chordMetres` is the straight-line distance by which the location index orders vets. */
@@ -57,7 +58,6 @@ export class VetSearchRepository {
     ]);
   }
 
-  /** An unverified vet is visible to that vet and, while pending, to the owners who have booked them. */
   async findVisibleVet(
     database: Queryable,
     viewerId: string,
@@ -70,11 +70,7 @@ export class VetSearchRepository {
               ${AVAILABILITY_RULES_JSON} AS opening_hours,
               EXISTS (SELECT FROM favourite_vets WHERE owner_id = $1 AND vet_id = $2) AS is_saved
        FROM vet_profiles JOIN accounts ON accounts.id = account_id
-       WHERE account_id = $2 AND (
-         status = 'verified'
-         OR account_id = $1
-         OR (status = 'pending' AND EXISTS (SELECT FROM bookings WHERE owner_id = $1 AND vet_id = $2))
-       )`,
+       WHERE account_id = $2 AND ${createVetVisibilityCondition('$1')}`,
       [viewerId, vetId, lat, lng],
     );
     return vet;
@@ -82,6 +78,6 @@ export class VetSearchRepository {
 }
 
 /** Returns one LIKE pattern per word of `text`, with the word's wildcard characters escaped. */
-function createWordPatterns(text: string): string[] {
+export function createWordPatterns(text: string): string[] {
   return text.split(/[\s.,]+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }

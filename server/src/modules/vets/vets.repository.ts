@@ -16,11 +16,27 @@ export function selectVetSummary(vetIdColumn: string): string {
   )`;
 }
 
+/**
+ * The condition on `vet_profiles` for a profile that the account in `viewerParameter` may open. An unverified
+ * vet is visible to that vet and, while pending, to the owners who have booked them.
+ */
+export function createVetVisibilityCondition(viewerParameter: string): string {
+  return `(
+    vet_profiles.status = 'verified'
+    OR vet_profiles.account_id = ${viewerParameter}
+    OR (vet_profiles.status = 'pending' AND EXISTS (
+      SELECT FROM bookings WHERE owner_id = ${viewerParameter} AND vet_id = vet_profiles.account_id
+    ))
+  )`;
+}
+
+export const VET_PROFILE_COLUMNS = `
+  accounts.id, name, specialty, clinic_name, photo_path, status, rejection_reason, submitted_at,
+  licence_no, licence_photo_path, clinic_phone, address, lat, lng, vet_profiles.time_zone, fee_note, bio,
+  is_auto_accept_enabled, rating_avg, rating_count`;
+
 const SELECT_VET_PROFILE = `
-  SELECT accounts.id, name, specialty, clinic_name, photo_path, status, rejection_reason, submitted_at,
-         licence_no, licence_photo_path, clinic_phone, address, lat, lng, vet_profiles.time_zone, fee_note, bio,
-         is_auto_accept_enabled, rating_avg, rating_count
-  FROM vet_profiles JOIN accounts ON accounts.id = account_id
+  SELECT ${VET_PROFILE_COLUMNS} FROM vet_profiles JOIN accounts ON accounts.id = account_id
   WHERE account_id = $1`;
 
 @Injectable()

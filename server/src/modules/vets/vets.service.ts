@@ -70,8 +70,9 @@ export class VetsService {
   }
 
   /** The caller holds the lock of lockVetProfile. */
-  updateRating(transaction: Transaction, vetId: string, rating: VetRating): Promise<void> {
-    return this.repository.updateRating(transaction, vetId, rating);
+  async updateRating(transaction: Transaction, vetId: string, rating: VetRating): Promise<void> {
+    await this.repository.updateRating(transaction, vetId, rating);
+    this.realtime.emitAfterCommit(transaction, [vetId], 'account:updated', {});
   }
 
   private async replacePhotos(

@@ -1,0 +1,124 @@
+import {
+  DecisionsRepository,
+  type PostDecision,
+  type VetDecision,
+} from '../../src/modules/moderation/decisions.repository.js';
+import type { ReportReason } from '../../src/modules/moderation/reports.schemas.js';
+import type { PostType } from '../../src/modules/posts/posts.schemas.js';
+import { ReviewsService } from '../../src/modules/reviews/reviews.service.js';
+import { insertDemoAccount } from './accounts.js';
+import { getDemoId } from './demo-id.js';
+import type { DemoSeeder } from './demo-seeder.js';
+import { REJECTION_REASON } from './vets.js';
+
+interface DemoReportedPost {
+  type: PostType;
+  key: string;
+  hoursAgo: number;
+  reasonsByReporter: Record<string, ReportReason>;
+}
+
+type DemoDecision = { moderator: string; hoursAgo: number } & (
+  | { vet: string; action: VetDecision['action']; reason?: string }
+  | { review: string; action: PostDecision['action']; reason?: ReportReason }
+);
+
+const HIDDEN_REVIEW_KEY = 'review-jonas-murphy';
+
+const REPORTED_POSTS: DemoReportedPost[] = [
+  {
+    type: 'review',
+    key: 'review-tomas-rufus',
+    hoursAgo: 5,
+    reasonsByReporter: { daniel: 'spam', freya: 'spam', tomas: 'unsafe_advice' },
+  },
+  {
+    type: 'question',
+    key: 'question-puppies-for-sale',
+    hoursAgo: 4,
+    reasonsByReporter: { helen: 'spam', priya: 'spam' },
+  },
+  {
+    type: 'article',
+    key: 'article-raw-feeding',
+    hoursAgo: 2,
+    reasonsByReporter: { jonas: 'unsafe_advice', kwame: 'false_information' },
+  },
+  {
+    type: 'answer',
+    key: 'question-paw-licking-answer-edward',
+    hoursAgo: 0.6,
+    reasonsByReporter: { zoe: 'spam' },
+  },
+];
+
+/** Oldest first. */
+const DECISIONS: DemoDecision[] = [
+  { moderator: 'noor', hoursAgo: 9595, vet: 'priya', action: 'verify' },
+  {
+    moderator: 'noor',
+    hoursAgo: 460,
+    review: 'review-tomas-mabel',
+    action: 'hide',
+    reason: 'false_information',
+  },
+  { moderator: 'morgan', hoursAgo: 440, review: 'review-tomas-mabel', action: 'restore' },
+  { moderator: 'noor', hoursAgo: 75, review: 'review-jonas-otis', action: 'dismiss' },
+  {
+    moderator: 'morgan',
+    hoursAgo: 26,
+    review: HIDDEN_REVIEW_KEY,
+    action: 'hide',
+    reason: 'personal_details',
+  },
+  { moderator: 'noor', hoursAgo: 3, vet: 'victor', action: 'reject', reason: REJECTION_REASON },
+];
+
+export async function seedModeration(seeder: DemoSeeder): Promise<void> {
+  await insertDemoAccount(
+    seeder,
+    { key: 'noor', name: 'Noor Haddad' },
+    { role: 'owner', is_moderator: true },
+  );
+  for (const post of REPORTED_POSTS) {
+    await insertReports(seeder, post);
+  }
+  for (const decision of DECISIONS) {
+    await insertDecision(seeder, decision);
+  }
+  await seeder.app
+    .get(ReviewsService)
+    .setReviewHidden(seeder.transaction, getDemoId(HIDDEN_REVIEW_KEY), true);
+}
+
+async function insertReports(seeder: DemoSeeder, post: DemoReportedPost): Promise<void> {
+  for (const [reporterKey, reason] of Object.entries(post.reasonsByReporter)) {
+    await seeder.insertRow('reports', {
+      reporter_id: getDemoId(reporterKey),
+      target_type: post.type,
+      target_id: getDemoId(post.key),
+      reason,
+      created_at: seeder.getInstantHoursAgo(post.hoursAgo),
+    });
+  }
+}
+
+function insertDecision(seeder: DemoSeeder, decision: DemoDecision): Promise<void> {
+  const repository = seeder.app.get(DecisionsRepository);
+  const moderatorId = getDemoId(decision.moderator);
+  const createdAt = seeder.getInstantHoursAgo(decision.hoursAgo);
+  if ('vet' in decision) {
+    const { action, vet, reason = null } = decision;
+    return repository.insertVetDecision(
+      seeder.transaction,
+      { moderatorId, action, vetId: getDemoId(vet), rejectionReason: reason },
+      createdAt,
+    );
+  }
+  const { action, review, reason } = decision;
+  return repository.insertPostDecision(
+    seeder.transaction,
+    { moderatorId, action, targetType: 'review', targetId: getDemoId(review), hideReason: reason },
+    createdAt,
+  );
+}

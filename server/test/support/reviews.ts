@@ -1,0 +1,32 @@
+import type { TestAccount } from './accounts.js';
+import { type ApiClient, getSuccessBody } from './api-client.js';
+import { createBookableVet } from './availability.js';
+import { createCompletedBooking } from './bookings.js';
+import { createOwnerWithPet } from './pets.js';
+import type { TestServer } from './test-server.js';
+
+export function postReview(owner: ApiClient, bookingId: string, fields: object = {}) {
+  return owner.post(`/bookings/${bookingId}/review`, { stars: 5, comment: 'Calm and thorough.', ...fields });
+}
+
+export async function listReviews(client: ApiClient, vetId: string) {
+  const { items } = await getSuccessBody(client.get(`/vets/${vetId}/reviews`));
+  return items;
+}
+
+export async function getRating(vet: TestAccount) {
+  const { ratingAvg, ratingCount } = await getSuccessBody(vet.get(`/vets/${vet.id}`));
+  return { ratingAvg, ratingCount };
+}
+
+/** Creates an owner who has a completed booking with `existingVet`, or with a new vet. */
+export async function setUpCompletedBooking(server: TestServer, existingVet?: TestAccount) {
+  const vet = existingVet ?? (await createBookableVet(server));
+  const owner = await createOwnerWithPet(server);
+  return { vet, owner, booking: await createCompletedBooking(server, owner, vet) };
+}
+
+export async function setUpReview(server: TestServer, fields: object = {}, existingVet?: TestAccount) {
+  const { vet, owner, booking } = await setUpCompletedBooking(server, existingVet);
+  return { vet, owner, booking, review: await getSuccessBody(postReview(owner, booking.id, fields)) };
+}
