@@ -5,6 +5,7 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../src/platform/clock.js
 import { createTestOwner } from '../support/accounts.js';
 import { buildNotification, createTestNotification, listNotifications } from '../support/notifications.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
+import { startTestServer } from '../support/test-server.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
@@ -126,4 +127,16 @@ it('only adds to the inbox when pushEnabled is false', async () => {
 
   expect(server.pushSender.messages).toEqual([]);
   expect(await listNotifications(owner)).toHaveLength(1);
+});
+
+it('completes a push that is in flight at shutdown', async () => {
+  const closingServer = await startTestServer();
+  const owner = await createTestOwner(closingServer);
+  await closingServer.database.runInTransaction((transaction) =>
+    closingServer.app.get(NotificationsService).createNotification(transaction, buildNotification(owner.id)),
+  );
+
+  await closingServer.stopServer();
+
+  expect(closingServer.pushSender.messages).toHaveLength(1);
 });

@@ -40,3 +40,10 @@ it('removes the notification when the pet is deleted', async () => {
 
   expect(await listNotifications(owner)).toEqual([]);
 });
+
+it('returns 400 when the reminder is detached from the vaccinated pet', async () => {
+  const owner = await createOwnerWithSentReminder();
+  const [{ id }] = await listReminders(owner);
+
+  expect((await owner.patch(`/reminders/${id}`, { petId: null })).status).toBe(400);
+});

@@ -67,7 +67,9 @@ export class NotificationsRepository {
   }
 
   async deleteNotificationsBySubject(transaction: Transaction, subjectIds: string[]): Promise<void> {
-    await transaction.query('DELETE FROM notifications WHERE subject_id = ANY($1)', [subjectIds]);
+    await transaction.query('DELETE FROM notifications WHERE subject_id = ANY($1)', [subjectIds], {
+      isPrepared: false,
+    });
   }
 
   async deleteNotificationsCreatedBefore(database: Queryable, cutoff: Date): Promise<void> {

@@ -22,7 +22,7 @@ export interface Lease {
 export class OutboxRepository {
   leaseDueMessages(database: Queryable, lease: Lease, limit: number): Promise<OutboxMessage[]> {
     const sql = buildLeaseSql(lease.channel, `ORDER BY ${lease.channel}_due_at LIMIT $3`);
-    return database.query(sql, [lease.startsAt, lease.endsAt, limit]);
+    return database.query(sql, [lease.startsAt, lease.endsAt, limit], { isPrepared: false });
   }
 
   leaseMessagesById(database: Queryable, lease: Lease, ids: string[]): Promise<OutboxMessage[]> {
@@ -41,6 +41,7 @@ export class OutboxRepository {
       await database.query(
         `UPDATE notifications SET ${channel}_due_at = $2 WHERE id = ANY($1) AND NOT is_read`,
         [ids, nextAttemptAt],
+        { isPrepared: false },
       );
     }
   }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
 import { addMilliseconds } from '../../platform/clock.js';
 import { addDays, getLocalDate, getLocalTime } from '../../platform/local-time.js';
 import { findAdjacentOccurrences, findNextOccurrence, type Recurrence } from './recurrence.js';
@@ -63,7 +63,9 @@ describe('an endless recurrence', () => {
   const instants = fc.date({ min: new Date('2023-01-01'), max: new Date('2045-01-01'), noInvalidDate: true });
 
   function getNextOccurrence(recurrence: Recurrence, instant: Date) {
-    return findNextOccurrence(recurrence, instant) ?? expect.unreachable('The recurrence has ended');
+    const occurrence = findNextOccurrence(recurrence, instant);
+    assert(occurrence);
+    return occurrence;
   }
 
   it('has its adjacent occurrences on either side of an instant', () => {

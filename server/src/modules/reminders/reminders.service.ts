@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../../platform/database/database.js';
-import { AppError, createNotFoundError } from '../../platform/errors.js';
+import { AppError, createNotFoundError, createValidationError } from '../../platform/errors.js';
 import type { Account } from '../accounts/accounts.schemas.js';
 import { AccountsService } from '../accounts/accounts.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -62,6 +62,10 @@ export class RemindersService {
   updateReminder(owner: Account, id: string, request: UpdateReminderRequest): Promise<Reminder> {
     return this.runWithReminder(owner.id, id, async (transaction, reminder) => {
       const { dueAt, repeat = reminder.repeat, timeZone = owner.timeZone, ...details } = request;
+      const isPetChanged = details.petId !== undefined && details.petId !== reminder.petId;
+      if (isPetChanged && reminder.sourceVaccinationId) {
+        throw createValidationError({ petId: 'must be the pet of the source vaccination' });
+      }
       if (details.petId) {
         await this.pets.getOwnedPet(transaction, owner.id, details.petId);
       }

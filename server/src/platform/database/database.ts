@@ -1,12 +1,12 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
-import { runQuery } from './run-query.js';
+import { type QueryOptions, runQuery } from './run-query.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export interface Queryable {
   /** Runs one parameterized statement. Rows have their snake_case column names in camelCase. */
-  query<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
+  query<Row>(sql: string, values?: unknown[], options?: QueryOptions): Promise<Row[]>;
 }
 
 type CommitCallback = () => void | Promise<void>;
@@ -33,8 +33,8 @@ export class Database implements Queryable, OnApplicationShutdown {
     this.pool.on('connect', (client) => client.on('error', logConnectionError));
   }
 
-  query<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
-    return runQuery(this.pool, sql, values);
+  query<Row>(sql: string, values?: unknown[], options?: QueryOptions): Promise<Row[]> {
+    return runQuery(this.pool, sql, values, options);
   }
 
   async checkConnection(): Promise<void> {
@@ -49,7 +49,7 @@ export class Database implements Queryable, OnApplicationShutdown {
     try {
       await client.query('BEGIN');
       result = await operation({
-        query: (sql, values) => runQuery(client, sql, values),
+        query: (sql, values, options) => runQuery(client, sql, values, options),
         runAfterCommit: (callback) => commitCallbacks.push(callback),
       });
       await client.query('COMMIT');
