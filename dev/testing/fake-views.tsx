@@ -27,13 +27,13 @@ export function FakePinMap({ accessibilityLabel, position }: PinMapProps) {
 
 /** A test confirms a value by pasting it into the input labelled "Selected date" or "Selected time". */
 export function FakeDateTimePicker({ isOpen, mode, initialValue, onConfirm, onClose }: DateTimePickerProps) {
-  function confirmValue(value: string) {
-    onConfirm(value);
-    onClose();
-  }
-
   if (!isOpen) return null;
   return (
-    <TextInput accessibilityLabel={`Selected ${mode}`} value={initialValue} onChangeText={confirmValue} />
+    <TextInput
+      accessibilityLabel={`Selected ${mode}`}
+      value={initialValue}
+      onChangeText={onConfirm}
+      onBlur={onClose}
+    />
   );
 }

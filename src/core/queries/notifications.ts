@@ -52,10 +52,15 @@ export function useNotificationSchedule(isEnabled: boolean): UseQueryResult<Sche
   });
 }
 
-export function useRegisterDeviceToken(): ApiMutation<unknown, string> {
+/**
+ * The server pushes only to sessions with a device token. The idempotent request is a query, so that a failure
+ * is retried on the next return to the foreground or to the network.
+ */
+export function useDeviceTokenRegistration(deviceToken: string): void {
   const api = useApi();
-  return useApiMutation({
-    mutationFn: (deviceToken) => api.PUT('/me/device-token', { body: { deviceToken } }),
-    invalidatedKeys: [],
+  useQuery({
+    queryKey: [...queryKeys.deviceToken, deviceToken],
+    queryFn: async () => (await api.PUT('/me/device-token', { body: { deviceToken } })).response.ok,
+    staleTime: Infinity,
   });
 }

@@ -9,6 +9,7 @@ export const queryKeys = {
   blocks: ['blocks'],
   bookings: ['bookings'],
   cities: ['cities'],
+  deviceToken: ['deviceToken'],
   devicePosition: ['devicePosition'],
   /** Derived from reminders, so it is invalidated with them. */
   doses: ['reminders', 'doses'],
@@ -45,3 +46,9 @@ export const BOOKING_DEPENDENT_KEYS = [
   queryKeys.vets,
   queryKeys.visitSummaries,
 ];
+
+/** Every resource that can be reported, hidden, or left out because its author is blocked. */
+export const POST_KEYS = [queryKeys.articles, queryKeys.questions, queryKeys.reviews];
+
+/** Everything that a moderator's decision makes stale. */
+export const DECISION_DEPENDENT_KEYS = [queryKeys.moderation, queryKeys.vets, ...POST_KEYS];

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildNotification } from '@dev/in-memory-api/routes/notifications';
 import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
+import { NotificationBell } from './notification-bell';
+
 async function renderWithUnreadNotification(url: string) {
   const api = createInMemoryApi();
   const notification = buildNotification({ kind: 'reminder_due', subjectId: 'reminder-1', title: 'Worming' });
@@ -38,7 +40,11 @@ it.each([
 });
 
 it('marks the bell when a notification arrives', async () => {
-  const { api, emitRealtimeEvent } = await renderApp({ account: buildOwnerAccount() });
+  const { api, emitRealtimeEvent } = await renderApp({
+    url: '/bell',
+    routes: { '(account)/bell': NotificationBell },
+    account: buildOwnerAccount(),
+  });
 
   api.notifications.inbox.push(buildNotification());
   await emitRealtimeEvent('notification:new');

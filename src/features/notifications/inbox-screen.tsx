@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PagedListScreen } from '@/core/components';
@@ -8,8 +7,8 @@ import { useNow } from '@/core/time';
 import { EmptyState, ListSkeleton, StackHeader } from '@/ui';
 
 import { NotificationCard } from './notification-card';
-import { getSubjectHref } from './notification-kinds';
 import { NotificationPermissionBanner } from './notification-permission-banner';
+import { openSubject } from './open-subject';
 import { useMarkReadWhenVisible } from './use-mark-read-when-visible';
 
 const EMPTY_MESSAGES = {
@@ -38,7 +37,7 @@ export function InboxScreen(): ReactElement {
         <NotificationCard
           notification={notification}
           now={now}
-          onPress={() => router.navigate(getSubjectHref(notification, role))}
+          onPress={() => openSubject(notification, role)}
         />
       )}
       getItemKey={(notification) => notification.id}

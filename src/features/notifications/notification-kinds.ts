@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
@@ -14,8 +13,7 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { SealWarningIcon } from 'phosphor-react-native/src/icons/SealWarning';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 
-import type { Account } from '@/core/api';
-import type { InboxNotification, NotificationKind } from '@/core/queries/notifications';
+import type { NotificationKind } from '@/core/queries/notifications';
 import type { IconComponent, Tone } from '@/ui';
 
 interface KindProperties {
@@ -49,25 +47,3 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindProperties> = {
   reminder_due: { destination: 'reminder', icon: BellIcon },
   dose_due: { destination: 'doseLog', icon: PillIcon },
 };
-
-export function getSubjectHref(
-  { kind, subjectId }: Pick<InboxNotification, 'kind' | 'subjectId'>,
-  role: Account['role'],
-): Href {
-  switch (NOTIFICATION_KINDS[kind].destination) {
-    case 'booking':
-      return role === 'vet' ? `/visits/${subjectId}` : `/bookings/${subjectId}`;
-    case 'question':
-      return `/questions/${subjectId}`;
-    case 'article':
-      return `/articles/${subjectId}`;
-    case 'profile':
-      return '/profile';
-    case 'reviews':
-      return `/vets/${subjectId}/reviews`;
-    case 'reminder':
-      return `/reminders/${subjectId}`;
-    case 'doseLog':
-      return `/doses/${subjectId}`;
-  }
-}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { useAdapters } from '@/core/device/adapters';
 import { usePermission } from '@/core/device/use-permission';
-import { useNotificationSchedule } from '@/core/queries/notifications';
+import { useDeviceTokenRegistration, useNotificationSchedule } from '@/core/queries/notifications';
 import { useRealtimeEvent } from '@/core/realtime/use-realtime-event';
 import { useServices } from '@/core/services';
 import { useAccount } from '@/core/session';
@@ -11,7 +11,7 @@ import { useStoredValue } from '@/core/storage/use-stored-value';
 
 import { NotificationPresenter } from './notification-presenter';
 import { pushMessageSchema } from './push-message';
-import { useDeviceTokenRegistration } from './use-device-token-registration';
+import { useDeviceToken } from './use-device-token';
 import { useNotificationTaps } from './use-notification-taps';
 
 const handledIdsSchema = z.array(z.string());
@@ -19,7 +19,7 @@ const handledIdsSchema = z.array(z.string());
 /** Delivers the signed-in account's notifications on this phone. Call it once, inside the navigator. */
 export function useNotificationDelivery(): void {
   const presenter = useNotificationPresenter();
-  useDeviceTokenRegistration();
+  useDeviceTokenRegistration(useDeviceToken());
   useLocalSchedule(presenter);
   useNotificationTaps();
   useRealtimeEvent('push:message', (payload) => {

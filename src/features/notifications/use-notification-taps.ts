@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/core/device/adapters';
 import { useMarkNotificationsRead } from '@/core/queries/notifications';
 import { useAccount } from '@/core/session';
 
-import { getSubjectHref } from './notification-kinds';
+import { openSubject } from './open-subject';
 import { notificationDataSchema } from './push-message';
 
 /** Opens the subject of a tapped notification, including the one that launched the app. */
@@ -20,7 +19,7 @@ export function useNotificationTaps(): void {
         const { data: notification } = notificationDataSchema.safeParse(payload);
         if (!notification) return;
         markRead({ subjectId: notification.subjectId });
-        router.navigate(getSubjectHref(notification, role));
+        openSubject(notification, role);
       }),
     [markRead, notifications, role],
   );

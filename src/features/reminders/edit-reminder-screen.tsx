@@ -41,6 +41,7 @@ function EditReminderForm({ reminder }: { reminder: Reminder }): ReactElement {
     <ReminderForm
       heading="Edit reminder"
       defaultValues={defaultValues}
+      isPetFixed={reminder.sourceVaccinationId !== null}
       mutation={update}
       onSubmit={updateReminder}
     />

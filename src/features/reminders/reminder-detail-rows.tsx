@@ -45,7 +45,7 @@ export function ReminderDetailRows({ reminder, now }: { reminder: Reminder; now:
           icon={MapPinIcon}
           title="Book the vaccination"
           subtitle="Find a vet nearby"
-          onPress={() => router.navigate('/vets')}
+          onPress={() => router.dismissTo('/vets')}
         />
       )}
     </RowGroup>

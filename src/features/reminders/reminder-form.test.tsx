@@ -25,6 +25,7 @@ async function renderFilledForm(device = createFakeDevice()) {
 
 it("saves the local date and time in the phone's zone", async () => {
   const { api, saveForm, user } = await renderFilledForm();
+  await user.press(screen.getByRole('button', { name: 'Repeat, Once' }));
   await user.press(screen.getByRole('radio', { name: 'Monthly' }));
 
   await saveForm();

@@ -19,6 +19,8 @@ import { TitleSuggestions } from './title-suggestions';
 interface ReminderFormProps {
   heading: string;
   defaultValues: ReminderFormValues;
+  /** A vaccination's reminder stays with the vaccinated pet. */
+  isPetFixed?: boolean;
   mutation: { isPending: boolean; isSuccess: boolean; error: Error | null };
   onSubmit: (values: ReminderFormValues) => void;
 }
@@ -26,6 +28,7 @@ interface ReminderFormProps {
 export function ReminderForm({
   heading,
   defaultValues,
+  isPetFixed = false,
   mutation,
   onSubmit,
 }: ReminderFormProps): ReactElement {
@@ -55,11 +58,13 @@ export function ReminderForm({
           />
         )}
       </Column>
-      <Controller
-        control={control}
-        name="petId"
-        render={({ field }) => <ReminderPetField value={field.value} onChange={field.onChange} />}
-      />
+      {!isPetFixed && (
+        <Controller
+          control={control}
+          name="petId"
+          render={({ field }) => <ReminderPetField value={field.value} onChange={field.onChange} />}
+        />
+      )}
       <Controller
         control={control}
         name="date"

@@ -19,14 +19,18 @@ export function ReminderLoader({ reminderId, children }: ReminderLoaderProps): R
   return (
     <Screen header={<StackHeader title="Reminder" fallbackHref="/reminders" />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {() => (
-          <EmptyState
-            artwork="reminders"
-            title="Reminder not found"
-            message="It may have been deleted."
-            action={{ label: 'See all reminders', onPress: () => router.replace('/reminders') }}
-          />
-        )}
+        {() =>
+          query.isFetching ? (
+            <DetailSkeleton />
+          ) : (
+            <EmptyState
+              artwork="reminders"
+              title="Reminder not found"
+              message="It may have been deleted."
+              action={{ label: 'See all reminders', onPress: () => router.replace('/reminders') }}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

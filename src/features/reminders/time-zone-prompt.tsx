@@ -1,18 +1,17 @@
-import { focusManager } from '@tanstack/react-query';
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
 
 import { getErrorMessage } from '@/core/api';
 import { useChangeReminderTimeZone, useReminderTimeZones } from '@/core/queries/reminders';
 import { useStoredValue } from '@/core/storage/use-stored-value';
-import { formatTime, formatTimeZoneLabel, getDeviceTimeZone, useNow } from '@/core/time';
+import { formatTime, formatTimeZoneLabel, useDeviceTimeZone, useNow } from '@/core/time';
 import { ConfirmSheet, useToast } from '@/ui';
 
 const timeZoneSchema = z.string();
 
 /** Asks, once for each zone that the phone moves to, whether reminders keep their zone or follow the phone. */
 export function TimeZonePrompt(): ReactElement | null {
-  const deviceTimeZone = useSyncExternalStore(focusManager.subscribe, getDeviceTimeZone);
+  const deviceTimeZone = useDeviceTimeZone();
   const storedTimeZone = useStoredValue('answeredTimeZone', timeZoneSchema);
   const [answeredTimeZone, setAnsweredTimeZone] = useState(storedTimeZone.readValue);
   const { data: reminderTimeZones = [] } = useReminderTimeZones();
