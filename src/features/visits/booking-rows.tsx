@@ -6,13 +6,13 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
-import { formatDateTime, formatRelativeDateTime, formatTimeZoneLabel } from '@/core/time';
+import { formatDateTime, formatTimeZoneLabel } from '@/core/time';
 import { getOwnerName } from '@/features/bookings/booking-text';
 import { Avatar, IconButton, ListRow, RowGroup } from '@/ui';
 
 import { useCallOwner } from './use-call-owner';
 
-export function BookingRows({ booking, now }: { booking: Booking; now: Date }): ReactElement {
+export function BookingRows({ booking }: { booking: Booking }): ReactElement {
   const { reason, status, startsAt, expiresAt, rescheduledFromStartsAt, timeZone } = booking;
   const timeZoneLabel = formatTimeZoneLabel(startsAt, timeZone);
   return (
@@ -36,8 +36,8 @@ export function BookingRows({ booking, now }: { booking: Booking; now: Date }): 
         <ListRow
           icon={ClockIcon}
           iconTone="warning"
-          title={formatRelativeDateTime(expiresAt, now, timeZone)}
-          subtitle="Reply by then, or the request expires"
+          title="Waiting for your reply"
+          subtitle={`Expires ${formatDateTime(expiresAt, timeZone)}`}
         />
       )}
       {timeZoneLabel !== null && (

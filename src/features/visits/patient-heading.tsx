@@ -11,6 +11,8 @@ import { formatPetSummary } from '@/features/pets/pet-summary';
 import { PetPhotoAvatar } from '@/features/photos/pet-photo-avatar';
 import { AppText, Column, Row, spacing } from '@/ui';
 
+const LONG_NAME_LENGTH = 14;
+
 interface PatientHeadingProps {
   booking: Booking;
   /** Undefined while the record is loading or closed. */
@@ -20,6 +22,7 @@ interface PatientHeadingProps {
 
 export function PatientHeading({ booking, record, today }: PatientHeadingProps): ReactElement {
   const { pet } = booking;
+  const petName = getPetName(booking);
   return (
     <Row gap="lg">
       <PetPhotoAvatar
@@ -29,8 +32,8 @@ export function PatientHeading({ booking, record, today }: PatientHeadingProps):
       />
       <Column flex={1} gap="xxs">
         <Row justify="space-between" isWrapping style={styles.nameRow}>
-          <AppText variant="titleSmall" role="heading">
-            {getPetName(booking)}
+          <AppText variant={petName.length > LONG_NAME_LENGTH ? 'heading' : 'titleSmall'} role="heading">
+            {petName}
           </AppText>
           <View>
             <BookingStatusBadge booking={booking} />

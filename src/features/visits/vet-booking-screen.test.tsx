@@ -43,6 +43,16 @@ describe('the record', () => {
     expect(storedText).not.toMatch(/penicillin|Rabies|Meloxicam|wound\.jpg|A mild strain/);
   });
 
+  it('is replaced by an allergy warning after a restart without a connection', async () => {
+    const booking = { pet: { ...pet, hasAllergies: true } };
+    const { setOnline, restartApp, getPathname } = await renderVisitRoute('', { record, booking });
+    await setOnline(false);
+
+    await restartApp(getPathname());
+
+    expect(screen.getByText(/Load the record to see which/)).toBeOnTheScreen();
+  });
+
   it('closes when the access window ends while the phone is offline', async () => {
     const { setOnline } = await renderVisitRoute('', {
       record,

@@ -30,8 +30,11 @@ export function VetBookingSections({ booking }: { booking: Booking }): ReactElem
     <>
       <PatientHeading booking={booking} record={record} today={today} />
       {record && <AllergyBanner allergies={record.pet.allergies} />}
+      {recordQuery.isLoadingError && booking.pet?.hasAllergies && (
+        <AllergyBanner allergies="yes. Load the record to see which." />
+      )}
       <BookingOutcomeBanner booking={booking} />
-      <BookingRows booking={booking} now={now} />
+      <BookingRows booking={booking} />
       <CancellationCutoffBanner booking={booking} />
       {booking.status === 'completed' && booking.pet && (
         <VetSummarySection

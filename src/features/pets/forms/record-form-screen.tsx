@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { WriteErrorBanner } from '@/core/components';
 import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
@@ -63,7 +63,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
         />
       }
     >
-      {children}
+      <FormProvider {...form}>{children}</FormProvider>
       <UnsavedChangesGuard hasChanges={isDirty} mutation={mutation} />
     </FormScreen>
   );

@@ -7,16 +7,13 @@ import { NotFoundScreen } from '@/core/navigation/not-found-screen';
 import { type Prescription, useSavePrescription } from '@/core/queries/prescriptions';
 import { PhotoField } from '@/features/photos/photo-field';
 import { usePhotoMutation } from '@/features/photos/use-photo-mutation';
-import { Column } from '@/ui';
 
-import { createTextOptions, OptionChips } from '../forms/option-chips';
 import { PetRecordLoader } from '../forms/pet-record-loader';
 import { RecordFormScreen } from '../forms/record-form-screen';
 import { DoseTimesField } from './dose-times-field';
+import { EndDateField, MedicineFields } from './prescription-fields';
 import {
-  COMMON_FREQUENCIES,
   getPrescriptionFormDefaults,
-  listEndDateOptions,
   type PrescriptionFormOutput,
   prescriptionFormSchema,
 } from './prescription-form';
@@ -77,37 +74,9 @@ function PrescriptionForm({ title, petId, prescription }: PrescriptionFormProps)
       mutation={saveWithPhoto}
       successMessage="Prescription saved"
     >
-      <FormTextField
-        control={control}
-        name="drug"
-        label="Medicine"
-        autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('dose')}
-      />
-      <FormTextField
-        control={control}
-        name="dose"
-        label="Dose"
-        placeholder="For example, 1 tablet or 1.5 ml"
-        returnKeyType="done"
-      />
-      <Column gap="sm">
-        <FormTextField control={control} name="frequency" label="How often" returnKeyType="done" />
-        <OptionChips control={control} name="frequency" options={createTextOptions(COMMON_FREQUENCIES)} />
-      </Column>
+      <MedicineFields />
       <FormDateField control={control} name="startOn" label="First day" />
-      <Column gap="sm">
-        <FormDateField
-          control={control}
-          name="endOn"
-          label="Last day (optional)"
-          placeholder="Ongoing"
-          minimumDate={startOn}
-          isClearable
-        />
-        <OptionChips control={control} name="endOn" options={listEndDateOptions(startOn)} />
-      </Column>
+      <EndDateField startOn={startOn} />
       <DoseTimesField control={control} />
       <FormTextField
         control={control}

@@ -6,15 +6,12 @@ import { FormDateField, FormTextField } from '@/core/forms';
 import { NotFoundScreen } from '@/core/navigation/not-found-screen';
 import type { Pet } from '@/core/queries/pets';
 import { useSaveVaccination, type Vaccination } from '@/core/queries/vaccinations';
-import { addToDate, getToday } from '@/core/time';
-import { Column } from '@/ui';
+import { getToday } from '@/core/time';
 
-import { createTextOptions, OptionChips } from '../forms/option-chips';
 import { PetRecordLoader } from '../forms/pet-record-loader';
 import { RecordFormScreen } from '../forms/record-form-screen';
-import { COMMON_VACCINE_NAMES } from './common-vaccines';
-import { listNextDueOptions } from './next-due-options';
 import { ReminderOffer } from './reminder-offer';
+import { BatchNumberField, NextDueField, VaccineField } from './vaccination-fields';
 import { getVaccinationFormDefaults, vaccinationFormSchema } from './vaccination-form';
 
 export function AddVaccinationScreen({ petId, name }: { petId: string; name?: string }): ReactElement {
@@ -72,31 +69,9 @@ function VaccinationForm({ title, pet, vaccination }: VaccinationFormProps): Rea
       mutation={saveVaccination}
       successMessage="Vaccination saved"
     >
-      <Column gap="sm">
-        <FormTextField
-          control={control}
-          name="name"
-          label="Vaccine"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        <OptionChips
-          control={control}
-          name="name"
-          options={createTextOptions(COMMON_VACCINE_NAMES[pet.species])}
-        />
-      </Column>
+      <VaccineField species={pet.species} />
       <FormDateField control={control} name="givenOn" label="Given on" maximumDate={getToday()} />
-      <Column gap="sm">
-        <FormDateField
-          control={control}
-          name="nextDueOn"
-          label="Next due (optional)"
-          minimumDate={addToDate(givenOn, 1, 'day')}
-          isClearable
-        />
-        <OptionChips control={control} name="nextDueOn" options={listNextDueOptions(givenOn)} />
-      </Column>
+      <NextDueField givenOn={givenOn} />
       {nextDueOn !== null && !vaccination.isSuperseded && (
         <ReminderOffer control={control} dueOn={nextDueOn} />
       )}
@@ -108,14 +83,7 @@ function VaccinationForm({ title, pet, vaccination }: VaccinationFormProps): Rea
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <FormTextField
-        control={control}
-        name="batchNo"
-        label="Batch number (optional)"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <BatchNumberField />
     </RecordFormScreen>
   );
 }

@@ -27,7 +27,7 @@ export function renderStylesheet(footerText: string): Html {
     body {
       color: ${colors.text};
       font:
-        9.5pt/1.4 'Helvetica Neue',
+        9pt/1.35 'Helvetica Neue',
         Roboto,
         Arial,
         sans-serif;
@@ -59,7 +59,7 @@ export function renderStylesheet(footerText: string): Html {
       break-after: avoid;
     }
     section {
-      margin-top: 18pt;
+      margin-top: 14pt;
     }
     dt,
     th {
@@ -84,12 +84,15 @@ export function renderStylesheet(footerText: string): Html {
     }
     th,
     td {
-      padding: 5pt 7pt;
+      padding: 4pt 7pt;
       text-align: left;
       vertical-align: top;
     }
     th {
       background: ${colors.surfaceMuted};
+    }
+    section > table th:first-child {
+      width: 26%;
     }
     td {
       border-bottom: 0.5pt solid ${colors.inputBorder};
@@ -104,7 +107,7 @@ export function renderStylesheet(footerText: string): Html {
       font-size: 8pt;
     }
     footer {
-      margin-top: 20pt;
+      margin-top: 14pt;
       font-size: 8pt;
     }
     .pet-name {

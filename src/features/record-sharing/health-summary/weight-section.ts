@@ -7,7 +7,7 @@ import { colors } from '@/ui';
 import { html, type Html } from './html';
 import { renderSection, renderTable } from './table';
 
-const MAX_LISTED_WEIGHT_COUNT = 6;
+const MAX_LISTED_WEIGHT_COUNT = 5;
 const CHART_WIDTH = 240;
 const CHART_HEIGHT = 84;
 const CHART_PADDING = 10;

@@ -5,12 +5,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import type { EntryRowProps } from '@/features/visit-summaries/entry-rows';
 import { Field, IconButton, ListRow, RowGroup } from '@/ui';
 
-export interface EntrySheetProps<Entry> {
-  /** Undefined for a new entry. */
-  entry: Entry | undefined;
-  onSave: (entry: Entry) => void;
-  onClose: () => void;
-}
+import type { EntrySheetProps } from './entry-form-sheet';
 
 interface EntryListFieldProps<Entry> {
   label: string;

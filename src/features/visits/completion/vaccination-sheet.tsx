@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormDateField, FormTextField } from '@/core/forms';
 import type { Species } from '@/core/queries/pets';
 import type { SummaryVaccination } from '@/core/queries/visit-summaries';
-import { addToDate, type CalendarDate } from '@/core/time';
-import { createTextOptions, OptionChips } from '@/features/pets/forms/option-chips';
-import { COMMON_VACCINE_NAMES } from '@/features/pets/vaccinations/common-vaccines';
-import { listNextDueOptions } from '@/features/pets/vaccinations/next-due-options';
+import type { CalendarDate } from '@/core/time';
+import {
+  BatchNumberField,
+  NextDueField,
+  VaccineField,
+} from '@/features/pets/vaccinations/vaccination-fields';
 import { vaccinationFormSchema } from '@/features/pets/vaccinations/vaccination-form';
-import { Button, Column, Sheet } from '@/ui';
 
-import type { EntrySheetProps } from './entry-list-field';
+import { EntryFormSheet, type EntrySheetProps } from './entry-form-sheet';
 
 interface VaccinationSheetProps extends EntrySheetProps<SummaryVaccination> {
   species: Species;
@@ -36,7 +36,7 @@ export function VaccinationSheet({
     ),
     batchNo,
   });
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       name: entry?.name ?? '',
@@ -46,45 +46,10 @@ export function VaccinationSheet({
   });
 
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
-      title="Vaccination"
-      isDismissible={!formState.isDirty}
-      footer={<Button label={entry ? 'Save changes' : 'Add to summary'} onPress={handleSubmit(onSave)} />}
-    >
-      <Column gap="sm">
-        <FormTextField
-          control={control}
-          name="name"
-          label="Vaccine"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        <OptionChips
-          control={control}
-          name="name"
-          options={createTextOptions(COMMON_VACCINE_NAMES[species])}
-        />
-      </Column>
-      <Column gap="sm">
-        <FormDateField
-          control={control}
-          name="nextDueOn"
-          label="Next due (optional)"
-          minimumDate={addToDate(visitedOn, 1, 'day')}
-          isClearable
-        />
-        <OptionChips control={control} name="nextDueOn" options={listNextDueOptions(visitedOn)} />
-      </Column>
-      <FormTextField
-        control={control}
-        name="batchNo"
-        label="Batch number (optional)"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
-    </Sheet>
+    <EntryFormSheet title="Vaccination" form={form} entry={entry} onSave={onSave} onClose={onClose}>
+      <VaccineField species={species} />
+      <NextDueField givenOn={visitedOn} />
+      <BatchNumberField />
+    </EntryFormSheet>
   );
 }
