@@ -13,6 +13,7 @@ import { BlocksModule } from './modules/blocks/blocks.module.js';
 import { BookingsModule } from './modules/bookings/bookings.module.js';
 import { ConsultationsModule } from './modules/consultations/consultations.module.js';
 import { DeletionModule } from './modules/deletion/deletion.module.js';
+import { ExportModule } from './modules/export/export.module.js';
 import { GeocodingModule } from './modules/geocoding/geocoding.module.js';
 import { HealthRecordsModule } from './modules/health-records/health-records.module.js';
 import { HealthModule } from './modules/health/health.module.js';
@@ -47,6 +48,7 @@ import { ValidationPipe } from './platform/http/validation.pipe.js';
     BookingsModule,
     ConsultationsModule,
     DeletionModule,
+    ExportModule,
     GeocodingModule,
     HealthModule,
     HealthRecordsModule,

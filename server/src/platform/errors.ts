@@ -21,6 +21,7 @@ const HTTP_STATUS_BY_ERROR_CODE = {
   account_required: 403,
   vet_not_verified: 403,
   account_exists: 409,
+  vet_has_future_bookings: 409,
   code_limit_reached: 429,
   mail_unavailable: 503,
 
@@ -76,6 +77,7 @@ export const errorResponseSchema = z
     message: z.string(),
     fieldErrors: z.record(z.string(), z.string()).optional(),
     nextAllowedAt: instantOutputSchema.optional(),
+    bookingIds: z.array(z.string()).optional(),
   })
   .meta({ id: 'ErrorResponse' });
 

@@ -21,6 +21,7 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   code_attempts_exceeded: 'Too many wrong attempts. Send a new code to continue.',
   account_required: 'Finish setting up your account first.',
   vet_not_verified: 'You can do this once your licence is verified.',
+  vet_has_future_bookings: 'Cancel your confirmed visits before you delete your account.',
   account_exists: 'Your account is already set up.',
   code_limit_reached: "We can't send another code just yet.",
   mail_unavailable: "We couldn't send the email. Try again in a few minutes.",
