@@ -19,14 +19,11 @@ export class BookingExpiryService {
   ) {}
 
   async expireRequests(): Promise<void> {
-    let expiredCount: number;
-    do {
-      expiredCount = await this.database.runInTransaction(async (transaction) => {
-        const requests = await this.repository.lockExpiryBatch(transaction, this.clock.now(), BATCH_SIZE);
-        await this.saveExpiries(transaction, requests);
-        return requests.length;
-      });
-    } while (expiredCount === BATCH_SIZE);
+    await this.database.runInBatches(BATCH_SIZE, async (transaction) => {
+      const requests = await this.repository.lockExpiryBatch(transaction, this.clock.now(), BATCH_SIZE);
+      await this.saveExpiries(transaction, requests);
+      return requests.length;
+    });
   }
 
   /** The overlap constraints count an expired request until its row is updated, so an insert calls this first. */

@@ -40,10 +40,7 @@ export class VisitRemindersService {
   }
 
   async enqueueDueReminders(): Promise<void> {
-    let bookingCount: number;
-    do {
-      bookingCount = await this.database.runInTransaction((transaction) => this.enqueueBatch(transaction));
-    } while (bookingCount === BATCH_SIZE);
+    await this.database.runInBatches(BATCH_SIZE, (transaction) => this.enqueueBatch(transaction));
   }
 
   private async enqueueBatch(transaction: Transaction): Promise<number> {

@@ -20,10 +20,7 @@ export class ReminderDeliveryService {
   ) {}
 
   async enqueueDueReminders(): Promise<void> {
-    let reminderCount: number;
-    do {
-      reminderCount = await this.database.runInTransaction((transaction) => this.enqueueBatch(transaction));
-    } while (reminderCount === BATCH_SIZE);
+    await this.database.runInBatches(BATCH_SIZE, (transaction) => this.enqueueBatch(transaction));
   }
 
   /** Returns one sequence, possibly endless, for each of the owner's next `reminderCount` reminders. */

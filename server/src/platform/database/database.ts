@@ -63,6 +63,17 @@ export class Database implements Queryable, OnApplicationShutdown {
     return result;
   }
 
+  /** Runs `processBatch`, which returns its row count, in one transaction after another until a batch is short. */
+  async runInBatches(
+    batchSize: number,
+    processBatch: (transaction: Transaction) => Promise<number>,
+  ): Promise<void> {
+    let rowCount: number;
+    do {
+      rowCount = await this.runInTransaction(processBatch);
+    } while (rowCount === batchSize);
+  }
+
   onApplicationShutdown(): Promise<void> {
     return this.pool.end();
   }
