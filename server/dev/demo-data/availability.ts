@@ -22,15 +22,17 @@ const RULE_SETS = [
   [...createRules([1, 3, 5], '08:00', '13:00', 15), ...createRules([2, 4], '13:00', '20:00', 15)],
 ];
 
+const BLOCKED_PERIODS = [
+  { firstDayOffset: 16, lastDayOffset: 16, start: '13:00', end: '17:00' },
+  { firstDayOffset: 19, lastDayOffset: 21, start: '00:00', end: '24:00' },
+  { firstDayOffset: 77, lastDayOffset: 88, start: '00:00', end: '24:00' },
+];
+
 export async function seedAvailability(seeder: DemoSeeder): Promise<void> {
   const repository = seeder.app.get(AvailabilityRepository);
   const amaraId = getDemoId('amara');
   await repository.replaceRules(seeder.transaction, amaraId, AMARA_RULES);
-  await seeder.insertRow('blocked_periods', {
-    vet_id: amaraId,
-    start_date: seeder.getDate(19),
-    end_date: seeder.getDate(21),
-  });
+  await seedBlockedPeriods(seeder, amaraId);
 
   const otherVets = await seeder.transaction.query<{ id: string }>(
     `SELECT account_id AS id FROM vet_profiles WHERE status = 'verified' AND account_id <> $1 ORDER BY account_id`,
@@ -38,6 +40,18 @@ export async function seedAvailability(seeder: DemoSeeder): Promise<void> {
   );
   for (const [index, vet] of otherVets.entries()) {
     await repository.replaceRules(seeder.transaction, vet.id, RULE_SETS[index % RULE_SETS.length] ?? []);
+  }
+}
+
+async function seedBlockedPeriods(seeder: DemoSeeder, vetId: string): Promise<void> {
+  for (const period of BLOCKED_PERIODS) {
+    await seeder.insertRow('blocked_periods', {
+      vet_id: vetId,
+      start_date: seeder.getDate(period.firstDayOffset),
+      start_time: period.start,
+      end_date: seeder.getDate(period.lastDayOffset),
+      end_time: period.end,
+    });
   }
 }
 

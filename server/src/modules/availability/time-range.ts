@@ -22,7 +22,16 @@ export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
   return outer.startMs <= inner.startMs && inner.endMs <= outer.endMs;
 }
 
+export function getEnclosingRange(ranges: TimeRange[]): TimeRange {
+  return {
+    startMs: Math.min(...ranges.map((range) => range.startMs)),
+    endMs: Math.max(...ranges.map((range) => range.endMs)),
+  };
+}
+
 /** Returns the members of `ranges` that overlap no member of `excludedRanges`. */
 export function excludeOverlaps(ranges: TimeRange[], excludedRanges: TimeRange[]): TimeRange[] {
-  return ranges.filter((range) => !excludedRanges.some((excludedRange) => hasOverlap(range, excludedRange)));
+  const enclosingRange = getEnclosingRange(ranges);
+  const candidates = excludedRanges.filter((excludedRange) => hasOverlap(enclosingRange, excludedRange));
+  return ranges.filter((range) => !candidates.some((candidate) => hasOverlap(range, candidate)));
 }

@@ -1,9 +1,9 @@
 import { addDays, getLocalDate } from '../../platform/local-time.js';
-import type { AvailabilityRule, Slot } from './availability.schemas.js';
+import type { AvailabilityRule } from './availability.schemas.js';
 import type { LocalPeriod } from './blocked-periods.schemas.js';
 import { containsRange, convertToTimeRange, hasOverlap, type TimeRange } from './time-range.js';
 
-export const BOOKABLE_DAY_COUNT = 30;
+const BOOKABLE_DAY_COUNT = 30;
 
 /** Everything that decides which slots a vet offers. */
 export interface VetCalendar {
@@ -40,9 +40,8 @@ export function getBlockedRanges({ blockedPeriods, timeZone }: VetCalendar): Tim
   return blockedPeriods.map((period) => convertToTimeRange(period, timeZone));
 }
 
-export function isWithinWorkingTime(calendar: VetCalendar, { startsAt, endsAt }: Slot): boolean {
-  const range = { startMs: startsAt.getTime(), endMs: endsAt.getTime() };
-  const openingRanges = getOpeningRanges(calendar, getLocalDate(startsAt, calendar.timeZone));
+export function isWithinWorkingTime(calendar: VetCalendar, range: TimeRange): boolean {
+  const openingRanges = getOpeningRanges(calendar, getLocalDate(new Date(range.startMs), calendar.timeZone));
   return (
     openingRanges.some((openingRange) => containsRange(openingRange, range)) &&
     !getBlockedRanges(calendar).some((blockedRange) => hasOverlap(blockedRange, range))

@@ -1,21 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { addMilliseconds, Clock, DAY_MS } from '../../platform/clock.js';
+import { Clock } from '../../platform/clock.js';
 import { Database } from '../../platform/database/database.js';
 import { convertToInstant } from '../../platform/local-time.js';
 import { AvailabilityService } from '../availability/availability.service.js';
 import { generateWorkingRanges } from '../availability/slot-generator.js';
-import {
-  BOOKABLE_DAY_COUNT,
-  generateBookableDates,
-  isWithinWorkingTime,
-} from '../availability/vet-calendar.js';
+import { getEnclosingRange } from '../availability/time-range.js';
+import { generateBookableDates, isWithinWorkingTime } from '../availability/vet-calendar.js';
 import type { Booking } from '../bookings/bookings.schemas.js';
 import { BookingsService } from '../bookings/bookings.service.js';
 import { ScheduleRepository } from './schedule.repository.js';
 import type { Schedule } from './schedule.schemas.js';
-
-// The extra day covers a DST change.
-const BOOKING_HORIZON_MS = (BOOKABLE_DAY_COUNT + 1) * DAY_MS;
 
 @Injectable()
 export class ScheduleService {
@@ -52,11 +46,18 @@ export class ScheduleService {
 
   /** Lists the upcoming active bookings that lie outside the weekly hours or in a blocked period. */
   async listConflictingBookings(vetId: string): Promise<Booking[]> {
-    const now = this.clock.now();
-    const [calendar, bookings] = await Promise.all([
-      this.availability.getCalendar(this.database, vetId),
-      this.bookings.listActiveBookings(this.database, vetId, now, addMilliseconds(now, BOOKING_HORIZON_MS)),
-    ]);
-    return bookings.filter((booking) => !isWithinWorkingTime(calendar, booking));
+    const calendar = await this.availability.getCalendar(this.database, vetId);
+    const ranges = calendar.bookedRanges.filter((range) => !isWithinWorkingTime(calendar, range));
+    if (ranges.length === 0) {
+      return [];
+    }
+    const { startMs, endMs } = getEnclosingRange(ranges);
+    const bookings = await this.bookings.listActiveBookings(
+      this.database,
+      vetId,
+      new Date(startMs),
+      new Date(endMs),
+    );
+    return bookings.filter((booking) => ranges.some((range) => range.startMs === booking.startsAt.getTime()));
   }
 }
