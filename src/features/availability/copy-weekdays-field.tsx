@@ -18,7 +18,7 @@ export function CopyWeekdaysField({ sourceWeekday, value, onChange }: CopyWeekda
 
   return (
     <Field label="Copy to" hint="Saving replaces the hours of the days you choose.">
-      <Row gap="sm" isWrapping>
+      <Row gap="xs" isWrapping>
         {WEEKDAYS.filter((weekday) => weekday !== sourceWeekday).map((weekday) => (
           <Chip
             key={weekday}

@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { joinDetails } from '@/core/format';
 import { formatWeekday } from '@/core/time';
-import { AppText, Column, PressableScale, Row, spacing, Switch } from '@/ui';
+import { AppText, PressableScale, Row, spacing, Switch } from '@/ui';
 
 import type { DayHours } from './day-hours';
 import { formatTimeRange } from './time-range';
 
-const WEEKDAY_COLUMN_WIDTH = 48;
+const WEEKDAY_COLUMN_WIDTH = 46;
 
 interface WeekdayRowProps {
   weekday: number;
@@ -19,27 +19,29 @@ interface WeekdayRowProps {
 
 export function WeekdayRow({ weekday, hours, onEdit, onClear }: WeekdayRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const lines = hours?.ranges.map((range) =>
-    joinDetails(formatTimeRange(range), `${hours.slotMinutes}\u00a0min`),
-  ) ?? ['Closed'];
+  const rangeTexts = hours?.ranges.map(formatTimeRange) ?? ['Closed'];
+  const slotLengthText = hours && `${hours.slotMinutes} min`;
 
   return (
     <Row gap="sm">
       <PressableScale
-        label={[formatWeekday(weekday), ...lines].join(', ')}
+        label={joinDetails([formatWeekday(weekday), ...rangeTexts].join(', '), slotLengthText)}
         onPress={onEdit}
         style={styles.pressable}
       >
         <AppText variant="subheading" style={{ width: WEEKDAY_COLUMN_WIDTH * fontScale }}>
           {formatWeekday(weekday, 'weekdayShort')}
         </AppText>
-        <Column flex={1}>
-          {lines.map((line) => (
-            <AppText key={line} variant="bodySmall" color={hours ? 'text' : 'textMuted'}>
-              {line}
+        <Row flex={1} isWrapping style={styles.hours}>
+          <AppText variant="bodySmall" color={hours ? 'text' : 'textMuted'}>
+            {rangeTexts.join('\n')}
+          </AppText>
+          {hours && (
+            <AppText variant="caption" color="textMuted">
+              {slotLengthText}
             </AppText>
-          ))}
-        </Column>
+          )}
+        </Row>
       </PressableScale>
       <Switch
         label={`Open on ${formatWeekday(weekday)}`}
@@ -52,4 +54,5 @@ export function WeekdayRow({ weekday, hours, onEdit, onClear }: WeekdayRowProps)
 
 const styles = StyleSheet.create({
   pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.lg },
+  hours: { justifyContent: 'space-between', columnGap: spacing.xs },
 });

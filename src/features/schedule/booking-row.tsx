@@ -18,6 +18,7 @@ export function BookingRow({ booking, now, badge }: BookingRowProps): ReactEleme
     <ListRow
       leading={<PetAvatar species={booking.pet?.species ?? 'other'} />}
       title={getPetName(booking)}
+      titleLineCount={1}
       subtitle={`${formatRelativeDateTime(booking.startsAt, now, booking.timeZone)}\n${getOwnerName(booking)}`}
       subtitleLineCount={2}
       badge={badge}

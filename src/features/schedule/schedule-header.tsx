@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { formatCount } from '@/core/format';
 import type { Schedule } from '@/core/queries/schedule';
@@ -8,12 +9,16 @@ import { formatDate, getCalendarDate } from '@/core/time';
 import { NotificationBell } from '@/features/notifications/notification-bell';
 import { Button, TabHeader } from '@/ui';
 
+// In a narrower window, the button's icon would push the actions under the title.
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
+
 interface ScheduleHeaderProps {
   schedule: Schedule | undefined;
   now: Date;
 }
 
 export function ScheduleHeader({ schedule, now }: ScheduleHeaderProps): ReactElement {
+  const { width } = useWindowDimensions();
   const today = getCalendarDate(now, schedule?.timeZone);
   const bookingCount = schedule?.days.find((day) => day.date === today)?.bookingCount ?? 0;
 
@@ -27,7 +32,7 @@ export function ScheduleHeader({ schedule, now }: ScheduleHeaderProps): ReactEle
         <>
           <Button
             label="Hours"
-            icon={ClockIcon}
+            icon={width >= MIN_WINDOW_WIDTH_FOR_ICON ? ClockIcon : undefined}
             variant="soft"
             size="small"
             onPress={() => router.push('/hours')}

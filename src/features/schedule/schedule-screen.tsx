@@ -50,7 +50,7 @@ function ScheduleSections({ schedule, now }: { schedule: Schedule; now: Date }):
           variant="card"
           artwork="bookings"
           title="Set your weekly hours"
-          message="Owners can only book the times that you offer."
+          message="Choose the days and times when owners can book a visit with you."
           action={{ label: 'Set hours', onPress: () => router.push('/hours') }}
         />
       )}

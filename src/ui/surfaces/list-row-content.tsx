@@ -14,6 +14,7 @@ const MIN_TITLE_WIDTH = 112;
 export type ListRowContentProps = {
   title: string;
   titleColor?: ColorName;
+  titleLineCount?: number;
   /** Text, optionally with BoldText spans. */
   subtitle?: ReactNode;
   subtitleLineCount?: number;
@@ -31,6 +32,7 @@ export type ListRowContentProps = {
 export function ListRowContent({
   title,
   titleColor,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   icon,
@@ -47,7 +49,7 @@ export function ListRowContent({
       {icon && <IconTile icon={icon} tone={iconTone} />}
       <Row flex={1} isWrapping style={styles.body}>
         <Column style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <AppText variant="subheading" color={titleColor}>
+          <AppText variant="subheading" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

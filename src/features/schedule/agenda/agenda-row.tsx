@@ -9,6 +9,8 @@ import { AppText, ListRow, PetAvatar } from '@/ui';
 import { openBooking } from '../open-booking';
 import { ProgressBadge } from '../progress-badge';
 
+const TIME_COLUMN_WIDTH = 44;
+
 export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   // On a 12-hour clock, AM or PM takes a second line, so that the column keeps its width.
   const timeText = formatTime(booking.startsAt, booking.timeZone).replace(/\s/, '\n');
@@ -25,6 +27,7 @@ export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): Re
         </>
       }
       title={getPetName(booking)}
+      titleLineCount={1}
       subtitle={booking.reason ?? getOwnerName(booking)}
       subtitleLineCount={1}
       badge={needsBadge && <ProgressBadge booking={booking} now={now} />}
@@ -34,5 +37,5 @@ export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): Re
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: 42 },
+  time: { minWidth: TIME_COLUMN_WIDTH },
 });

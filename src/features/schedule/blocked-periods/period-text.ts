@@ -3,10 +3,10 @@ import type { LocalPeriod } from '@/core/queries/blocked-periods';
 import { countDaysBetween, formatDate } from '@/core/time';
 import { DAY_END, DAY_START, formatTimeRange } from '@/features/availability/time-range';
 
-/** "Wed 13 Jan" or "Wed 13 Jan – Fri 15 Jan" */
+/** "Wed 13 Jan" or "13 Jan – 15 Jan" */
 export function formatPeriodDates({ startDate, endDate }: LocalPeriod): string {
-  const startText = formatDate(startDate, 'weekdayMedium');
-  return startDate === endDate ? startText : `${startText} – ${formatDate(endDate, 'weekdayMedium')}`;
+  if (startDate === endDate) return formatDate(startDate, 'weekdayMedium');
+  return `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
 }
 
 /** "13:00 – 17:00", "All day" or "3 days" */
