@@ -6,7 +6,7 @@ import { OfflineBanner, QueryView } from '@/core/components';
 import { useAdapters } from '@/core/device/adapters';
 import { formatDistance } from '@/core/format';
 import { useNow } from '@/core/time';
-import { Button, colors, Column, Row, sizes, spacing, useScreenInsets } from '@/ui';
+import { Button, colors, Column, Row, sizes, useScreenInsets } from '@/ui';
 
 import { VetCardSkeleton } from '../vet-card-skeleton';
 import { FilterChips, NameSearchField } from './filter-controls';
