@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen, TabHeader } from '@/ui';
-
-export default function ModerationRoute(): ReactElement {
-  return (
-    <Screen isTab header={<TabHeader title="Moderation" />}>
-      {null}
-    </Screen>
-  );
-}
+export { ModerationScreen as default } from '@/features/moderation/moderation-screen';

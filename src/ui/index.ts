@@ -50,6 +50,7 @@ export { Checkbox } from './selection/checkbox';
 export { Chip, ChipRow } from './selection/chip';
 export { ChoiceCard } from './selection/choice-card';
 export { DayStrip, type DayStripItem } from './selection/day-strip';
+export { OptionList } from './selection/option-list';
 export { SegmentedControl, type Option } from './selection/segmented-control';
 export { SlotButton } from './selection/slot-button';
 export { StarInput } from './selection/star-input';
@@ -57,7 +58,7 @@ export { Switch, SwitchRow } from './selection/switch';
 
 export { ActionSheet, type SheetAction } from './sheets/action-sheet';
 export { ConfirmSheet } from './sheets/confirm-sheet';
-export { OptionSheet, type SheetOption } from './sheets/option-sheet';
+export { OptionSheet } from './sheets/option-sheet';
 export { Sheet, type SheetStateProps } from './sheets/sheet';
 export { useSheetState } from './sheets/use-sheet-state';
 

@@ -42,7 +42,7 @@ const REPORTED_POSTS: DemoReportedPost[] = [
     type: 'article',
     key: 'article-raw-feeding',
     hoursAgo: 2,
-    reasonsByReporter: { jonas: 'unsafe_advice', kwame: 'false_information' },
+    reasonsByReporter: { jonas: 'unsafe_advice', kwame: 'unsafe_advice' },
   },
   {
     type: 'answer',

@@ -1,0 +1,1 @@
+export { VerifiedVetSearchScreen as default } from '@/features/moderation/vets/verified-vet-search-screen';

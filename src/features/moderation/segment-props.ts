@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+/** What the Moderation tab passes to the list of its selected segment. */
+export interface SegmentProps {
+  header: ReactNode;
+  onRefresh: () => Promise<void>;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { PagedListScreen } from '@/core/components';
+import { usePendingVets } from '@/core/queries/vet-submissions';
+import { EmptyState } from '@/ui';
+
+import type { SegmentProps } from '../segment-props';
+import { SubmissionCard } from './submission-card';
+
+export function PendingVetList(screenProps: SegmentProps): ReactElement {
+  const query = usePendingVets();
+  return (
+    <PagedListScreen
+      {...screenProps}
+      isTab
+      query={query}
+      getItemKey={(vet) => vet.id}
+      renderItem={(vet) => <SubmissionCard vet={vet} />}
+      empty={
+        <EmptyState
+          artwork="records"
+          title="No vets to verify"
+          message="A vet appears here after signing up, or after changing their name or licence."
+        />
+      }
+    />
+  );
+}

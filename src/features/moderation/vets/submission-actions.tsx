@@ -1,0 +1,42 @@
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import type { ReactElement } from 'react';
+
+import { useErrorToast } from '@/core/components';
+import { useVerifyVet, type VetSubmission } from '@/core/queries/vet-submissions';
+import { useAccount } from '@/core/session';
+import { Button, ButtonRow, goBack, IconLabel, useToast } from '@/ui';
+
+interface SubmissionActionsProps {
+  vet: VetSubmission;
+  onReject: () => void;
+}
+
+export function SubmissionActions({ vet, onReject }: SubmissionActionsProps): ReactElement {
+  const account = useAccount();
+  const verifyVet = useVerifyVet(vet);
+  const { showToast } = useToast();
+  const showErrorToast = useErrorToast();
+
+  function handleVerified(): void {
+    showToast({ message: `${vet.name} is verified` });
+    goBack('/moderation');
+  }
+
+  if (vet.id === account.id)
+    return <IconLabel label="Another moderator decides on your profile." isCentered />;
+  if (vet.status === 'rejected')
+    return <IconLabel label="This vet can correct their details and apply again." isCentered />;
+  if (vet.status === 'verified')
+    return <Button label="Revoke verification" variant="dangerSoft" onPress={onReject} />;
+  return (
+    <ButtonRow>
+      <Button label="Reject" variant="outline" onPress={onReject} />
+      <Button
+        label="Verify"
+        icon={SealCheckIcon}
+        isLoading={verifyVet.isPending}
+        onPress={() => verifyVet.mutate(undefined, { onSuccess: handleVerified, onError: showErrorToast })}
+      />
+    </ButtonRow>
+  );
+}

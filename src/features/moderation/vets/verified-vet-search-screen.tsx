@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+
+import { PagedListScreen } from '@/core/components';
+import { useVerifiedVetSearch } from '@/core/queries/vet-submissions';
+import { useDebouncedValue } from '@/core/time';
+import { CardSkeleton, EmptyState, SearchField, StackHeader } from '@/ui';
+
+import { SubmissionCard } from './submission-card';
+
+export function VerifiedVetSearchScreen(): ReactElement {
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  const query = useVerifiedVetSearch(searchText);
+
+  return (
+    <PagedListScreen
+      query={query}
+      header={<StackHeader title="Verified vets" fallbackHref="/moderation" />}
+      listHeader={
+        <SearchField placeholder="Name, clinic or licence number" value={text} onChangeText={setText} />
+      }
+      getItemKey={(vet) => vet.id}
+      renderItem={(vet) => <SubmissionCard vet={vet} />}
+      skeleton={searchText === '' ? <SearchPrompt /> : <CardSkeleton />}
+      empty={
+        <EmptyState
+          artwork="search"
+          title="No verified vet matches"
+          message="Check the spelling, or try fewer words."
+        />
+      }
+    />
+  );
+}
+
+function SearchPrompt(): ReactElement {
+  return (
+    <EmptyState
+      artwork="search"
+      title="Find a verified vet"
+      message="Look up a vet to check their licence again or revoke their verification."
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildVetSubmission } from '@dev/in-memory-api/routes/vet-submissions';
+import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+
+async function openModerationTab(status = 'pending') {
+  const api = createInMemoryApi();
+  const vet = buildVetSubmission({ name: 'Dr Sam Carter', licenceNo: 'VR 555', status });
+  api.vetSubmissions.push(vet);
+  const app = await renderApp({ url: '/moderation', api, account: buildOwnerAccount({ isModerator: true }) });
+  return { ...app, vet };
+}
+
+async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+  await flushRequests();
+}
+
+async function openSubmission() {
+  const app = await openModerationTab();
+  await pressButton(app.user, /Dr Sam Carter/);
+  return app;
+}
+
+it('verifies a pending vet and returns to the queue', async () => {
+  const { user, vet } = await openSubmission();
+
+  await pressButton(user, 'Verify');
+
+  expect(vet.status).toBe('verified');
+  expect(screen.getByText('No vets to verify')).toBeOnTheScreen();
+});
+
+it('shows the new details when the vet changed them before Verify', async () => {
+  const { user, vet } = await openSubmission();
+  Object.assign(vet, { bio: 'A new bio', version: 'second' });
+
+  await pressButton(user, 'Verify');
+
+  expect(screen.getByText(/has just changed their details/)).toBeOnTheScreen();
+  expect(screen.getByText('A new bio')).toBeOnTheScreen();
+});
+
+it('requires a reason to reject', async () => {
+  const { user } = await openSubmission();
+
+  await pressButton(user, 'Reject');
+  await pressButton(user, 'Reject vet');
+
+  expect(screen.getByText('Give the vet a reason.')).toBeOnTheScreen();
+});
+
+it('rejects with a suggested reason', async () => {
+  const { user, vet } = await openSubmission();
+
+  await pressButton(user, 'Reject');
+  await pressButton(user, 'The licence has expired.');
+  await pressButton(user, 'Reject vet');
+
+  expect(vet).toMatchObject({ status: 'rejected', rejectionReason: 'The licence has expired.' });
+});
+
+it('finds a verified vet and revokes the verification', async () => {
+  const { user, vet } = await openModerationTab('verified');
+  await pressButton(user, 'Find a verified vet');
+  await user.paste(screen.getByRole('searchbox'), 'Carter');
+  await pressButton(user, /Dr Sam Carter/);
+
+  await pressButton(user, 'Revoke verification');
+  await user.paste(screen.getByLabelText('Reason'), 'Struck off');
+  await pressButton(user, 'Revoke');
+
+  expect(vet).toMatchObject({ status: 'rejected', rejectionReason: 'Struck off' });
+});
+
+it('has no cached submission after an offline restart', async () => {
+  const { vet, setOnline, restartApp } = await openSubmission();
+  await setOnline(false);
+
+  await restartApp(`/moderation/vets/${vet.id}`);
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.queryByText('VR 555')).not.toBeOnTheScreen();
+});

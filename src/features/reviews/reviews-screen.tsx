@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { PagedListScreen } from '@/core/components';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useReviews, useReviewSummary } from '@/core/queries/reviews';
+import { useRefresh } from '@/core/queries/use-refresh';
+import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
+import { StackHeader } from '@/ui';
+
+import { NoReviewsState } from './no-reviews-state';
+import { RatingSummary } from './rating-summary';
+import { ReviewCard } from './review-card';
+
+export function ReviewsScreen({ vetId }: { vetId: string }): ReactElement {
+  const query = useReviews(vetId);
+  const { data: summary } = useReviewSummary(vetId);
+  const refreshReviews = useRefresh(queryKeys.reviews);
+  useMarkSubjectRead(vetId);
+
+  return (
+    <PagedListScreen
+      query={query}
+      header={<StackHeader title="Reviews" fallbackHref={`/vets/${vetId}`} />}
+      onRefresh={refreshReviews}
+      listHeader={summary && <RatingSummary summary={summary} />}
+      getItemKey={(review) => review.id}
+      renderItem={(review) => <ReviewCard review={review} />}
+      empty={<NoReviewsState ratingCount={summary?.ratingCount} />}
+    />
+  );
+}
