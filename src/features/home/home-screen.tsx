@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner, QueryView } from '@/core/components';
+import { type Pet, usePets } from '@/core/queries/pets';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefresh } from '@/core/queries/use-refresh';
+import { LatestArticlesSection } from '@/features/articles/latest-articles-section';
+import { NextVisitSection } from '@/features/bookings/home/next-visit-section';
+import { RateVisitSection } from '@/features/bookings/home/rate-visit-section';
+import { PetChips } from '@/features/pets/pet-chips';
+import { DueRemindersSection } from '@/features/reminders/due-reminders-section';
+import { TodaysDosesSection } from '@/features/reminders/todays-doses-section';
+import { Screen } from '@/ui';
+
+import { HomeHeader } from './home-header';
+import { HomeSkeleton } from './home-skeleton';
+import { OnboardingSections } from './onboarding-sections';
+
+export function HomeScreen(): ReactElement {
+  const query = usePets();
+  const refreshSections = useRefresh(
+    queryKeys.pets,
+    queryKeys.bookings,
+    queryKeys.reminders,
+    queryKeys.articles,
+    queryKeys.notifications,
+  );
+
+  return (
+    <Screen
+      isTab
+      header={<HomeHeader />}
+      banner={<OfflineBanner query={query} />}
+      onRefresh={refreshSections}
+    >
+      <QueryView query={query} skeleton={<HomeSkeleton />}>
+        {(pets) => (pets.length === 0 ? <OnboardingSections /> : <OverviewSections pets={pets} />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OverviewSections({ pets }: { pets: Pet[] }): ReactElement {
+  return (
+    <>
+      <PetChips pets={pets} onSelect={(petId) => router.push(`/pets/${petId}`)} />
+      <NextVisitSection />
+      <TodaysDosesSection />
+      <DueRemindersSection />
+      <RateVisitSection />
+      <LatestArticlesSection />
+    </>
+  );
+}

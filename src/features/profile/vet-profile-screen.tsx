@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import type { ReactElement } from 'react';
+
+import { OfflineBanner } from '@/core/components';
+import { joinDetails, specialtyLabels } from '@/core/format';
+import { useAccountQuery } from '@/core/queries/account';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefresh } from '@/core/queries/use-refresh';
+import { useVetProfile } from '@/core/queries/vet-profile';
+import { useAccount } from '@/core/session';
+import { VetAvatar } from '@/features/photos/vet-avatar';
+import { ReviewsSection } from '@/features/reviews/reviews-section';
+import { AutoAcceptRow } from '@/features/vet-account/auto-accept-row';
+import { VetStatusCard } from '@/features/vet-account/vet-status-card';
+import { IconButton, ListRow, RowGroup, Screen, Section, TabHeader } from '@/ui';
+
+import { AccountRows } from './account-rows';
+
+export function VetProfileScreen(): ReactElement {
+  const { id, vetStatus } = useAccount();
+  const accountQuery = useAccountQuery();
+  const refreshSections = useRefresh(queryKeys.account, queryKeys.vetProfile, queryKeys.reviews);
+
+  return (
+    <Screen
+      isTab
+      header={<VetHeader />}
+      banner={<OfflineBanner query={accountQuery} />}
+      onRefresh={refreshSections}
+    >
+      <VetStatusCard />
+      <PracticeSection />
+      <AccountRows />
+      {vetStatus === 'verified' && <ReviewsSection vetId={id} />}
+    </Screen>
+  );
+}
+
+function VetHeader(): ReactElement {
+  const { name } = useAccount();
+  const { data: profile } = useVetProfile();
+  return (
+    <TabHeader
+      title={name}
+      subtitle={profile && joinDetails(specialtyLabels[profile.specialty], profile.clinicName)}
+      leading={<VetAvatar vet={{ name, photoPath: profile?.photoPath ?? null }} size="xl" />}
+      actions={
+        <IconButton
+          icon={PencilSimpleIcon}
+          label="Edit your profile"
+          onPress={() => router.push('/vet-profile/edit')}
+        />
+      }
+    />
+  );
+}
+
+function PracticeSection(): ReactElement {
+  const { id } = useAccount();
+  return (
+    <Section title="My practice">
+      <RowGroup>
+        <ListRow
+          icon={EyeIcon}
+          title="Public profile"
+          subtitle="See what owners see"
+          onPress={() => router.push(`/vets/${id}`)}
+        />
+        <ListRow
+          icon={ClockIcon}
+          title="Weekly hours"
+          subtitle="When owners can book you"
+          onPress={() => router.push('/hours')}
+        />
+        <ListRow
+          icon={CalendarXIcon}
+          title="Time off"
+          subtitle="Holidays and breaks"
+          onPress={() => router.push('/time-off')}
+        />
+        <AutoAcceptRow />
+      </RowGroup>
+    </Section>
+  );
+}
