@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,13 +8,13 @@ import { hasErrorCode, limits, type Schemas } from '@/core/api';
 import { createOptionalTextSchema, FormTextField, UnsavedChangesGuard } from '@/core/forms';
 import { type Booking, useCreateBooking, useUpcomingBookings } from '@/core/queries/bookings';
 import { usePets } from '@/core/queries/pets';
-import { FormScreen, IconLabel, playWarningHaptic, useToast } from '@/ui';
+import { FormScreen, playWarningHaptic, useToast } from '@/ui';
 
+import { BookingFooter } from './booking-footer';
 import { BookingLimitBanner, MAX_ACTIVE_BOOKING_COUNT } from './booking-limit-banner';
 import { PetSection } from './pet-section';
 import { SlotErrorBanner } from './slot-error-banner';
 import { SlotPicker } from './slot-picker';
-import { DisabledSubmitButton, SlotSubmitButton } from './slot-submit-button';
 import type { SlotFormProps } from './slots-loader';
 import { useSlotSelection } from './use-slot-selection';
 import { VetSummary } from './vet-summary';
@@ -42,14 +41,15 @@ export function BookingForm({
     resolver: zodResolver(formSchema),
     defaultValues: { reason: defaults.reason ?? '' },
   });
-  const selection = useSlotSelection(slots.days, createBooking, defaults.startsAt);
+  const selection = useSlotSelection(slots.days, createBooking, {
+    preferredStartsAt: defaults.startsAt,
+    isPreselected: true,
+  });
   const [petId, setPetId] = useState(defaults.petId);
 
   const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
   // After an attempt, the upcoming bookings may include the one that it created.
-  const isLimitReached = createBooking.isIdle
-    ? upcomingBookings.length >= MAX_ACTIVE_BOOKING_COUNT
-    : hasErrorCode(createBooking.error, 'booking_limit_reached');
+  const isLimitReached = createBooking.isIdle && upcomingBookings.length >= MAX_ACTIVE_BOOKING_COUNT;
 
   function openBooking(booking: Booking, request: Schemas['CreateBookingRequest']): void {
     showToast({ message: getSuccessMessage(booking, request) });
@@ -65,36 +65,26 @@ export function BookingForm({
     )();
   }
 
-  const footer = pet ? (
-    <>
-      <IconLabel
-        icon={LockSimpleIcon}
-        label={`Free to book. This vet will see ${pet.name}'s record.`}
-        isCentered
-      />
-      <SlotSubmitButton
-        labelPrefix={vet.isAutoAcceptEnabled ? 'Book' : 'Request'}
-        startsAt={selection.startsAt}
-        timeZone={slots.timeZone}
-        isLoading={createBooking.isPending}
-        onPress={(startsAt) => submitForm({ petId: pet.id, startsAt })}
-      />
-    </>
-  ) : (
-    <DisabledSubmitButton label={pets.length > 0 ? 'Choose a pet' : 'Add your pet first'} />
-  );
-
   return (
     <FormScreen
       header={header}
       banner={
-        isLimitReached ? (
+        isLimitReached || hasErrorCode(createBooking.error, 'booking_limit_reached') ? (
           <BookingLimitBanner />
         ) : (
           <SlotErrorBanner isSlotTaken={selection.isSlotTaken} error={createBooking.error} />
         )
       }
-      footer={footer}
+      footer={
+        <BookingFooter
+          vet={vet}
+          pet={pet}
+          startsAt={selection.startsAt}
+          isLimitReached={isLimitReached}
+          isLoading={createBooking.isPending}
+          onSubmit={submitForm}
+        />
+      }
     >
       <VetSummary vet={vet} selection={selection} />
       <PetSection selectedPetId={pet?.id ?? null} onSelect={setPetId} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import { usePets } from '@/core/queries/pets';
-import { PetChips } from '@/features/pets/pet-chips';
+import { PetChips } from '@/features/photos/pet-chips';
 import { ListRow, ListSkeleton, RowGroup, Section } from '@/ui';
 
 interface PetSectionProps {

@@ -21,7 +21,10 @@ export function RescheduleForm({
   booking,
 }: SlotFormProps & { booking: Booking }): ReactElement {
   const reschedule = useRescheduleBooking(booking.id);
-  const selection = useSlotSelection(slots.days, reschedule);
+  const selection = useSlotSelection(slots.days, reschedule, {
+    preferredStartsAt: booking.startsAt,
+    isPreselected: false,
+  });
   const { showToast } = useToast();
 
   function openReplacement(replacement: Booking): void {

@@ -1,6 +1,9 @@
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 
+import { OfflineError } from '@/core/api';
 import { WriteErrorBanner } from '@/core/components';
+import { useIsOnline } from '@/core/queries/use-is-online';
 import { Banner } from '@/ui';
 
 interface SlotErrorBannerProps {
@@ -9,6 +12,17 @@ interface SlotErrorBannerProps {
 }
 
 export function SlotErrorBanner({ isSlotTaken, error }: SlotErrorBannerProps): ReactElement {
+  const isOnline = useIsOnline();
+  if (!isOnline || error instanceof OfflineError) {
+    return (
+      <Banner
+        tone="warning"
+        icon={WifiSlashIcon}
+        lead="You're offline."
+        message="Booking needs a connection. Your choices stay here, so try again."
+      />
+    );
+  }
   if (isSlotTaken) return <Banner tone="warning" lead="Slot just taken." message="Choose another time." />;
   return <WriteErrorBanner error={error} />;
 }

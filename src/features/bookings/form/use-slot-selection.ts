@@ -11,6 +11,13 @@ interface SlotMutation {
   reset: () => void;
 }
 
+interface InitialSelection {
+  /** The picker opens on this instant's day, or on the next day with a free slot. */
+  preferredStartsAt: string | undefined;
+  /** Whether the slot at `preferredStartsAt` starts selected. */
+  isPreselected: boolean;
+}
+
 export interface SlotSelection {
   /** Undefined when the vet has no free slot. */
   day: SlotDay | undefined;
@@ -25,10 +32,10 @@ export interface SlotSelection {
 export function useSlotSelection(
   days: SlotDay[],
   mutation: SlotMutation,
-  initialStartsAt?: string,
+  { preferredStartsAt, isPreselected }: InitialSelection,
 ): SlotSelection {
-  const [date, setDate] = useState(() => findInitialDay(days, initialStartsAt)?.date);
-  const [startsAt, setStartsAt] = useState(initialStartsAt ?? null);
+  const [date, setDate] = useState(() => findInitialDay(days, preferredStartsAt)?.date);
+  const [startsAt, setStartsAt] = useState(isPreselected && preferredStartsAt ? preferredStartsAt : null);
 
   // The owner's own booking also removes its slot from `days`. After a lost response, the slot must stay
   // selected, so that a retry can return that booking.
