@@ -4,11 +4,12 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 /** A feature may import only the features of an earlier level. */
 const FEATURE_LEVELS = [
   ['photos', 'categories', 'cities', 'reports', 'notifications'],
-  ['auth', 'account', 'vet-account', 'reminders', 'availability'],
+  ['auth', 'vet-account', 'reminders', 'availability'],
   ['pets', 'articles', 'reviews'],
   ['vets', 'visit-summaries', 'record-sharing'],
   ['bookings', 'consultations'],
   ['home', 'profile', 'pet-detail', 'schedule', 'moderation', 'visits'],
+  ['account'],
 ];
 
 const TEST_FILES = ['**/*.test.*', 'dev/testing/**', 'e2e/**'];

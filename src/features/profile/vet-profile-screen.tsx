@@ -34,8 +34,8 @@ export function VetProfileScreen(): ReactElement {
     >
       <VetStatusCard />
       <PracticeSection />
-      <AccountRows />
       {vetStatus === 'verified' && <ReviewsSection vetId={id} />}
+      <AccountRows />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { EditDetailsScreen as default } from '@/features/account/edit-details-screen';
