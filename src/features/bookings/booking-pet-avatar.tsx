@@ -2,9 +2,15 @@ import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { PetPhotoAvatar } from '@/features/photos/pet-photo-avatar';
+import type { AvatarSize } from '@/ui';
 
-export function BookingPetAvatar({ booking: { pet } }: { booking: Booking }): ReactElement {
+interface BookingPetAvatarProps {
+  booking: Booking;
+  size?: AvatarSize;
+}
+
+export function BookingPetAvatar({ booking: { pet }, size }: BookingPetAvatarProps): ReactElement {
   return (
-    <PetPhotoAvatar species={pet?.species ?? 'other'} photoPath={pet?.coverPhotoPath ?? null} size="lg" />
+    <PetPhotoAvatar species={pet?.species ?? 'other'} photoPath={pet?.coverPhotoPath ?? null} size={size} />
   );
 }

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { formatRelativeDateTime } from '@/core/time';
+import { BookingPetAvatar } from '@/features/bookings/booking-pet-avatar';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
-import { ListRow, PetAvatar } from '@/ui';
+import { ListRow } from '@/ui';
 
 import { openBooking } from './open-booking';
 
@@ -16,7 +17,7 @@ interface BookingRowProps {
 export function BookingRow({ booking, now, badge }: BookingRowProps): ReactElement {
   return (
     <ListRow
-      leading={<PetAvatar species={booking.pet?.species ?? 'other'} />}
+      leading={<BookingPetAvatar booking={booking} />}
       title={getPetName(booking)}
       titleLineCount={1}
       subtitle={`${formatRelativeDateTime(booking.startsAt, now, booking.timeZone)}\n${getOwnerName(booking)}`}

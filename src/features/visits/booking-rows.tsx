@@ -8,9 +8,8 @@ import type { ReactElement } from 'react';
 import type { Booking } from '@/core/queries/bookings';
 import { formatDateTime, formatTimeZoneLabel } from '@/core/time';
 import { getOwnerName } from '@/features/bookings/booking-text';
+import { useCallOwner } from '@/features/bookings/use-call-owner';
 import { Avatar, IconButton, ListRow, RowGroup } from '@/ui';
-
-import { useCallOwner } from './use-call-owner';
 
 export function BookingRows({ booking }: { booking: Booking }): ReactElement {
   const { reason, status, startsAt, expiresAt, rescheduledFromStartsAt, timeZone } = booking;

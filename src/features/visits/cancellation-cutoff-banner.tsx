@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
+import { useCallOwner } from '@/features/bookings/use-call-owner';
 import { Banner } from '@/ui';
-
-import { useCallOwner } from './use-call-owner';
 
 /** Renders only between the cancellation cutoff and the start of an accepted booking. */
 export function CancellationCutoffBanner({ booking }: { booking: Booking }): ReactElement | null {

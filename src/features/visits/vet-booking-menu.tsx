@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { getPetName } from '@/features/bookings/booking-text';
+import { useCallOwner } from '@/features/bookings/use-call-owner';
 import { ActionSheet, MoreButton, type SheetAction, useSheetState } from '@/ui';
-
-import { useCallOwner } from './use-call-owner';
 
 export function VetBookingMenu({
   booking,

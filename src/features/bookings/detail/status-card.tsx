@@ -18,7 +18,7 @@ export function StatusCard({ booking }: { booking: Booking }): ReactElement {
         <Column flex={1}>
           <VisitHeading booking={booking} title={formatDateTime(startsAt, timeZone)} />
         </Column>
-        <BookingPetAvatar booking={booking} />
+        <BookingPetAvatar booking={booking} size="lg" />
       </Row>
       {rescheduledFromStartsAt && (
         <IconLabel

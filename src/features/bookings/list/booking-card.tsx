@@ -18,7 +18,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: Date }): 
   return (
     <Card>
       <PressableScale label={null} onPress={() => router.push(`/bookings/${id}`)} style={styles.link}>
-        <BookingPetAvatar booking={booking} />
+        <BookingPetAvatar booking={booking} size="lg" />
         <Column flex={1} gap="xxs">
           <AppText variant="subheading">
             {joinDetails(

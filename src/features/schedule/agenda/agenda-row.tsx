@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Booking } from '@/core/queries/bookings';
 import { formatTime } from '@/core/time';
+import { BookingPetAvatar } from '@/features/bookings/booking-pet-avatar';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
-import { AppText, ListRow, PetAvatar } from '@/ui';
+import { AppText, ListRow } from '@/ui';
 
 import { openBooking } from '../open-booking';
 import { ProgressBadge } from '../progress-badge';
@@ -23,7 +24,7 @@ export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): Re
           <AppText variant="label" style={styles.time}>
             {timeText}
           </AppText>
-          <PetAvatar species={booking.pet?.species ?? 'other'} />
+          <BookingPetAvatar booking={booking} />
         </>
       }
       title={getPetName(booking)}

@@ -5,8 +5,9 @@ import { joinDetails } from '@/core/format';
 import type { Booking } from '@/core/queries/bookings';
 import { formatRelativeDate, formatTime, getCalendarDate } from '@/core/time';
 import { AcceptButton } from '@/features/bookings/accept-button';
+import { BookingPetAvatar } from '@/features/bookings/booking-pet-avatar';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
-import { AppText, Badge, Button, ButtonRow, Card, Column, PetAvatar, PressableScale, Row } from '@/ui';
+import { AppText, Badge, Button, ButtonRow, Card, Column, PressableScale, Row } from '@/ui';
 
 import { openBooking } from '../open-booking';
 import { formatExpiry } from './expiry';
@@ -44,7 +45,7 @@ function RequestSummary({ booking, now }: Omit<RequestCardProps, 'onDecline'>): 
   return (
     <PressableScale label={null} onPress={() => openBooking(booking.id)}>
       <Row gap="md">
-        <PetAvatar species={booking.pet?.species ?? 'other'} size="lg" />
+        <BookingPetAvatar booking={booking} size="lg" />
         <Column flex={1}>
           <AppText variant="subheading">
             {joinDetails(getPetName(booking), `${dateText}, ${formatTime(startsAt, timeZone)}`)}
