@@ -65,7 +65,7 @@ export { useSheetState } from './sheets/use-sheet-state';
 export { EmptyState } from './states/empty-state';
 export { ErrorState } from './states/error-state';
 export { Skeleton, SkeletonGroup } from './states/skeleton';
-export { CardSkeleton, DetailSkeleton, ListSkeleton } from './states/skeleton-presets';
+export { CardSkeleton, DetailSkeleton, FocusCardSkeleton, ListSkeleton } from './states/skeleton-presets';
 
 export { Banner } from './surfaces/banner';
 export { Card, FocusCard } from './surfaces/card';

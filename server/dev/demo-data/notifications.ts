@@ -30,10 +30,18 @@ export async function seedNotifications(seeder: DemoSeeder): Promise<void> {
     title: 'Rabies booster',
     body: "Miso's vaccination is due.",
   });
+  await insertDemoNotification(seeder, seeder.getInstantHoursAgo(0.7), {
+    accountId: getDemoId('maya'),
+    mentionedAccountId: getDemoId('tomas'),
+    kind: 'answer_new',
+    subjectId: getDemoId('question-thirst'),
+    title: 'New answer',
+    body: 'Dr Tomas Lind answered “Drinking far more water than usual”',
+  });
 }
 
 /** Adds a notification to the inbox only: it is neither pushed nor emailed. */
-export function insertDemoNotification(
+function insertDemoNotification(
   seeder: DemoSeeder,
   createdAt: Date,
   notification: NewNotification,

@@ -30,6 +30,8 @@ export function useCreateReminder(): ApiMutation<Reminder, Schemas['CreateRemind
   const api = useApi();
   return useApiMutation({
     mutationFn: (body, clientId) => readData(api.POST('/reminders', { body: { ...body, id: clientId } })),
+    reconcileRecord: ({ id }, body) =>
+      readData(api.PATCH('/reminders/{id}', { params: { path: { id } }, body })),
     invalidatedKeys: [queryKeys.reminders],
   });
 }

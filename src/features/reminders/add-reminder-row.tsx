@@ -15,7 +15,7 @@ export function AddReminderRow({ petId }: { petId?: string }): ReactElement {
       icon={BellIcon}
       iconTone="neutral"
       title="No reminders yet"
-      subtitle="Add one for flea treatment, worming or grooming."
+      subtitle="Add one for worming or grooming"
       onPress={() => openNewReminder(petId)}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { OfflineBanner, QueryView } from '@/core/components';
 import { useDoseLog } from '@/core/queries/doses';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
-import { DetailSkeleton, Screen, StackHeader } from '@/ui';
+import { FocusCardSkeleton, Screen, StackHeader } from '@/ui';
 
 import { DoseLogSections } from './dose-log-sections';
 
@@ -17,7 +17,7 @@ export function DoseLogScreen({ prescriptionId }: { prescriptionId: string }): R
       banner={<OfflineBanner query={query} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<FocusCardSkeleton />}>
         {(log) => <DoseLogSections log={log} />}
       </QueryView>
     </Screen>

@@ -43,7 +43,7 @@ function DueReminderRows({ reminders }: { reminders: Reminder[] }): ReactElement
       {dueReminders.length === 0 && nextReminder && (
         <ListRow
           icon={CheckIcon}
-          title="Nothing due today"
+          title="No reminders due"
           subtitle={joinDetails(
             `Next: ${nextReminder.title}`,
             formatRelativeDateTime(nextReminder.occurrenceAt, now),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import { type Reminder, useReminders } from '@/core/queries/reminders';
-import { DetailSkeleton, EmptyState, Screen, StackHeader } from '@/ui';
+import { EmptyState, FocusCardSkeleton, Screen, StackHeader } from '@/ui';
 
 interface ReminderLoaderProps {
   reminderId: string;
@@ -18,10 +18,10 @@ export function ReminderLoader({ reminderId, children }: ReminderLoaderProps): R
 
   return (
     <Screen header={<StackHeader title="Reminder" fallbackHref="/reminders" />}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<FocusCardSkeleton />}>
         {() =>
           query.isFetching ? (
-            <DetailSkeleton />
+            <FocusCardSkeleton />
           ) : (
             <EmptyState
               artwork="reminders"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { usePets } from '@/core/queries/pets';
-import { PetPhotoAvatar } from '@/features/photos/pet-photo-avatar';
-import { Chip, ChipRow, Field } from '@/ui';
+import { PetChips } from '@/features/photos/pet-chips';
+import { Field } from '@/ui';
 
 interface ReminderPetFieldProps {
   value: string | null;
@@ -15,17 +15,11 @@ export function ReminderPetField({ value, onChange }: ReminderPetFieldProps): Re
 
   return (
     <Field label="Pet (optional)">
-      <ChipRow>
-        {pets.map((pet) => (
-          <Chip
-            key={pet.id}
-            label={pet.name}
-            leading={<PetPhotoAvatar species={pet.species} photoPath={pet.coverPhotoPath} size="sm" />}
-            isSelected={pet.id === value}
-            onPress={() => onChange(pet.id === value ? null : pet.id)}
-          />
-        ))}
-      </ChipRow>
+      <PetChips
+        pets={pets}
+        selectedPetId={value}
+        onSelect={(petId) => onChange(petId === value ? null : petId)}
+      />
     </Field>
   );
 }

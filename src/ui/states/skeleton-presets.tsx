@@ -48,6 +48,16 @@ export function DetailSkeleton(): ReactElement {
   );
 }
 
+/** The placeholder for a screen that starts with a FocusCard. */
+export function FocusCardSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={140} radius="focusCard" />
+      <RowPlaceholders count={3} />
+    </SkeletonGroup>
+  );
+}
+
 function RowPlaceholders({ count }: Required<CountProps>): ReactElement {
   return (
     <Card gap="xxl">
