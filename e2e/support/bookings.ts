@@ -2,6 +2,7 @@ import { readData } from '@/core/api/client';
 import type { Schemas } from '@/core/api/types';
 
 import type { Actor } from './actors';
+import type { TestServer } from './test-server';
 
 type OwnerWithPet = Actor & { pet: { id: string } };
 
@@ -26,4 +27,16 @@ export function transitionBooking(
 export async function createAcceptedBooking(owner: OwnerWithPet, vet: Actor, startsAt?: string) {
   const booking = await requestBooking(owner, vet, startsAt);
   return transitionBooking(vet, booking.id, 'accepted');
+}
+
+/** Moves the server's clock to the booking's end. */
+export async function createCompletedBooking(
+  server: TestServer,
+  owner: OwnerWithPet,
+  vet: Actor,
+  startsAt?: string,
+) {
+  const booking = await createAcceptedBooking(owner, vet, startsAt);
+  await server.setTime(booking.endsAt);
+  return transitionBooking(vet, booking.id, 'completed');
 }

@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, captureState, getDemoId } from './support';
+
+const MODERATION_TAB = { actor: 'moderator', url: '/moderation' } as const;
+const PENDING_VET = { actor: 'moderator', url: `/moderation/vets/${getDemoId('sam')}` } as const;
+const VERIFIED_VET = { actor: 'moderator', url: `/moderation/vets/${getDemoId('gareth')}` } as const;
+const VET_SEARCH = { actor: 'moderator', url: '/moderation/vets' } as const;
+
+function openReports(page: Page) {
+  return page.getByRole('radio', { name: 'Reports' }).click();
+}
+
+function openHistory(page: Page) {
+  return page.getByRole('radio', { name: 'History' }).click();
+}
+
+captureScreen('pending-vets', MODERATION_TAB);
+captureScreen('reports', { ...MODERATION_TAB, prepare: openReports, isScrollable: true });
+captureScreen('history', { ...MODERATION_TAB, prepare: openHistory, isScrollable: true });
+captureState('pending-vets-empty', {
+  url: '/moderation',
+  actor: async ({ actors }) => {
+    const moderator = await actors.createModerator();
+    await moderator.api.POST('/moderation/vets/{id}/verify', { params: { path: { id: getDemoId('sam') } } });
+    await moderator.api.POST('/moderation/vets/{id}/verify', {
+      params: { path: { id: getDemoId('ingrid') } },
+    });
+    return moderator;
+  },
+});
+captureState('hide-sheet', {
+  ...MODERATION_TAB,
+  prepare: async (page) => {
+    await openReports(page);
+    await page.getByRole('button', { name: 'Hide' }).first().click();
+  },
+});
+
+captureScreen('submission', { ...PENDING_VET, isScrollable: true });
+captureState('submission-verified', VERIFIED_VET);
+captureState('submission-rejected', { actor: 'moderator', url: `/moderation/vets/${getDemoId('victor')}` });
+captureState('reject-sheet', {
+  ...PENDING_VET,
+  prepare: (page) => page.getByRole('button', { name: 'Reject' }).click(),
+});
+captureState('revoke-sheet', {
+  ...VERIFIED_VET,
+  prepare: (page) => page.getByRole('button', { name: 'Revoke verification' }).click(),
+});
+
+captureState('vet-search-prompt', VET_SEARCH);
+captureState('vet-search-results', {
+  ...VET_SEARCH,
+  prepare: async (page) => {
+    await page.getByRole('searchbox').fill('vets');
+    await page.getByRole('button', { name: 'Dr Amara Okafor' }).waitFor();
+  },
+});
