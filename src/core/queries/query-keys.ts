@@ -22,13 +22,11 @@ export const queryKeys = {
   patientRecords: ['patientRecords'],
   permissions: ['permissions'],
   pets: ['pets'],
-  prescriptions: ['prescriptions'],
   questions: ['questions'],
   recordAccess: ['recordAccess'],
   reminders: ['reminders'],
   reviews: ['reviews'],
   slots: ['slots'],
-  vaccinations: ['vaccinations'],
   /** The signed-in vet's own profile. */
   vetProfile: ['vetProfile'],
   vets: ['vets'],

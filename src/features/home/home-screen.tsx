@@ -8,7 +8,7 @@ import { useRefresh } from '@/core/queries/use-refresh';
 import { LatestArticlesSection } from '@/features/articles/latest-articles-section';
 import { NextVisitSection } from '@/features/bookings/home/next-visit-section';
 import { RateVisitSection } from '@/features/bookings/home/rate-visit-section';
-import { PetChips } from '@/features/pets/pet-chips';
+import { PetChips } from '@/features/photos/pet-chips';
 import { DueRemindersSection } from '@/features/reminders/due-reminders-section';
 import { TodaysDosesSection } from '@/features/reminders/todays-doses-section';
 import { Screen } from '@/ui';

@@ -22,7 +22,7 @@ interface PetHeroProps {
 export function PetHero({ record, onAddPhoto }: PetHeroProps): ReactElement {
   const insets = useScreenInsets();
   const pet = record?.pet;
-  const coverProps = useImageSource(pet?.coverPhotoPath, 'full');
+  const coverProps = useImageSource(pet?.coverPhotoPath, 'full', 'record');
   const hasCover = coverProps.source !== null;
   const height = insets.top + (hasCover ? PHOTO_HERO_HEIGHT : ARTWORK_HERO_HEIGHT);
 

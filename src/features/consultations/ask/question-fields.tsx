@@ -5,7 +5,7 @@ import { limits } from '@/core/api';
 import { FormTextField } from '@/core/forms';
 import type { Pet } from '@/core/queries/pets';
 import { CategoryField } from '@/features/categories/category-field';
-import { PetChips } from '@/features/pets/pet-chips';
+import { PetChips } from '@/features/photos/pet-chips';
 import { PhotoListField } from '@/features/photos/photo-field';
 import type { UploadProgress } from '@/features/photos/use-photo-mutation';
 import { Field } from '@/ui';
@@ -42,6 +42,7 @@ export function QuestionFields({
         name="body"
         label="Details"
         placeholder="What have you noticed, and since when? Any change in eating, drinking or energy?"
+        hint="You appear by first name only."
         multiline
         minLineCount={4}
         characterLimit={QUESTION_LIMITS.body}
@@ -54,7 +55,7 @@ export function QuestionFields({
         render={({ field }) => (
           <PhotoListField
             label="Photos"
-            hint={`Optional, up to ${QUESTION_LIMITS.photoPaths}. Keep faces and addresses out of the picture.`}
+            hint={`Optional, up to ${QUESTION_LIMITS.photoPaths}. Leave out faces and addresses.`}
             maxCount={QUESTION_LIMITS.photoPaths}
             value={field.value}
             onChange={field.onChange}

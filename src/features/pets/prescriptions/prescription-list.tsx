@@ -51,7 +51,9 @@ export function PrescriptionList({
         >
           <Badge {...getPrescriptionStatus(selectedPrescription, today)} />
           <AttributeList attributes={listAttributes(selectedPrescription)} />
-          {selectedPrescription.photoPath !== null && <PhotoGrid paths={[selectedPrescription.photoPath]} />}
+          {selectedPrescription.photoPath !== null && (
+            <PhotoGrid access="record" paths={[selectedPrescription.photoPath]} />
+          )}
         </Sheet>
       )}
     </>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Pet } from '@/core/queries/pets';
-import { PetPhotoAvatar } from '@/features/photos/pet-photo-avatar';
 import { Chip, ChipRow } from '@/ui';
+
+import { PetPhotoAvatar } from './pet-photo-avatar';
 
 interface PetChipsProps {
   pets: Pet[];
