@@ -1,4 +1,4 @@
-import { ApiError, OfflineError } from './errors';
+import { ApiError, EarlierVersionStoredError, OfflineError } from './errors';
 import type { ErrorCode, Schemas } from './types';
 
 /** What the user reads for each error code: what happened, and what to do next. */
@@ -71,6 +71,9 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return MESSAGES_BY_ERROR_CODE[error.body.code];
   if (error instanceof OfflineError) return "You're offline. Check your connection and try again.";
+  if (error instanceof EarlierVersionStoredError) {
+    return "Your earlier version went through after all. It can't be edited, so these changes weren't sent.";
+  }
   return 'Something went wrong. Please try again.';
 }
 

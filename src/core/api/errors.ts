@@ -17,6 +17,11 @@ export class OfflineError extends Error {
   override readonly name = 'OfflineError';
 }
 
+/** An attempt whose response was lost created the record, and the record cannot take the later changes. */
+export class EarlierVersionStoredError extends Error {
+  override readonly name = 'EarlierVersionStoredError';
+}
+
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.body.code === code;
 }

@@ -33,9 +33,17 @@ export function useAffectedBookings(period: LocalPeriod | undefined): UseQueryRe
 
 export function useCreateBlockedPeriod(): ApiMutation<BlockedPeriod, Schemas['CreateBlockedPeriodRequest']> {
   const api = useApi();
+
+  function createPeriod(body: Schemas['CreateBlockedPeriodRequest'], id: string): Promise<BlockedPeriod> {
+    return readData(api.POST('/me/blocked-periods', { body: { ...body, id } }));
+  }
+
   return useApiMutation({
-    mutationFn: (body, clientId) =>
-      readData(api.POST('/me/blocked-periods', { body: { ...body, id: clientId } })),
+    mutationFn: createPeriod,
+    reconcileRecord: async ({ id }, body) => {
+      await api.DELETE('/me/blocked-periods/{id}', { params: { path: { id } } });
+      return createPeriod(body, id);
+    },
     invalidatedKeys: [BLOCKED_PERIODS_KEY, queryKeys.bookings, queryKeys.vets],
   });
 }

@@ -7,10 +7,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { readData, type Schemas } from '@/core/api';
+import { type ApiClient, readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
 
 import { BOOKING_DEPENDENT_KEYS, queryKeys } from './query-keys';
+import { requireStoredFields } from './require-stored-fields';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
@@ -76,7 +77,13 @@ export function useAgenda(date: string): PagedQuery<Booking> {
 
 export function useCreateBooking(): ApiMutation<Booking, Schemas['CreateBookingRequest']> {
   const api = useApi();
-  return useBookingMutation((body, id) => readData(api.POST('/bookings', { body: { ...body, id } })));
+  return useBookingMutation(
+    (body, id) => readData(api.POST('/bookings', { body: { ...body, id } })),
+    async (booking, { petId, reason, startsAt }) => {
+      requireStoredFields(booking, { petId, reason });
+      return booking.startsAt === startsAt ? booking : rescheduleBooking(api, booking.id, startsAt);
+    },
+  );
 }
 
 export function useTransitionBooking(): ApiMutation<Booking, TransitionVariables> {
@@ -89,9 +96,11 @@ export function useTransitionBooking(): ApiMutation<Booking, TransitionVariables
 /** Takes the new `startsAt`, and resolves with the booking that replaces `id`. */
 export function useRescheduleBooking(id: string): ApiMutation<Booking, string> {
   const api = useApi();
-  return useBookingMutation((startsAt) =>
-    readData(api.POST('/bookings/{id}/reschedule', { params: { path: { id } }, body: { startsAt } })),
-  );
+  return useBookingMutation((startsAt) => rescheduleBooking(api, id, startsAt));
+}
+
+function rescheduleBooking(api: ApiClient, id: string, startsAt: string): Promise<Booking> {
+  return readData(api.POST('/bookings/{id}/reschedule', { params: { path: { id } }, body: { startsAt } }));
 }
 
 function useBookings(period: BookingPeriod): PagedQuery<Booking> {
@@ -110,10 +119,12 @@ function useBookingPages(
 
 function useBookingMutation<Variables>(
   mutationFn: (variables: Variables, clientId: string) => Promise<Booking>,
+  reconcileRecord?: (booking: Booking, variables: Variables) => Promise<Booking>,
 ): ApiMutation<Booking, Variables> {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
+    reconcileRecord,
     onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
     invalidatedKeys: BOOKING_DEPENDENT_KEYS,
   });

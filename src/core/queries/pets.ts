@@ -42,6 +42,10 @@ export function useCreatePet(): ApiMutation<Pet, Schemas['CreatePetRequest']> {
   const api = useApi();
   return useApiMutation({
     mutationFn: (body, id) => readData(api.POST('/pets', { body: { ...body, id } })),
+    reconcileRecord: ({ id }, { weightKg, ...fields }) => {
+      const body = { ...fields, weightKg: weightKg ?? undefined };
+      return readData(api.PATCH('/pets/{id}', { params: { path: { id } }, body }));
+    },
     invalidatedKeys: [queryKeys.pets],
   });
 }

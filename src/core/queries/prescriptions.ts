@@ -15,16 +15,23 @@ export function useSavePrescription(
   prescriptionId?: string,
 ): ApiMutation<Prescription, PrescriptionRequest> {
   const api = useApi();
+
+  function createPrescription(id: string, body: PrescriptionRequest): Promise<Prescription> {
+    return readData(
+      api.POST('/pets/{id}/prescriptions', { params: { path: { id: petId } }, body: { ...body, id } }),
+    );
+  }
+
+  function replacePrescription(id: string, body: PrescriptionRequest): Promise<Prescription> {
+    return readData(
+      api.PUT(PRESCRIPTION_PATH, { params: { path: { id: petId, prescriptionId: id } }, body }),
+    );
+  }
+
   return useApiMutation({
     mutationFn: (body, clientId) =>
-      readData(
-        prescriptionId
-          ? api.PUT(PRESCRIPTION_PATH, { params: { path: { id: petId, prescriptionId } }, body })
-          : api.POST('/pets/{id}/prescriptions', {
-              params: { path: { id: petId } },
-              body: { ...body, id: clientId },
-            }),
-      ),
+      prescriptionId ? replacePrescription(prescriptionId, body) : createPrescription(clientId, body),
+    reconcileRecord: ({ id }, body) => replacePrescription(id, body),
     invalidatedKeys: PET_AND_REMINDER_KEYS,
   });
 }

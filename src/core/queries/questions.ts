@@ -4,6 +4,7 @@ import { readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
 
 import { queryKeys } from './query-keys';
+import { requireStoredFields } from './require-stored-fields';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
@@ -48,6 +49,7 @@ export function useCreateQuestion(): ApiMutation<Question, Schemas['CreateQuesti
   const api = useApi();
   return useApiMutation({
     mutationFn: (body, clientId) => readData(api.POST('/questions', { body: { ...body, id: clientId } })),
+    reconcileRecord: requireStoredFields,
     invalidatedKeys: [queryKeys.questions],
   });
 }
@@ -79,6 +81,7 @@ export function useCreateAnswer(id: string): ApiMutation<Answer, Schemas['Create
       readData(
         api.POST('/questions/{id}/answers', { params: { path: { id } }, body: { ...body, id: clientId } }),
       ),
+    reconcileRecord: requireStoredFields,
     invalidatedKeys: [queryKeys.questions],
   });
 }

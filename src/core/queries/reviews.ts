@@ -4,6 +4,7 @@ import { readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
 
 import { queryKeys } from './query-keys';
+import { requireStoredFields } from './require-stored-fields';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
@@ -34,6 +35,7 @@ export function useCreateReview(bookingId: string): ApiMutation<Review, Schemas[
       readData(
         api.POST('/bookings/{id}/review', { params: { path: { id: bookingId } }, body: { ...body, id } }),
       ),
+    reconcileRecord: requireStoredFields,
     invalidatedKeys: [queryKeys.reviews, queryKeys.bookings, queryKeys.vets],
   });
 }

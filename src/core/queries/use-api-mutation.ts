@@ -1,6 +1,12 @@
-import { type QueryKey, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { OfflineError } from '@/core/api';
 
@@ -14,6 +20,11 @@ interface ApiMutationOptions<Data, Variables> {
    * tap cannot duplicate the record. Creates that run in parallel need an id each, in `variables`.
    */
   mutationFn: (variables: Variables, clientId: string) => Promise<Data>;
+  /**
+   * Called when a create succeeds with other variables than an earlier attempt had. If that attempt's response
+   * was lost, `record` holds its values, so this applies `variables` to it, or throws if that is impossible.
+   */
+  reconcileRecord?: (record: Data, variables: Variables) => Data | Promise<Data>;
   /** Refetched after any response: a refusal, such as `slot_taken`, also means that the cache is stale. */
   invalidatedKeys: readonly QueryKey[];
   onSuccess?: (data: Data, variables: Variables) => unknown;
@@ -21,16 +32,24 @@ interface ApiMutationOptions<Data, Variables> {
 
 export function useApiMutation<Data, Variables = void>({
   mutationFn,
+  reconcileRecord,
   invalidatedKeys,
   onSuccess,
 }: ApiMutationOptions<Data, Variables>): ApiMutation<Data, Variables> {
   const queryClient = useQueryClient();
   const [clientId, setClientId] = useState(randomUUID);
+  const attemptHashes = useRef(new Set<string>());
 
   return useMutation({
-    mutationFn: (variables) => mutationFn(variables, clientId),
+    mutationFn: async (variables: Variables): Promise<Data> => {
+      attemptHashes.current.add(hashKey([variables]));
+      const hasChangedVariables = attemptHashes.current.size > 1;
+      const data = await mutationFn(variables, clientId);
+      return reconcileRecord && hasChangedVariables ? reconcileRecord(data, variables) : data;
+    },
     onSuccess: (data, variables) => {
       setClientId(randomUUID());
+      attemptHashes.current.clear();
       return onSuccess?.(data, variables);
     },
     onSettled: (_data, error) => {

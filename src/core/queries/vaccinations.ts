@@ -15,16 +15,21 @@ export function useSaveVaccination(
   vaccinationId?: string,
 ): ApiMutation<Vaccination, VaccinationRequest> {
   const api = useApi();
+
+  function createVaccination(id: string, body: VaccinationRequest): Promise<Vaccination> {
+    return readData(
+      api.POST('/pets/{id}/vaccinations', { params: { path: { id: petId } }, body: { ...body, id } }),
+    );
+  }
+
+  function replaceVaccination(id: string, body: VaccinationRequest): Promise<Vaccination> {
+    return readData(api.PUT(VACCINATION_PATH, { params: { path: { id: petId, vaccinationId: id } }, body }));
+  }
+
   return useApiMutation({
     mutationFn: (body, clientId) =>
-      readData(
-        vaccinationId
-          ? api.PUT(VACCINATION_PATH, { params: { path: { id: petId, vaccinationId } }, body })
-          : api.POST('/pets/{id}/vaccinations', {
-              params: { path: { id: petId } },
-              body: { ...body, id: clientId },
-            }),
-      ),
+      vaccinationId ? replaceVaccination(vaccinationId, body) : createVaccination(clientId, body),
+    reconcileRecord: ({ id }, body) => replaceVaccination(id, body),
     invalidatedKeys: PET_AND_REMINDER_KEYS,
   });
 }

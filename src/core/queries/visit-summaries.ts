@@ -6,6 +6,7 @@ import { useAccount } from '@/core/session';
 
 import { PET_AND_REMINDER_KEYS } from './pets';
 import { BOOKING_DEPENDENT_KEYS, queryKeys } from './query-keys';
+import { requireStoredFields } from './require-stored-fields';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 export type VisitSummary = Schemas['VisitSummary'];
@@ -28,14 +29,17 @@ export function useVisitSummary(bookingId: string): UseQueryResult<VisitSummary 
   });
 }
 
-export function useCompleteBooking(bookingId: string): ApiMutation<unknown, BookingCompletion> {
+export function useCompleteBooking(bookingId: string): ApiMutation<VisitSummary | null, BookingCompletion> {
   const api = useApi();
   const params = { path: { id: bookingId } };
-  return useApiMutation<unknown, BookingCompletion>({
-    mutationFn: ({ summary }) =>
-      summary
-        ? api.POST('/bookings/{id}/summary', { params, body: summary })
-        : api.POST('/bookings/{id}/transition', { params, body: { status: 'completed' } }),
+  return useApiMutation({
+    mutationFn: async ({ summary }) => {
+      if (summary) return readData(api.POST('/bookings/{id}/summary', { params, body: summary }));
+      await api.POST('/bookings/{id}/transition', { params, body: { status: 'completed' } });
+      return null;
+    },
+    reconcileRecord: (storedSummary, { summary }) =>
+      storedSummary && summary && requireStoredFields(storedSummary, summary),
     invalidatedKeys: BOOKING_DEPENDENT_KEYS,
   });
 }

@@ -184,7 +184,7 @@ describe('submitting', () => {
     expect(screen.getByText('Waiting for the vet')).toBeOnTheScreen();
   });
 
-  it('reports the earlier booking when another slot is sent after a lost response', async () => {
+  it('reschedules the earlier booking when another slot is sent after a lost response', async () => {
     const { api, user, pressButton } = await renderBookScreen();
     api.setCondition('lostResponse');
     await pressButton(SUBMIT_LABEL);
@@ -193,7 +193,10 @@ describe('submitting', () => {
 
     await pressButton('Request Wed 13 Jan, 14:00');
 
-    expect(screen.getByText('Your earlier request went through')).toBeOnTheScreen();
+    expect(api.bookings).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'requested', startsAt: '2027-01-13T14:00:00.000Z' },
+    ]);
   });
 });
 

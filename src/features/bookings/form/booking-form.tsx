@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { hasErrorCode, limits, type Schemas } from '@/core/api';
+import { hasErrorCode, limits } from '@/core/api';
 import { createOptionalTextSchema, FormTextField, UnsavedChangesGuard } from '@/core/forms';
 import { type Booking, useCreateBooking, useUpcomingBookings } from '@/core/queries/bookings';
 import { usePets } from '@/core/queries/pets';
@@ -51,8 +51,10 @@ export function BookingForm({
   // After an attempt, the upcoming bookings may include the one that it created.
   const isLimitReached = createBooking.isIdle && upcomingBookings.length >= MAX_ACTIVE_BOOKING_COUNT;
 
-  function openBooking(booking: Booking, request: Schemas['CreateBookingRequest']): void {
-    showToast({ message: getSuccessMessage(booking, request) });
+  function openBooking(booking: Booking): void {
+    showToast({
+      message: booking.status === 'accepted' ? 'Your visit is booked' : 'Your request is with the vet',
+    });
     router.replace(`/bookings/${booking.id}`);
   }
 
@@ -101,12 +103,4 @@ export function BookingForm({
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={createBooking} />
     </FormScreen>
   );
-}
-
-function getSuccessMessage(booking: Booking, request: Schemas['CreateBookingRequest']): string {
-  // A retry after a lost response returns the booking of the first attempt, even if the form has changed since.
-  if (booking.startsAt !== request.startsAt || booking.petId !== request.petId) {
-    return 'Your earlier request went through';
-  }
-  return booking.status === 'accepted' ? 'Your visit is booked' : 'Your request is with the vet';
 }
