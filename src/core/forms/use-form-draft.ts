@@ -2,17 +2,13 @@ import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { appVersion } from '@/core/storage/app-version';
 import { useStoredValue } from '@/core/storage/use-stored-value';
 
-const draftSchema = z.object({
-  appVersion: z.literal(appVersion),
-  values: z.record(z.string(), z.unknown()),
-});
+const draftSchema = z.record(z.string(), z.unknown());
 
 /**
  * Restores the form from the draft stored under `draftKey`, and stores each change, so that the input survives
- * a restart. Call `clearDraft` after a successful save; `discardDraft` also resets the form.
+ * a restart or an app update. Call `clearDraft` after a save; `discardDraft` also resets the form.
  */
 export function useFormDraft<Values extends FieldValues>(
   draftKey: string,
@@ -22,12 +18,12 @@ export function useFormDraft<Values extends FieldValues>(
 
   useEffect(() => {
     const draft = readValue();
-    if (draft) reset({ ...getValues(), ...draft.values }, { keepDefaultValues: true });
+    if (draft) reset(mergeDraft(getValues(), draft), { keepDefaultValues: true });
     return subscribe({
       formState: { values: true },
       callback: ({ name, values }) => {
         // A reset has no field name, and must not store the draft again after clearDraft.
-        if (name !== undefined) writeValue({ appVersion, values });
+        if (name !== undefined) writeValue(values);
       },
     });
   }, [getValues, readValue, reset, subscribe, writeValue]);
@@ -38,4 +34,20 @@ export function useFormDraft<Values extends FieldValues>(
   }
 
   return { clearDraft: clearValue, discardDraft };
+}
+
+/** Another app version may have written `draft`, so a field whose type has since changed keeps its default. */
+function mergeDraft<Values extends FieldValues>(
+  defaultValues: Values,
+  draft: Record<string, unknown>,
+): Values {
+  const entries = Object.entries(draft).filter(([name, value]) =>
+    hasCompatibleType(value, defaultValues[name]),
+  );
+  return { ...defaultValues, ...Object.fromEntries(entries) };
+}
+
+function hasCompatibleType(value: unknown, defaultValue: unknown): boolean {
+  if (value === null || defaultValue === null || defaultValue === undefined) return true;
+  return typeof value === typeof defaultValue && Array.isArray(value) === Array.isArray(defaultValue);
 }

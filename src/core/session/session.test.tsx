@@ -73,6 +73,26 @@ describe('drafts', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Itchy paws');
   });
 
+  it('restores a draft after an app update', async () => {
+    const { user, restartApp } = await renderDraftScreen();
+    await user.paste(screen.getByLabelText('Title'), 'Itchy paws');
+    jest.replaceProperty(jest.requireActual('@/core/storage/app-version'), 'appVersion', '99.0.0');
+
+    await restartApp('/draft');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Itchy paws');
+  });
+
+  it('does not restore a field whose type has changed', async () => {
+    const { device, restartApp } = await renderDraftScreen();
+    const state = { 'draft:example': { title: ['Itchy paws'] } };
+    device.keyValueStore.setItem('account-values', JSON.stringify({ state }));
+
+    await restartApp('/draft');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
   it('does not restore a cleared draft', async () => {
     const { user, restartApp } = await renderDraftScreen();
     await user.paste(screen.getByLabelText('Title'), 'Itchy paws');

@@ -26,6 +26,7 @@ export function createQueryPersistence(
   return {
     queryClient,
     persister: createPersister(keyValueStore),
+    // A cache that another version wrote may have another shape, so it is discarded.
     buster: appVersion,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
