@@ -6,7 +6,7 @@ import { useImageSource, useUploadPhoto } from './images';
 
 describe('useImageSource', () => {
   it('requests the given size with the bearer header', async () => {
-    const { getResult } = await renderAppHook(() => useImageSource('photo.jpg', 'full'));
+    const { getResult } = await renderAppHook(() => useImageSource('photo.jpg', 'full', 'public'));
 
     expect(getResult().source).toEqual({
       uri: 'https://api.test/images/photo.jpg?size=full',
@@ -15,11 +15,13 @@ describe('useImageSource', () => {
   });
 
   it.each([
-    ['memory-disk', 'an owner', buildOwnerAccount()],
-    ['memory', 'a vet', buildVetAccount()],
-    ['memory', 'a moderator', buildOwnerAccount({ isModerator: true })],
-  ])('uses the %s cache for %s', async (expectedPolicy, _description, account) => {
-    const { getResult } = await renderAppHook(() => useImageSource('photo.jpg'), account);
+    ['memory-disk', 'record', 'an owner', buildOwnerAccount()],
+    ['memory-disk', 'record', 'an owner who moderates', buildOwnerAccount({ isModerator: true })],
+    ['memory-disk', 'public', 'a vet', buildVetAccount()],
+    ['memory', 'record', 'a vet', buildVetAccount()],
+    ['memory', 'moderation', 'an owner who moderates', buildOwnerAccount({ isModerator: true })],
+  ])('uses the %s cache for a %s image that %s views', async (expectedPolicy, access, _viewer, account) => {
+    const { getResult } = await renderAppHook(() => useImageSource('photo.jpg', 'full', access), account);
 
     expect(getResult().cachePolicy).toBe(expectedPolicy);
   });

@@ -12,6 +12,9 @@ import { type ApiMutation, useApiMutation } from './use-api-mutation';
 export type ImagePurpose = Schemas['ImagePurpose'];
 export type ImageSize = 'thumbnail' | 'full';
 
+/** `record` is a pet's or a prescription's photo. `moderation` is a licence photo or a reported post's photo. */
+export type ImageAccess = 'public' | 'record' | 'moderation';
+
 interface PhotoUpload {
   uri: string;
   purpose: ImagePurpose;
@@ -26,7 +29,8 @@ interface ImageSourceProps {
 /** Returns the props that make an Image, an avatar or a cover show the uploaded image at `path`. */
 export function useImageSource(
   path: string | null | undefined,
-  size: ImageSize = 'thumbnail',
+  size: ImageSize,
+  access: ImageAccess,
 ): ImageSourceProps {
   const { apiUrl } = useAdapters();
   const headers = useAuthorizationHeaders();
@@ -36,8 +40,8 @@ export function useImageSource(
     [apiUrl, headers, path, size],
   );
 
-  // Vets and moderators see other accounts' pet and licence photos, which must never reach the disk.
-  const canCacheOnDisk = account?.role === 'owner' && !account.isModerator;
+  // An owner reads only their own records. Another account's private image must never reach the disk.
+  const canCacheOnDisk = access === 'public' || (access === 'record' && account?.role === 'owner');
   return { source, cachePolicy: canCacheOnDisk ? 'memory-disk' : 'memory' };
 }
 

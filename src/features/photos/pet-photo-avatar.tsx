@@ -11,5 +11,5 @@ interface PetPhotoAvatarProps {
 }
 
 export function PetPhotoAvatar({ photoPath, ...avatarProps }: PetPhotoAvatarProps): ReactElement {
-  return <PetAvatar {...avatarProps} {...useImageSource(photoPath)} />;
+  return <PetAvatar {...avatarProps} {...useImageSource(photoPath, 'thumbnail', 'record')} />;
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import type { ImageAccess } from '@/core/queries/images';
 import { Grid } from '@/ui';
 
 import { PhotoTile } from './photo-tile';
@@ -8,9 +9,9 @@ import { PhotoViewer } from './photo-viewer';
 export const PHOTO_COLUMN_COUNT = 3;
 
 /** Read-only thumbnails that open the full-screen viewer. */
-export function PhotoGrid({ paths }: { paths: string[] }): ReactElement {
+export function PhotoGrid({ paths, access }: { paths: string[]; access: ImageAccess }): ReactElement {
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-  const photos = paths.map((path) => ({ path }));
+  const photos = paths.map((path) => ({ path, access }));
 
   return (
     <>

@@ -9,5 +9,5 @@ interface VetAvatarProps {
 }
 
 export function VetAvatar({ vet, size }: VetAvatarProps): ReactElement {
-  return <Avatar name={vet.name} size={size} {...useImageSource(vet.photoPath)} />;
+  return <Avatar name={vet.name} size={size} {...useImageSource(vet.photoPath, 'thumbnail', 'public')} />;
 }

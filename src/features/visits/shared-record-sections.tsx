@@ -39,7 +39,7 @@ export function SharedRecordSections({
       )}
       {photos.length > 0 && (
         <Section title="Photos">
-          <PhotoGrid paths={photos.map(({ path }) => path)} />
+          <PhotoGrid access="record" paths={photos.map(({ path }) => path)} />
         </Section>
       )}
       <Section title="Details">

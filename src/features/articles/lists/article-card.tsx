@@ -16,9 +16,9 @@ interface ArticleCardProps {
 }
 
 export function ArticleCard({ article, isCompact = false }: ArticleCardProps): ReactElement {
-  const coverSource = useImageSource(article.coverPath, 'full');
+  const coverSource = useImageSource(article.coverPath, 'full', 'public');
   return (
-    <Column gap="xs" style={isCompact && styles.compact}>
+    <Column gap="xs" style={isCompact ? styles.compact : styles.fullWidth}>
       <PressableScale
         label={article.title}
         onPress={() => router.push(`/articles/${article.id}`)}
@@ -38,6 +38,7 @@ export function ArticleCard({ article, isCompact = false }: ArticleCardProps): R
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { marginBottom: spacing.sm },
   compact: { width: 220 },
   content: { gap: spacing.sm },
 });

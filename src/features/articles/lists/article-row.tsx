@@ -12,11 +12,10 @@ interface ArticleRowProps {
   article: Article;
   /** Replaces the author link under the title. */
   footer?: ReactNode;
-  trailing?: ReactNode;
 }
 
-export function ArticleRow({ article, footer, trailing }: ArticleRowProps): ReactElement {
-  const coverSource = useImageSource(article.coverPath);
+export function ArticleRow({ article, footer }: ArticleRowProps): ReactElement {
+  const coverSource = useImageSource(article.coverPath, 'thumbnail', 'public');
 
   function openArticle(): void {
     router.push(article.status === 'draft' ? `/articles/${article.id}/edit` : `/articles/${article.id}`);
@@ -37,7 +36,6 @@ export function ArticleRow({ article, footer, trailing }: ArticleRowProps): Reac
         </PressableScale>
         {footer ?? <AuthorLink article={article} />}
       </Column>
-      {trailing}
     </Row>
   );
 }

@@ -48,7 +48,7 @@ export function ArticleContent({ category, cover, title, byline, body }: Article
 }
 
 function PhotoCover({ category, photo }: { category: Category; photo: Photo }): ReactElement {
-  return <CategoryCover category={category} {...usePhotoSource(photo, 'full')} />;
+  return <CategoryCover category={category} {...usePhotoSource({ ...photo, access: 'public' }, 'full')} />;
 }
 
 const styles = StyleSheet.create({

@@ -30,7 +30,7 @@ export function QuestionContent({ question }: { question: Question }): ReactElem
         />
         <AppText selectable>{question.body}</AppText>
       </Column>
-      {question.photoPaths.length > 0 && <PhotoGrid paths={question.photoPaths} />}
+      {question.photoPaths.length > 0 && <PhotoGrid access="public" paths={question.photoPaths} />}
     </>
   );
 }

@@ -21,7 +21,7 @@ export function PostPreview({ post }: { post: Post }): ReactElement {
         {post.title !== null && <AppText variant="subheading">{post.title}</AppText>}
         {post.body !== null && <PostBody body={post.body} />}
       </Column>
-      {post.photoPaths.length > 0 && <PhotoGrid paths={post.photoPaths} />}
+      {post.photoPaths.length > 0 && <PhotoGrid access="moderation" paths={post.photoPaths} />}
     </Card>
   );
 }

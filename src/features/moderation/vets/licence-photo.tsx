@@ -8,7 +8,7 @@ import { PhotoViewer } from '@/features/photos/photo-viewer';
 import { Card, IconLabel } from '@/ui';
 
 export function LicencePhoto({ path }: { path: string }): ReactElement {
-  const sourceProps = useImageSource(path, 'full');
+  const sourceProps = useImageSource(path, 'full', 'moderation');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
@@ -17,7 +17,9 @@ export function LicencePhoto({ path }: { path: string }): ReactElement {
         <Image {...sourceProps} accessibilityLabel="" contentFit="contain" style={styles.photo} />
         <IconLabel icon={MagnifyingGlassPlusIcon} label="Tap to zoom" isCentered />
       </Card>
-      {isViewerOpen && <PhotoViewer photos={[{ path }]} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && (
+        <PhotoViewer photos={[{ path, access: 'moderation' }]} onClose={() => setIsViewerOpen(false)} />
+      )}
     </>
   );
 }
