@@ -10,17 +10,20 @@ type NetworkCondition = 'online' | 'offline' | 'serverError' | 'lostResponse';
 
 export interface InMemoryApi extends ResourceState {
   fetch: (request: Request) => Promise<Response>;
+  /** Each name has the form `GET /pets/{id}`. */
+  listRouteNames: () => string[];
   setCondition: (condition: NetworkCondition) => void;
 }
 
 /** A stand-in for the server, with its routes and error codes. Tests arrange and inspect its state directly. */
 export function createInMemoryApi(): InMemoryApi {
-  const { router, handleRequest } = createRouter();
+  const { router, handleRequest, listRouteNames } = createRouter();
   const state = registerRoutes(router);
   let condition: NetworkCondition = 'online';
 
   return {
     ...state,
+    listRouteNames,
     setCondition(nextCondition) {
       condition = nextCondition;
     },

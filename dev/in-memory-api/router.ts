@@ -7,6 +7,7 @@ type RouteHandler = (request: never) => unknown;
 
 interface Route {
   method: string;
+  path: string;
   pattern: RegExp;
   handler: RouteHandler;
 }
@@ -15,13 +16,14 @@ interface Route {
 export function createRouter(): {
   router: Router;
   handleRequest: (request: Request, caller: Caller) => Promise<Response>;
+  listRouteNames: () => string[];
 } {
   const routes: Route[] = [];
 
   function createRegistrar(method: Method): (path: string, handler: RouteHandler) => void {
     return (path, handler) => {
       const pattern = new RegExp(`^${path.replaceAll(/{(\w+)}/g, '(?<$1>[^/]+)')}$`);
-      routes.push({ method: method.toUpperCase(), pattern, handler });
+      routes.push({ method: method.toUpperCase(), path, pattern, handler });
     };
   }
 
@@ -53,6 +55,10 @@ export function createRouter(): {
     }
   }
 
+  function listRouteNames(): string[] {
+    return routes.map(({ method, path }) => `${method} ${path}`);
+  }
+
   const router: Router = {
     get: createRegistrar('get'),
     post: createRegistrar('post'),
@@ -60,7 +66,7 @@ export function createRouter(): {
     patch: createRegistrar('patch'),
     delete: createRegistrar('delete'),
   };
-  return { router, handleRequest };
+  return { router, handleRequest, listRouteNames };
 }
 
 export function createErrorResponse({ status, code, message, details }: RouteError): Response {

@@ -1,4 +1,5 @@
 import type { Router } from '../route-types';
+import { registerAccountDataRoutes } from './account-data';
 import { registerAccountRoutes } from './accounts';
 import { registerArticleRoutes } from './articles';
 import { registerAuthRoutes } from './auth';
@@ -27,6 +28,7 @@ export type ResourceState = ReturnType<typeof registerRoutes>;
 
 /** Each routes file returns the state that it owns, and takes the state that it reads. */
 export function registerRoutes(router: Router) {
+  router.get('/health', () => ({ status: 'ok' }));
   registerCityRoutes(router);
   const accounts = registerAccountRoutes(router);
   const auth = registerAuthRoutes(router, accounts);
@@ -50,6 +52,7 @@ export function registerRoutes(router: Router) {
   const reviews = registerReviewRoutes(router, bookings, blocks);
   const vetSubmissions = registerVetSubmissionRoutes(router);
   const moderation = registerModerationRoutes(router, vetSubmissions);
+  registerAccountDataRoutes(router, accounts, auth, bookings);
 
   return {
     accounts,

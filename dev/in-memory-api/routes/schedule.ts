@@ -61,5 +61,19 @@ export function registerScheduleRoutes(
     },
   );
 
+  // Unlike the server, these routes neither merge nor split periods: the date is its period's id.
+  router.put('/me/blocked-dates/{date}', ({ params: { date } }) => {
+    insertRecordOnce(state.blockedPeriods, {
+      id: date,
+      startDate: date,
+      start: '00:00',
+      endDate: date,
+      end: '24:00',
+    });
+  });
+  router.delete('/me/blocked-dates/{date}', ({ params: { date } }) => {
+    state.blockedPeriods = state.blockedPeriods.filter(({ id }) => id !== date);
+  });
+
   return state;
 }
