@@ -38,6 +38,7 @@ export function BlocksScreen(): ReactElement {
           <ListRow
             leading={<Avatar name={block.name} />}
             title={block.name}
+            titleLineCount={2}
             subtitle={`Blocked ${formatTimeAgo(block.createdAt, now)}`}
             trailing={
               <Button

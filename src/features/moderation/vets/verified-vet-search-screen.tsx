@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { PagedListScreen } from '@/core/components';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefresh } from '@/core/queries/use-refresh';
 import { useVerifiedVetSearch } from '@/core/queries/vet-submissions';
 import { useDebouncedValue } from '@/core/time';
 import { CardSkeleton, EmptyState, SearchField, StackHeader } from '@/ui';
@@ -11,10 +13,13 @@ export function VerifiedVetSearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const query = useVerifiedVetSearch(searchText);
+  // Unlike query.refetch, this sends no request while searchText is empty.
+  const refreshResults = useRefresh(queryKeys.moderation);
 
   return (
     <PagedListScreen
       query={query}
+      onRefresh={refreshResults}
       header={<StackHeader title="Verified vets" fallbackHref="/moderation" />}
       listHeader={
         <SearchField placeholder="Name, clinic or licence number" value={text} onChangeText={setText} />
