@@ -29,10 +29,12 @@ CREATE FUNCTION to_search_vector(value text) RETURNS tsvector
   AS $$ SELECT array_to_tsvector(split_search_terms(value)::varchar(100)[]) $$;
 
 -- Requires every term, and the last word as a prefix. Text without a term gives NULL, which matches nothing.
+-- One letter after other words is dropped: as a prefix it excludes little, and reads much of the index.
 CREATE FUNCTION to_search_query(value text) RETURNS tsquery
   LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE SET search_path = public
   AS $$
-    SELECT (string_agg(quote_literal(term), ' & ') || ':*')::tsquery FROM unnest(split_search_terms(value)) AS term
+    SELECT (string_agg(quote_literal(term), ' & ') || ':*')::tsquery
+    FROM unnest(split_search_terms(regexp_replace(value, '\M\W+[A-Za-z]$', ''))) AS term
   $$;
 
 CREATE TABLE questions (

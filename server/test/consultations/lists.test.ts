@@ -61,6 +61,7 @@ describe('GET /questions?search=', () => {
   it.each([
     ['Vomiting after meals', 'VOMITING'],
     ['Vomiting after meals', '  meals   vomi'],
+    ['Vomiting after meals', 'vomiting a'],
     ['Can cats eat pâté?', 'pate'],
     ['Can cats eat pate?', 'PÂTÉ'],
     ["She won't eat", 'won’t'],

@@ -12,23 +12,26 @@ const RECENT_QUESTION_COUNT = 1500;
 
 // In every statement, $1 to $4 are the result of getListValues.
 const CURSOR = "(coalesce($3, 'infinity'::timestamptz), $4::uuid)";
+const IS_IN_CATEGORY = '($2::text IS NULL OR category = $2)';
 const NEWEST_FIRST = 'ORDER BY sort_time DESC, id DESC';
 
 const QUESTIONS = `
-  SELECT id, asker_id, category, search_vector, created_at AS sort_time FROM questions
-  WHERE (created_at, id) < ${CURSOR}`;
+  SELECT id, asker_id, search_vector, created_at AS sort_time FROM questions
+  WHERE (created_at, id) < ${CURSOR} AND ${IS_IN_CATEGORY}`;
 const ANSWERED_QUESTIONS = `${QUESTIONS} AND answer_count > 0 AND NOT hidden`;
 
 const ANSWERED_PAGE = selectPage(ANSWERED_QUESTIONS);
 const OPEN_PAGE = selectPage(`${QUESTIONS} AND status = 'open' AND NOT hidden`);
 const ASKED_BY_VIEWER_PAGE = selectPage(`${QUESTIONS} AND asker_id = $1`);
 const ANSWERED_BY_VIEWER_PAGE = selectPage(`
-  SELECT question_id AS id, asker_id, category, answers.created_at AS sort_time
+  SELECT question_id AS id, asker_id, answers.created_at AS sort_time
   FROM answers JOIN questions ON questions.id = question_id
-  WHERE vet_id = $1 AND NOT questions.hidden AND (answers.created_at, question_id) < ${CURSOR}
-    AND answers.id = (
-      SELECT own.id FROM answers AS own WHERE own.question_id = answers.question_id AND own.vet_id = $1
-      ORDER BY own.created_at DESC, own.id DESC LIMIT 1
+  WHERE vet_id = $1 AND (answers.created_at, question_id) < ${CURSOR}
+    AND NOT questions.hidden AND ${IS_IN_CATEGORY}
+    AND NOT EXISTS (
+      SELECT FROM answers AS later
+      WHERE later.question_id = answers.question_id AND later.vet_id = $1
+        AND (later.created_at, later.id) > (answers.created_at, answers.id)
     )`);
 
 const MATCHES_SEARCH = 'search_vector @@ (SELECT to_search_query($5))';
@@ -69,8 +72,7 @@ function selectPage(candidatesSql: string): string {
   return `
     WITH page AS (
       SELECT id, sort_time FROM (${candidatesSql}) AS candidates
-      WHERE ($2::text IS NULL OR category = $2)
-        AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = asker_id)
+      WHERE NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = asker_id)
       ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT}
     )
     SELECT id, sort_time, title, category, pet_snapshot, photo_paths, status, hidden, created_at, top_answer,
