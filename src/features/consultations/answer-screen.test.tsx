@@ -9,10 +9,10 @@ async function renderFilledForm() {
   const api = createInMemoryApi();
   const question = buildQuestion();
   api.questions.push(question);
-  const url = `/questions/${question.id}/answer`;
-  const app = await renderApp({ url, api, account: buildVetAccount() });
+  const app = await renderApp({ url: `/questions/${question.id}`, api, account: buildVetAccount() });
+  await app.user.press(screen.getByRole('button', { name: 'Answer' }));
   await app.user.paste(screen.getByLabelText('Your answer'), ANSWER_TEXT);
-  return { ...app, question, url };
+  return { ...app, question };
 }
 
 it('shows a posted answer under its question', async () => {
@@ -24,9 +24,9 @@ it('shows a posted answer under its question', async () => {
 });
 
 it('restores the draft after a restart', async () => {
-  const { restartApp, url } = await renderFilledForm();
+  const { restartApp, question } = await renderFilledForm();
 
-  await restartApp(url);
+  await restartApp(`/questions/${question.id}/answer`);
 
   expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(ANSWER_TEXT);
 });

@@ -90,15 +90,17 @@ it('does not restore discarded input', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 });
 
-it('lists a published article under its edited title', async () => {
+it('shows the edited title of a published article in the reader', async () => {
   const api = createInMemoryApi();
   const account = buildVetAccount();
   const article = buildArticle({ vet: buildVetSummary({ id: account.id }) });
   api.articles.push(article);
-  const { user } = await renderApp({ url: `/articles/${article.id}/edit`, api, account });
+  const { user } = await renderApp({ url: `/articles/${article.id}`, api, account });
+  await user.press(screen.getByRole('button', { name: `Options for ${article.title}` }));
+  await user.press(screen.getByRole('menuitem', { name: 'Edit' }));
 
   await user.paste(screen.getByLabelText('Title'), 'A better title');
   await user.press(screen.getByRole('button', { name: 'Publish changes' }));
 
-  expect(await screen.findByRole('button', { name: 'A better title' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'A better title' })).toBeOnTheScreen();
 });

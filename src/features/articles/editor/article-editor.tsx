@@ -70,7 +70,7 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
       banner={<WriteErrorBanner error={save.error} />}
       footer={
         <Row gap="sm" align="flex-start">
-          <IconButton icon={TextHIcon} label="Heading" onPress={toggleHeadingAtCursor} />
+          <IconButton icon={TextHIcon} iconWeight="bold" label="Heading" onPress={toggleHeadingAtCursor} />
           <Column flex={1}>
             <SaveButtons
               canPublish={canPublish}

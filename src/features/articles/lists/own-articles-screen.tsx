@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PagedListScreen } from '@/core/components';
 import { type Article, useOwnArticles } from '@/core/queries/articles';
@@ -31,13 +32,7 @@ export function OwnArticlesScreen({ listSelector }: { listSelector: ReactNode })
         />
       }
       listHeader={listSelector}
-      renderItem={(article) => (
-        <ArticleRow
-          article={article}
-          footer={<StatusLine article={article} />}
-          trailing={<OwnArticleMenu key={article.id} article={article} variant="plain" />}
-        />
-      )}
+      renderItem={(article) => <ArticleRow article={article} footer={<StatusLine article={article} />} />}
       getItemKey={(article) => article.id}
       skeleton={<ArticlesSkeleton rowCount={4} />}
       empty={
@@ -54,11 +49,14 @@ export function OwnArticlesScreen({ listSelector }: { listSelector: ReactNode })
 
 function StatusLine({ article }: { article: Article }): ReactElement {
   return (
-    <Row isWrapping style={{ marginTop: spacing.xs, columnGap: spacing.sm }}>
-      <Badge {...STATUS_BADGES[article.status]} />
-      <AppText variant="caption" color="textMuted">
-        {formatDate(getCalendarDate(article.updatedAt), 'dayMonth')}
-      </AppText>
+    <Row style={styles.statusLine}>
+      <Row gap="sm" flex={1}>
+        <Badge {...STATUS_BADGES[article.status]} />
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {formatDate(getCalendarDate(article.updatedAt), 'dayMonth')}
+        </AppText>
+      </Row>
+      <OwnArticleMenu key={article.id} article={article} variant="plain" />
     </Row>
   );
 }
@@ -66,3 +64,8 @@ function StatusLine({ article }: { article: Article }): ReactElement {
 function openEditor(): void {
   router.push('/articles/new');
 }
+
+const styles = StyleSheet.create({
+  // The margins absorb the empty part of the menu button's touch target.
+  statusLine: { marginTop: -spacing.xs, marginBottom: -spacing.sm, marginRight: -spacing.md },
+});

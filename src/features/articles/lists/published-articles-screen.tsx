@@ -52,7 +52,7 @@ export function PublishedArticlesScreen({ listSelector }: { listSelector?: React
       empty={
         category || search ? (
           <EmptyState
-            artwork="search"
+            artwork="articles"
             title="No articles found"
             message={search ? 'Try fewer or different words.' : 'No vet has written in this category yet.'}
             action={{ label: 'Show all articles', onPress: clearFilters }}

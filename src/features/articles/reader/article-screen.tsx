@@ -12,10 +12,10 @@ import { PostMenu } from '@/features/reports/post-menu';
 import { AppText, Banner, Button, Card, Column, Divider, goBack, Screen, StackHeader } from '@/ui';
 
 import { formatArticleDetails } from '../article-details';
-import { ArticlesSkeleton } from '../lists/articles-skeleton';
 import { OwnArticleMenu } from '../own-article-menu';
 import { VetByline } from '../vet-byline';
 import { ArticleContent } from './article-content';
+import { ArticleSkeleton } from './article-skeleton';
 
 export function ArticleScreen({ articleId }: { articleId: string }): ReactElement {
   const query = useArticle(articleId);
@@ -28,7 +28,7 @@ export function ArticleScreen({ articleId }: { articleId: string }): ReactElemen
       banner={<OfflineBanner query={query} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<ArticlesSkeleton rowCount={0} hasLeadArticle />}>
+      <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {(loadedArticle) => <ArticleSections article={loadedArticle} />}
       </QueryView>
     </Screen>

@@ -6,11 +6,12 @@ import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '
 
 async function renderFilledForm(api = createInMemoryApi()) {
   const app = await renderApp({
-    url: '/questions/new',
+    url: '/consult',
     api,
     account: buildOwnerAccount(),
     now: '2027-01-12T09:00:00Z',
   });
+  await app.user.press(screen.getByRole('button', { name: 'Ask' }));
   await app.user.paste(screen.getByLabelText('Your question'), 'Is grass safe?');
   await app.user.paste(screen.getByLabelText('Details'), 'He grazes on every walk.');
   await app.user.press(screen.getByRole('radio', { name: 'Nutrition' }));
@@ -31,12 +32,11 @@ it('shows a posted question in My questions', async () => {
   expect(screen.getByRole('radio', { name: 'My questions' })).toBeChecked();
 });
 
-it('sends the selected pet and the uploaded photo', async () => {
+it('sends the only pet and the uploaded photo', async () => {
   const api = createInMemoryApi();
   const pet = buildPet();
   api.pets.push(pet);
   const { user } = await renderFilledForm(api);
-  await user.press(screen.getByRole('radio', { name: pet.name }));
   await user.press(screen.getByRole('button', { name: 'Add photos' }));
   await user.press(screen.getByRole('menuitem', { name: 'Take a photo' }));
   await flushRequests();

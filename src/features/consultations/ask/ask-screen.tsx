@@ -17,12 +17,13 @@ import { QuestionFields } from './question-fields';
 import { questionFormSchema, type QuestionFormValues } from './question-form';
 
 export function AskScreen(): ReactElement {
+  const { data: pets = [] } = usePets();
+  const onlyPet = pets.length === 1 ? pets[0] : undefined;
   const form = useForm({
     resolver: zodResolver(questionFormSchema),
-    defaultValues: { title: '', body: '', category: undefined, petId: null, photos: [] },
+    defaultValues: { title: '', body: '', category: undefined, petId: onlyPet?.id ?? null, photos: [] },
   });
   const { clearDraft, discardDraft } = useFormDraft('question', form);
-  const { data: pets = [] } = usePets();
   const { showToast } = useToast();
   const createQuestion = useCreateQuestion();
 
@@ -61,11 +62,7 @@ export function AskScreen(): ReactElement {
       banner={<QuestionErrorBanner error={postQuestion.error} />}
       footer={
         <>
-          <IconLabel
-            icon={GlobeIcon}
-            label="Your question, photos and first name will be public."
-            isCentered
-          />
+          <IconLabel icon={GlobeIcon} label="Your question and photos will be public." isCentered />
           <Button label="Post question" isLoading={postQuestion.isPending} onPress={submitForm} />
         </>
       }

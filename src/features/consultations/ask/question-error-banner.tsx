@@ -15,7 +15,7 @@ export function QuestionErrorBanner({ error }: { error: Error | null }): ReactEl
   const nextAllowedMinute = dayjs(error.body.nextAllowedAt).add(59_999, 'millisecond').toDate();
   return (
     <Banner
-      tone="warning"
+      tone="danger"
       icon={ClockIcon}
       lead={getErrorMessage(error)}
       message={`Your draft is saved, and you can post it from ${formatDateTime(nextAllowedMinute)}.`}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { joinDetails, specialtyLabels } from '@/core/format';
 import type { Answer, Question } from '@/core/queries/questions';
@@ -35,19 +36,21 @@ export function AnswerCard({ question, answer }: { question: Question; answer: A
       {answer.hidden && <HiddenPostBanner />}
       <AppText selectable>{answer.body}</AppText>
       {(canMarkHelpful || isHelpful || canBook) && (
-        <Row gap="sm" justify="space-between" isWrapping>
+        <Row gap="lg" isWrapping>
           {canMarkHelpful ? (
             <HelpfulButton questionId={question.id} answerId={answer.id} isHelpful={isHelpful} />
           ) : (
             isHelpful && <HelpfulBadge />
           )}
           {canBook && (
-            <Button
-              label={`Book ${formatShortVetName(vet.name)}`}
-              variant="soft"
-              size="small"
-              onPress={() => openBookingForm({ vetId: vet.id, ...getBookingDefaults(question) })}
-            />
+            <Column style={styles.bookButton}>
+              <Button
+                label={`Book ${formatShortVetName(vet.name)}`}
+                variant="soft"
+                size="small"
+                onPress={() => openBookingForm({ vetId: vet.id, ...getBookingDefaults(question) })}
+              />
+            </Column>
           )}
         </Row>
       )}
@@ -58,3 +61,7 @@ export function AnswerCard({ question, answer }: { question: Question; answer: A
 function getBookingDefaults({ isOwn, petId, title }: Question): { petId?: string; reason?: string } {
   return isOwn ? { petId: petId ?? undefined, reason: title } : {};
 }
+
+const styles = StyleSheet.create({
+  bookButton: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -8,12 +8,13 @@ import { useAccount } from '@/core/session';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
 import { HiddenPostBanner } from '@/features/reports/hidden-post-banner';
 import { PostMenu } from '@/features/reports/post-menu';
-import { Button, DetailSkeleton, goBack, Screen, StackHeader } from '@/ui';
+import { Button, goBack, Screen, StackHeader } from '@/ui';
 
 import { UnverifiedVetBanner } from '../unverified-vet-banner';
 import { AnswersSection } from './answers-section';
 import { CloseQuestionButton } from './close-question-button';
 import { QuestionContent } from './question-content';
+import { QuestionSkeleton } from './question-skeleton';
 
 export function QuestionScreen({ questionId }: { questionId: string }): ReactElement {
   const listHref = useAccount().role === 'owner' ? '/consult' : '/questions';
@@ -42,7 +43,7 @@ export function QuestionScreen({ questionId }: { questionId: string }): ReactEle
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<QuestionSkeleton />}>
         {(loadedQuestion) => <QuestionSections question={loadedQuestion} />}
       </QueryView>
     </Screen>

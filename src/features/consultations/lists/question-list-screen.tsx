@@ -37,7 +37,7 @@ export function QuestionListScreen({
 
   const noMatchesState = (
     <EmptyState
-      artwork="search"
+      artwork="questions"
       title="No questions found"
       message={search ? 'Try fewer or different words.' : 'There are none in this category right now.'}
       action={{ label: 'Show all questions', onPress: filters.clearFilters }}
