@@ -38,6 +38,12 @@ const hermesRestrictions = [
   { property: 'formatRange' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const routerPushRestriction = {
+  object: 'router',
+  property: 'push',
+  message: 'A double tap would open the screen twice. Use router.navigate.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     'server',
@@ -82,7 +88,7 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-properties': ['error', ...hermesRestrictions],
+      'no-restricted-properties': ['error', ...hermesRestrictions, routerPushRestriction],
     },
   },
   {

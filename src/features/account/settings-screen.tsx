@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
           iconTone="danger"
           title="Delete account"
           titleColor="danger"
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </RowGroup>
     </Screen>
@@ -51,7 +51,7 @@ function AccountSection(): ReactElement {
           title="Your details"
           subtitle={name}
           subtitleLineCount={1}
-          onPress={() => router.push(role === 'vet' ? '/vet-profile/edit' : '/profile/edit')}
+          onPress={() => router.navigate(role === 'vet' ? '/vet-profile/edit' : '/profile/edit')}
         />
         <ListRow icon={EnvelopeSimpleIcon} title="Sign-in email" subtitle={email} />
       </RowGroup>
@@ -66,10 +66,10 @@ function PrivacySection(): ReactElement {
         <ListRow
           icon={ProhibitIcon}
           title="Blocked accounts"
-          onPress={() => router.push('/settings/blocks')}
+          onPress={() => router.navigate('/settings/blocks')}
         />
         <ExportRow />
-        <ListRow icon={LockSimpleIcon} title="Privacy notice" onPress={() => router.push('/privacy')} />
+        <ListRow icon={LockSimpleIcon} title="Privacy notice" onPress={() => router.navigate('/privacy')} />
       </RowGroup>
     </Section>
   );
@@ -83,7 +83,7 @@ function AboutSection(): ReactElement {
           icon={FileTextIcon}
           iconTone="neutral"
           title="Terms of use"
-          onPress={() => router.push('/terms')}
+          onPress={() => router.navigate('/terms')}
         />
         <ListRow icon={InfoIcon} iconTone="neutral" title="Version" value={appVersion} />
       </RowGroup>

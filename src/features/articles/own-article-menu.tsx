@@ -55,7 +55,7 @@ export function OwnArticleMenu({
   const editAction = {
     label: 'Edit',
     icon: PencilSimpleIcon,
-    onPress: () => router.push(`/articles/${id}/edit`),
+    onPress: () => router.navigate(`/articles/${id}/edit`),
   };
   const unpublishAction = { label: 'Unpublish', icon: EyeSlashIcon, onPress: unpublishArticle };
   const deleteAction = { label: 'Delete', icon: TrashIcon, onPress: deleteSheet.open, isDestructive: true };

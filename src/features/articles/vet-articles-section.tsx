@@ -16,7 +16,7 @@ export function VetArticlesSection({ vetId }: { vetId: string }): ReactElement |
   const listAction = {
     label: 'See all',
     accessibilityLabel: 'See all articles',
-    onPress: () => router.push(`/vets/${vetId}/articles`),
+    onPress: () => router.navigate(`/vets/${vetId}/articles`),
   };
   return (
     <Section title="Articles" action={articles.length > VISIBLE_ARTICLE_COUNT ? listAction : undefined}>

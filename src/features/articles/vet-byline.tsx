@@ -35,7 +35,7 @@ export function VetByline({ vet, caption }: VetBylineProps): ReactElement {
 
   if (!vet?.isVerified) return content;
   return (
-    <PressableScale role="link" label={null} onPress={() => router.push(`/vets/${vet.id}`)}>
+    <PressableScale role="link" label={null} onPress={() => router.navigate(`/vets/${vet.id}`)}>
       {content}
     </PressableScale>
   );

@@ -64,5 +64,5 @@ export function EmailForm(): ReactElement {
 }
 
 function openCodeScreen(email: string, resendAt: Date): void {
-  router.push({ pathname: '/code', params: { email, resendAt: resendAt.toISOString() } });
+  router.navigate({ pathname: '/code', params: { email, resendAt: resendAt.toISOString() } });
 }

@@ -23,13 +23,13 @@ export function RoleChoiceScreen(): ReactElement {
         artwork="pets"
         title="I'm a pet owner"
         description="Book nearby vets, ask questions and keep your pets' records."
-        onPress={() => router.push('/setup/owner')}
+        onPress={() => router.navigate('/setup/owner')}
       />
       <RoleCard
         artwork="records"
         title="I'm a vet"
         description="Take bookings, answer owners and publish articles."
-        onPress={() => router.push('/setup/vet')}
+        onPress={() => router.navigate('/setup/vet')}
       />
     </Screen>
   );

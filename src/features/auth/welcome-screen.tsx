@@ -21,8 +21,8 @@ export function WelcomeScreen(): ReactElement {
       </Column>
       <EmailForm />
       <AppText variant="caption" color="textMuted" align="center">
-        By continuing you accept the <InlineLink onPress={() => router.push('/terms')}>Terms</InlineLink> and{' '}
-        <InlineLink onPress={() => router.push('/privacy')}>Privacy notice</InlineLink>.
+        By continuing you accept the <InlineLink onPress={() => router.navigate('/terms')}>Terms</InlineLink>{' '}
+        and <InlineLink onPress={() => router.navigate('/privacy')}>Privacy notice</InlineLink>.
       </AppText>
     </FormScreen>
   );

@@ -21,7 +21,7 @@ export function RateVisitCard({ booking }: { booking: Booking }): ReactElement {
         </AppText>
         <StarInput
           value={0}
-          onChange={(stars) => router.push(`/bookings/${booking.id}/review?stars=${stars}`)}
+          onChange={(stars) => router.navigate(`/bookings/${booking.id}/review?stars=${stars}`)}
         />
       </Column>
     </Card>

@@ -44,7 +44,7 @@ export function HomeScreen(): ReactElement {
 function OverviewSections({ pets }: { pets: Pet[] }): ReactElement {
   return (
     <>
-      <PetChips pets={pets} onSelect={(petId) => router.push(`/pets/${petId}`)} />
+      <PetChips pets={pets} onSelect={(petId) => router.navigate(`/pets/${petId}`)} />
       <NextVisitSection />
       <TodaysDosesSection />
       <DueRemindersSection />

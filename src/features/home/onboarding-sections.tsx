@@ -18,7 +18,7 @@ export function OnboardingSections(): ReactElement {
         artwork="pets"
         title="Add your first pet"
         message="Keep vaccinations, prescriptions and reminders together, ready for the vet."
-        action={{ label: 'Add pet', icon: PlusIcon, onPress: () => router.push('/pets/new') }}
+        action={{ label: 'Add pet', icon: PlusIcon, onPress: () => router.navigate('/pets/new') }}
       />
       {dueReminderCount > 0 && <DueRemindersSection />}
       <RowGroup>
@@ -32,7 +32,7 @@ export function OnboardingSections(): ReactElement {
           icon={ChatsCircleIcon}
           title="Ask a vet"
           subtitle="Answers from verified vets"
-          onPress={() => router.push('/questions/new')}
+          onPress={() => router.navigate('/questions/new')}
         />
       </RowGroup>
     </>

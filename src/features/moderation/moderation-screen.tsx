@@ -38,7 +38,7 @@ export function ModerationScreen(): ReactElement {
           <IconButton
             icon={MagnifyingGlassIcon}
             label="Find a verified vet"
-            onPress={() => router.push('/moderation/vets')}
+            onPress={() => router.navigate('/moderation/vets')}
           />
         }
       />

@@ -13,7 +13,7 @@ export function NotificationBell(): ReactElement {
       icon={BellIcon}
       label={hasUnread ? 'Notifications, unread' : 'Notifications'}
       hasDot={hasUnread}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

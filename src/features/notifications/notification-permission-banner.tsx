@@ -28,7 +28,7 @@ export function NotificationPermissionBanner({
     label: 'Open settings',
     onPress: () => void openSettings().catch(showError),
   };
-  const appSettingsAction = { label: 'Open settings', onPress: () => router.push('/settings') };
+  const appSettingsAction = { label: 'Open settings', onPress: () => router.navigate('/settings') };
 
   switch (status) {
     case undefined:

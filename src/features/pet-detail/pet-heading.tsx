@@ -20,7 +20,7 @@ export function PetHeading({ pet, today }: { pet: Pet; today: CalendarDate }): R
           accessibilityLabel="Edit pet"
           variant="soft"
           size="small"
-          onPress={() => router.push(`/pets/${pet.id}/edit`)}
+          onPress={() => router.navigate(`/pets/${pet.id}/edit`)}
         />
       </Row>
       <AppText color="textMuted">{formatPetSummary(pet, today)}</AppText>

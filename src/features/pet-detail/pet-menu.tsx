@@ -24,7 +24,7 @@ export function PetMenu({ record }: { record: PetRecord }): ReactElement {
           {
             label: 'Edit details',
             icon: PencilSimpleIcon,
-            onPress: () => router.push(`/pets/${record.pet.id}/edit`),
+            onPress: () => router.navigate(`/pets/${record.pet.id}/edit`),
           },
           { label: 'Delete pet', icon: TrashIcon, isDestructive: true, onPress: deleteSheet.open },
         ]}

@@ -21,7 +21,7 @@ export function RecordSection({
   emptyRow,
   children,
 }: RecordSectionProps): ReactElement {
-  const openForm = (): void => router.push(addHref);
+  const openForm = (): void => router.navigate(addHref);
   return (
     <Section title={title} action={{ label: 'Add', accessibilityLabel: addLabel, onPress: openForm }}>
       {isEmpty ? (

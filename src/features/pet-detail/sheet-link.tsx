@@ -12,7 +12,7 @@ interface SheetLinkProps extends Omit<ComponentProps<typeof Button>, 'onPress'> 
 export function SheetLink({ href, onClose, ...buttonProps }: SheetLinkProps): ReactElement {
   function openScreen(): void {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
   return <Button {...buttonProps} onPress={openScreen} />;
 }

@@ -9,7 +9,7 @@ import { Button } from '@/ui';
 import { RecordSection } from './record-section';
 
 export function WeightSection({ petId, weights }: { petId: string; weights: PetWeight[] }): ReactElement {
-  const openHistory = (): void => router.push(`/pets/${petId}/weights`);
+  const openHistory = (): void => router.navigate(`/pets/${petId}/weights`);
   return (
     <RecordSection
       title="Weight"

@@ -12,7 +12,7 @@ import { type Action, Badge, EmptyState, ListRow, ListSkeleton, RowGroup, Sectio
 import { formatShortPetSummary } from './pet-summary';
 import { getDueState } from './vaccinations/vaccination-status';
 
-const ADD_PET_ACTION: Action = { label: 'Add pet', onPress: () => router.push('/pets/new') };
+const ADD_PET_ACTION: Action = { label: 'Add pet', onPress: () => router.navigate('/pets/new') };
 
 const DUE_BADGES = {
   overdue: <Badge label="Overdue" tone="danger" icon={SyringeIcon} />,
@@ -61,7 +61,7 @@ function PetRow({ pet, today }: { pet: Pet; today: CalendarDate }): ReactElement
       subtitle={formatShortPetSummary(pet, today)}
       leading={<PetPhotoAvatar species={pet.species} photoPath={pet.coverPhotoPath} size="lg" />}
       badge={DUE_BADGES[getDueState(pet.nextVaccinationDueOn, today)]}
-      onPress={() => router.push(`/pets/${pet.id}`)}
+      onPress={() => router.navigate(`/pets/${pet.id}`)}
     />
   );
 }

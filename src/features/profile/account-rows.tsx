@@ -22,7 +22,7 @@ export function AccountRows(): ReactElement {
           icon={GearSixIcon}
           iconTone="neutral"
           title="Settings and privacy"
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
         <ListRow
           icon={SignOutIcon}

@@ -51,7 +51,7 @@ function OwnerHeader(): ReactElement {
         <IconButton
           icon={PencilSimpleIcon}
           label="Edit your details"
-          onPress={() => router.push('/profile/edit')}
+          onPress={() => router.navigate('/profile/edit')}
         />
       }
     />
@@ -67,15 +67,15 @@ function OwnerRows(): ReactElement {
         icon={CalendarCheckIcon}
         title="My bookings"
         value={upcomingBookingCount > 0 ? `${upcomingBookingCount} upcoming` : undefined}
-        onPress={() => router.push('/bookings')}
+        onPress={() => router.navigate('/bookings')}
       />
       <ListRow
         icon={BellIcon}
         title="Reminders"
         value={dueReminderCount > 0 ? `${dueReminderCount} due` : undefined}
-        onPress={() => router.push('/reminders')}
+        onPress={() => router.navigate('/reminders')}
       />
-      <ListRow icon={HeartIcon} title="My vets" onPress={() => router.push('/my-vets')} />
+      <ListRow icon={HeartIcon} title="My vets" onPress={() => router.navigate('/my-vets')} />
     </RowGroup>
   );
 }

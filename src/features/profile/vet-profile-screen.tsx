@@ -52,7 +52,7 @@ function VetHeader(): ReactElement {
         <IconButton
           icon={PencilSimpleIcon}
           label="Edit your profile"
-          onPress={() => router.push('/vet-profile/edit')}
+          onPress={() => router.navigate('/vet-profile/edit')}
         />
       }
     />
@@ -68,19 +68,19 @@ function PracticeSection(): ReactElement {
           icon={EyeIcon}
           title="Public profile"
           subtitle="See what owners see"
-          onPress={() => router.push(`/vets/${id}`)}
+          onPress={() => router.navigate(`/vets/${id}`)}
         />
         <ListRow
           icon={ClockIcon}
           title="Weekly hours"
           subtitle="When owners can book you"
-          onPress={() => router.push('/hours')}
+          onPress={() => router.navigate('/hours')}
         />
         <ListRow
           icon={CalendarXIcon}
           title="Time off"
           subtitle="Holidays and breaks"
-          onPress={() => router.push('/time-off')}
+          onPress={() => router.navigate('/time-off')}
         />
         <AutoAcceptRow />
       </RowGroup>

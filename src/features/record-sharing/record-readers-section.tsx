@@ -47,7 +47,7 @@ function ReaderRow({ reader, now }: { reader: RecordReader; now: Date }): ReactE
       leading={<VetAvatar vet={vet} />}
       title={vet.name}
       subtitle={`Until ${formatDateTime(accessEndsAt)}\n${openedText}`}
-      onPress={() => router.push(`/bookings/${bookingId}`)}
+      onPress={() => router.navigate(`/bookings/${bookingId}`)}
     />
   );
 }

@@ -57,5 +57,5 @@ function DueReminderRows({ reminders }: { reminders: Reminder[] }): ReactElement
 }
 
 function openReminders(): void {
-  router.push('/reminders');
+  router.navigate('/reminders');
 }

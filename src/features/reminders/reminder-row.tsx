@@ -35,7 +35,7 @@ export function ReminderRow({ reminder, now, completion, isPetNameHidden }: Remi
       subtitle={<ReminderSubtitle reminder={reminder} now={now} isPetNameHidden={isPetNameHidden} />}
       icon={reminder.sourceVaccinationId ? SyringeIcon : BellIcon}
       iconTone={reminder.status === 'active' ? activeTone : 'neutral'}
-      onPress={() => router.push(`/reminders/${reminder.id}`)}
+      onPress={() => router.navigate(`/reminders/${reminder.id}`)}
       trailing={
         (isDone || isReminderDue(reminder, now)) && (
           <Checkbox

@@ -12,7 +12,7 @@ export function HiddenPostBanner(): ReactElement {
       icon={EyeSlashIcon}
       lead="Hidden by a moderator."
       message="Other people can't see this."
-      action={{ label: 'See why in Notifications', onPress: () => router.push('/notifications') }}
+      action={{ label: 'See why in Notifications', onPress: () => router.navigate('/notifications') }}
     />
   );
 }

@@ -32,7 +32,7 @@ export function RatingSummary({ summary }: { summary: ReviewSummary }): ReactEle
           icon={StarIcon}
           variant="soft"
           size="small"
-          onPress={() => router.push(`/bookings/${unreviewedBookingId}/review`)}
+          onPress={() => router.navigate(`/bookings/${unreviewedBookingId}/review`)}
         />
       )}
     </>

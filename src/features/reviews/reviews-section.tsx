@@ -15,7 +15,7 @@ export function ReviewsSection({ vetId }: { vetId: string }): ReactElement {
   const seeAllAction = {
     label: 'See all',
     accessibilityLabel: 'See all reviews',
-    onPress: () => router.push(`/vets/${vetId}/reviews`),
+    onPress: () => router.navigate(`/vets/${vetId}/reviews`),
   };
 
   return (

@@ -35,7 +35,7 @@ export function HoursScreen(): ReactElement {
                 icon={CalendarXIcon}
                 title="Time off"
                 subtitle="Block days or part of a day"
-                onPress={() => router.push('/time-off')}
+                onPress={() => router.navigate('/time-off')}
               />
             </RowGroup>
           </>

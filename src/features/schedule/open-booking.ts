@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openBooking(bookingId: string): void {
-  router.push(`/visits/${bookingId}`);
+  router.navigate(`/visits/${bookingId}`);
 }

@@ -35,7 +35,7 @@ export function ScheduleHeader({ schedule, now }: ScheduleHeaderProps): ReactEle
             icon={width >= MIN_WINDOW_WIDTH_FOR_ICON ? ClockIcon : undefined}
             variant="soft"
             size="small"
-            onPress={() => router.push('/hours')}
+            onPress={() => router.navigate('/hours')}
           />
           <NotificationBell />
         </>

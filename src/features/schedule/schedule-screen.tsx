@@ -51,7 +51,7 @@ function ScheduleSections({ schedule, now }: { schedule: Schedule; now: Date }):
           artwork="bookings"
           title="Set your weekly hours"
           message="Choose the days and times when owners can book a visit with you."
-          action={{ label: 'Set hours', onPress: () => router.push('/hours') }}
+          action={{ label: 'Set hours', onPress: () => router.navigate('/hours') }}
         />
       )}
       {schedule.requestCount > 0 && <RequestsSection requestCount={schedule.requestCount} now={now} />}
@@ -63,7 +63,7 @@ function ScheduleSections({ schedule, now }: { schedule: Schedule; now: Date }):
         <ListRow
           icon={ClockCounterClockwiseIcon}
           title="Past visits"
-          onPress={() => router.push('/past-visits')}
+          onPress={() => router.navigate('/past-visits')}
         />
       </RowGroup>
     </>

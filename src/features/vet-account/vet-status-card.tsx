@@ -57,7 +57,7 @@ function RejectedCard(): ReactElement {
           <AppText variant="bodySmall">{profile.rejectionReason}</AppText>
         </Card>
       )}
-      <Button label="Update and resubmit" size="small" onPress={() => router.push('/vet-profile/edit')} />
+      <Button label="Update and resubmit" size="small" onPress={() => router.navigate('/vet-profile/edit')} />
     </Card>
   );
 }

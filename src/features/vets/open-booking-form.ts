@@ -7,5 +7,5 @@ export function openBookingForm(params: {
   petId?: string;
   reason?: string;
 }): void {
-  router.push({ pathname: '/book/[vetId]', params });
+  router.navigate({ pathname: '/book/[vetId]', params });
 }

@@ -12,7 +12,7 @@ import { InstantConfirmationLabel } from './instant-confirmation-label';
 /** The top of a vet's card. */
 export function VetProfileLink({ vet }: { vet: NearbyVet | FavouriteVet }): ReactElement {
   return (
-    <PressableScale label={null} onPress={() => router.push(`/vets/${vet.id}`)} style={styles.link}>
+    <PressableScale label={null} onPress={() => router.navigate(`/vets/${vet.id}`)} style={styles.link}>
       <VetAvatar vet={vet} size="xl" />
       <Column flex={1} gap="xxs">
         <Row gap="xs">

@@ -41,7 +41,7 @@ function ApplySummaryButton({ summary }: { summary: VisitSummary }): ReactElemen
   }
 
   if (summary.appliedAt !== null) {
-    const openRecord = (): void => router.push(`/pets/${summary.petId}`);
+    const openRecord = (): void => router.navigate(`/pets/${summary.petId}`);
     return <Button label="Open the health record" variant="outline" size="small" onPress={openRecord} />;
   }
   return (

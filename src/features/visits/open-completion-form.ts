@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openCompletionForm(bookingId: string): void {
-  router.push(`/visits/${bookingId}/complete`);
+  router.navigate(`/visits/${bookingId}/complete`);
 }

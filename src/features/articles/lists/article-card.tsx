@@ -21,7 +21,7 @@ export function ArticleCard({ article, isCompact = false }: ArticleCardProps): R
     <Column gap="xs" style={isCompact ? styles.compact : styles.fullWidth}>
       <PressableScale
         label={article.title}
-        onPress={() => router.push(`/articles/${article.id}`)}
+        onPress={() => router.navigate(`/articles/${article.id}`)}
         style={styles.content}
       >
         <CategoryCover category={article.category} {...coverSource} />

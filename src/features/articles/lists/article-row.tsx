@@ -18,7 +18,7 @@ export function ArticleRow({ article, footer }: ArticleRowProps): ReactElement {
   const coverSource = useImageSource(article.coverPath, 'thumbnail', 'public');
 
   function openArticle(): void {
-    router.push(article.status === 'draft' ? `/articles/${article.id}/edit` : `/articles/${article.id}`);
+    router.navigate(article.status === 'draft' ? `/articles/${article.id}/edit` : `/articles/${article.id}`);
   }
 
   return (

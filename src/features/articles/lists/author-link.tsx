@@ -16,7 +16,7 @@ export function AuthorLink({ article, hasAvatar }: { article: Article; hasAvatar
     <PressableScale
       role="link"
       label={vet.name}
-      onPress={() => router.push(`/vets/${vet.id}`)}
+      onPress={() => router.navigate(`/vets/${vet.id}`)}
       hitSlop={HIT_SLOP}
       style={styles.link}
     >

@@ -62,7 +62,7 @@ function StatusLine({ article }: { article: Article }): ReactElement {
 }
 
 function openEditor(): void {
-  router.push('/articles/new');
+  router.navigate('/articles/new');
 }
 
 const styles = StyleSheet.create({

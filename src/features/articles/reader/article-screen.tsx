@@ -65,7 +65,12 @@ function AdviceCard(): ReactElement | null {
           Articles give general advice and cannot replace an examination. Asking a vet is free.
         </AppText>
       </Column>
-      <Button label="Ask a vet" variant="soft" size="small" onPress={() => router.push('/questions/new')} />
+      <Button
+        label="Ask a vet"
+        variant="soft"
+        size="small"
+        onPress={() => router.navigate('/questions/new')}
+      />
     </Card>
   );
 }

@@ -33,7 +33,7 @@ export function DetailRows({ booking }: { booking: Booking }): ReactElement {
         leading={<VetAvatar vet={vet} />}
         title={vet.name}
         subtitle={specialtyLabels[vet.specialty]}
-        onPress={vet.isVerified ? () => router.push(`/vets/${vet.id}`) : undefined}
+        onPress={vet.isVerified ? () => router.navigate(`/vets/${vet.id}`) : undefined}
       />
       <ClinicRow vet={vet} />
       {pet && recordAccessEndsAt && (
@@ -45,7 +45,7 @@ export function DetailRows({ booking }: { booking: Booking }): ReactElement {
               ? `Until ${formatDateTime(recordAccessEndsAt)}`
               : 'Until 7 days after the visit'
           }
-          onPress={() => router.push(`/pets/${pet.id}`)}
+          onPress={() => router.navigate(`/pets/${pet.id}`)}
         />
       )}
     </RowGroup>

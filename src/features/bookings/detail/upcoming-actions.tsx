@@ -28,7 +28,7 @@ export function UpcomingActions({ booking, vet, onCancel }: UpcomingActionsProps
             icon={ArrowsClockwiseIcon}
             variant="soft"
             size="small"
-            onPress={() => router.push(`/bookings/${booking.id}/reschedule`)}
+            onPress={() => router.navigate(`/bookings/${booking.id}/reschedule`)}
           />
         )}
         {!canCancel && callClinic && (

@@ -11,7 +11,7 @@ export function BookingLimitBanner(): ReactElement {
       tone="warning"
       lead={`You already have ${MAX_ACTIVE_BOOKING_COUNT} open bookings.`}
       message="Cancel one, or book again once a vet has completed a visit."
-      action={{ label: 'My bookings', onPress: () => router.push('/bookings') }}
+      action={{ label: 'My bookings', onPress: () => router.navigate('/bookings') }}
     />
   );
 }

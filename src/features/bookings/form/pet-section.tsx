@@ -30,7 +30,7 @@ function AddPetRow(): ReactElement {
         icon={PlusIcon}
         title="Add your pet"
         subtitle="A name and a species are enough."
-        onPress={() => router.push('/pets/new')}
+        onPress={() => router.navigate('/pets/new')}
       />
     </RowGroup>
   );

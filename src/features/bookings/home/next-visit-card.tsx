@@ -14,7 +14,7 @@ import { VisitHeading } from '../visit-heading';
 
 export function NextVisitCard({ booking }: { booking: Booking }): ReactElement {
   const now = useNow();
-  const openBooking = (): void => router.push(`/bookings/${booking.id}`);
+  const openBooking = (): void => router.navigate(`/bookings/${booking.id}`);
   return (
     <FocusCard>
       <PressableScale label={null} onPress={openBooking}>

@@ -11,7 +11,10 @@ import { NextVisitCard } from './next-visit-card';
 export function NextVisitSection(): ReactElement {
   const query = useUpcomingBookings();
   return (
-    <Section title="Next visit" action={{ label: 'My bookings', onPress: () => router.push('/bookings') }}>
+    <Section
+      title="Next visit"
+      action={{ label: 'My bookings', onPress: () => router.navigate('/bookings') }}
+    >
       <QueryView query={query} variant="compact" skeleton={<NextVisitSkeleton />}>
         {([booking]) => (booking ? <NextVisitCard booking={booking} /> : <NoVisitRow />)}
       </QueryView>

@@ -17,7 +17,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: Date }): 
   const { id, startsAt, timeZone, vet, reviewStars } = booking;
   return (
     <Card>
-      <PressableScale label={null} onPress={() => router.push(`/bookings/${id}`)} style={styles.link}>
+      <PressableScale label={null} onPress={() => router.navigate(`/bookings/${id}`)} style={styles.link}>
         <BookingPetAvatar booking={booking} size="lg" />
         <Column flex={1} gap="xxs">
           <AppText variant="subheading">
@@ -52,7 +52,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: Date }): 
             label="Rate"
             icon={StarIcon}
             size="small"
-            onPress={() => router.push(`/bookings/${id}/review`)}
+            onPress={() => router.navigate(`/bookings/${id}/review`)}
           />
         </ButtonRow>
       )}

@@ -38,7 +38,7 @@ export function QuestionScreen({ questionId }: { questionId: string }): ReactEle
       banner={<OfflineBanner query={query} />}
       footer={
         question?.permissions.canAnswer && (
-          <Button label="Answer" onPress={() => router.push(`/questions/${questionId}/answer`)} />
+          <Button label="Answer" onPress={() => router.navigate(`/questions/${questionId}/answer`)} />
         )
       }
       onRefresh={query.refetch}

@@ -19,7 +19,7 @@ const EMPTY_TEXTS = {
 
 /** The owner's Consult tab. */
 export function ConsultScreen({ listName }: { listName: 'answered' | 'own' }): ReactElement {
-  const openQuestionForm = (): void => router.push('/questions/new');
+  const openQuestionForm = (): void => router.navigate('/questions/new');
   return (
     <QuestionListScreen
       header={

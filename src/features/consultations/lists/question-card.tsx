@@ -28,7 +28,7 @@ export function QuestionCard({ question, now, hasStatusBadge }: QuestionCardProp
   );
 
   return (
-    <Card onPress={() => router.push(`/questions/${question.id}`)}>
+    <Card onPress={() => router.navigate(`/questions/${question.id}`)}>
       <Column gap="sm">
         <QuestionCaption pet={question.petSnapshot} text={caption} />
         <AppText variant="subheading" numberOfLines={3}>

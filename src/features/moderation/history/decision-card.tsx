@@ -47,7 +47,7 @@ export function DecisionCard({ decision, restoringPostId, onRestore }: DecisionC
   const reason = hideReason ? reportReasonLabels[hideReason] : decision.rejectionReason;
 
   return (
-    <Card onPress={vet ? () => router.push(`/moderation/vets/${vet.id}`) : undefined}>
+    <Card onPress={vet ? () => router.navigate(`/moderation/vets/${vet.id}`) : undefined}>
       <DecisionHeading decision={decision} />
       {post && <PostPreview post={post} />}
       {postType && !post && (

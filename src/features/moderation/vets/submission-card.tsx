@@ -12,7 +12,7 @@ import { VetStatusBadge } from './vet-status-badge';
 
 export function SubmissionCard({ vet }: { vet: VetProfile }): ReactElement {
   return (
-    <Card onPress={() => router.push(`/moderation/vets/${vet.id}`)}>
+    <Card onPress={() => router.navigate(`/moderation/vets/${vet.id}`)}>
       <Row gap="md">
         <VetAvatar vet={vet} size="lg" />
         <Column flex={1}>

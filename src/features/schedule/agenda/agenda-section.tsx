@@ -19,7 +19,7 @@ export function AgendaSection({ schedule, now }: { schedule: Schedule; now: Date
   return (
     <Section
       title={formatDate(selectedDate, 'month')}
-      action={{ label: 'Time off', onPress: () => router.push('/time-off') }}
+      action={{ label: 'Time off', onPress: () => router.navigate('/time-off') }}
     >
       <DayStrip
         days={days.map((day) => createDayStripItem(day, today))}

@@ -15,7 +15,9 @@ export function BlockedPeriodsScreen(): ReactElement {
     <Screen
       header={<StackHeader title="Time off" fallbackHref="/schedule" />}
       banner={<OfflineBanner query={periodsQuery} />}
-      footer={<Button label="Add time off" icon={PlusIcon} onPress={() => router.push('/time-off/new')} />}
+      footer={
+        <Button label="Add time off" icon={PlusIcon} onPress={() => router.navigate('/time-off/new')} />
+      }
       onRefresh={periodsQuery.refetch}
     >
       <QueryView query={periodsQuery} skeleton={<ListSkeleton count={2} />}>

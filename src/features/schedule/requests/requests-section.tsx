@@ -12,7 +12,7 @@ import { RequestCard } from './request-card';
 export function RequestsSection({ requestCount, now }: { requestCount: number; now: Date }): ReactElement {
   const requestsQuery = useBookingRequests();
   const [bookingToDecline, setBookingToDecline] = useState<Booking | null>(null);
-  const seeAllAction = { label: `See all ${requestCount}`, onPress: () => router.push('/requests') };
+  const seeAllAction = { label: `See all ${requestCount}`, onPress: () => router.navigate('/requests') };
 
   return (
     <Section title="Requests" action={requestCount > 1 ? seeAllAction : undefined}>

@@ -72,7 +72,9 @@ function HeaderAction({ vet }: { vet: Vet }): ReactElement | null {
   const account = useAccount();
   if (account.role === 'owner') return <SaveVetButton vet={vet} />;
   if (account.id !== vet.id) return null;
-  return <Button label="Edit" variant="soft" size="small" onPress={() => router.push('/vet-profile/edit')} />;
+  return (
+    <Button label="Edit" variant="soft" size="small" onPress={() => router.navigate('/vet-profile/edit')} />
+  );
 }
 
 function BookFooter({ vet }: { vet: Vet }): ReactElement {

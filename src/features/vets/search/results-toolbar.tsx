@@ -30,7 +30,7 @@ export function ResultsToolbar({ filters, onFiltersChange }: FilterProps): React
         icon={HeartIcon}
         variant="text"
         size="small"
-        onPress={() => router.push('/my-vets')}
+        onPress={() => router.navigate('/my-vets')}
       />
       <OptionSheet
         {...sortSheet.props}
