@@ -2,6 +2,16 @@ import { z } from 'zod';
 
 const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' });
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) =>
+      list === '' || list.split(',').every((entry) => proxyAddressSchema.safeParse(entry.trim()).success),
+    'must be a comma-separated list of IP addresses or CIDR ranges',
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -10,7 +20,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().min(1).default('0.0.0.0'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
-  TRUST_PROXY: z.string().default(''),
+  TRUST_PROXY: proxyListSchema.default(''),
 });
 
 export abstract class Config {
@@ -44,11 +54,16 @@ export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return parseSettings(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
+export function createSettingsError(messages: string[]): Error {
+  return new Error(['Invalid settings:', ...messages].join('\n  '));
+}
+
 function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
   const result = schema.safeParse(environment);
   if (!result.success) {
-    const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
-    throw new Error(`Invalid settings:\n${lines.join('\n')}`);
+    throw createSettingsError(
+      result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`),
+    );
   }
   return result.data;
 }

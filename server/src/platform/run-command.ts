@@ -8,7 +8,7 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   }
 }
 
-function describeError(error: unknown): string {
+export function describeError(error: unknown): string {
   // A refused connection to a host with several addresses is an AggregateError with an empty message.
   if (error instanceof AggregateError) {
     return error.errors.map(describeError).join('\n');
