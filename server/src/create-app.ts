@@ -8,6 +8,7 @@ import { IMAGE_MEDIA_TYPES, MAX_UPLOAD_BYTES } from './modules/images/images.sch
 import { MINUTE_MS } from './platform/clock.js';
 import { Config } from './platform/config.js';
 import { AppError } from './platform/errors.js';
+import { sendRouterError } from './platform/http/error.filter.js';
 import { logRequest } from './platform/http/log-request.js';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
@@ -24,6 +25,7 @@ export async function createApp({ config, logger, adapters }: AppOptions): Promi
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: config.trustedProxies,
     genReqId: () => randomUUID(),
+    frameworkErrors: sendRouterError,
   });
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.register([{ provide: Config, useValue: config }, ...adapters]),

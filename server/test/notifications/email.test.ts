@@ -15,12 +15,12 @@ it.each(['booking_accepted', 'answer_new', 'vet_verified'] as const)(
   'emails a %s notification that is unread after 5 minutes',
   async (kind) => {
     const owner = await createTestOwner(server);
-    const { title, body } = await createTestNotification(server, owner.id, { kind });
+    const { id, title, body } = await createTestNotification(server, owner.id, { kind });
 
     await runJobsAfterMinutes(5);
 
     expect(server.mailer.mails).toEqual([
-      { to: owner.email, subject: title, text: expect.stringContaining(body) },
+      { id, to: owner.email, subject: title, text: expect.stringContaining(body) },
     ]);
   },
 );

@@ -46,6 +46,9 @@ export class VisitRemindersService {
   private async enqueueBatch(transaction: Transaction): Promise<number> {
     const now = this.clock.now();
     const bookings = await this.repository.lockReminderBatch(transaction, now, BATCH_SIZE);
+    if (bookings.length === 0) {
+      return 0;
+    }
     await this.notifications.enqueueNotifications(
       transaction,
       bookings.flatMap((booking) => findDueReminder(booking, now) ?? []),

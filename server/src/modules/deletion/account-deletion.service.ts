@@ -30,8 +30,9 @@ export class AccountDeletionService {
       const account = await this.accounts.lockAccount(transaction, accountId);
       if (account.vetStatus !== null) {
         await this.vets.lockVetProfile(transaction, accountId);
-        await this.assertNoFutureAcceptedBooking(transaction, accountId);
       }
+      await this.repository.lockBookings(transaction, accountId);
+      await this.assertNoFutureAcceptedBooking(transaction, accountId);
       await this.bookingCancellation.endDeletedAccountBookings(transaction, account);
       await this.questions.anonymiseQuestions(transaction, accountId);
       await this.images.deleteImagesByUploader(transaction, accountId);

@@ -22,8 +22,17 @@ export class ImageStorage {
     }
   }
 
-  readImage(path: string, size: ImageSize): Promise<Buffer> {
-    return readFile(this.getFilePath(path, size));
+  async readImage(path: string, size: ImageSize): Promise<Buffer> {
+    try {
+      return await readFile(this.getFilePath(path, size));
+    } catch (cause) {
+      throw new AppError(
+        'storage_unavailable',
+        `UPLOAD_DIRECTORY has no readable file ${path}`,
+        {},
+        { cause },
+      );
+    }
   }
 
   async removeImage(path: string): Promise<void> {

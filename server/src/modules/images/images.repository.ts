@@ -17,6 +17,11 @@ export class ImagesRepository {
     );
   }
 
+  async hasUnattachedImage(database: Queryable, path: string): Promise<boolean> {
+    const rows = await database.query("SELECT FROM images WHERE path = $1 AND status = 'uploaded'", [path]);
+    return rows.length > 0;
+  }
+
   async countUnattachedImages(database: Queryable, uploaderId: string): Promise<number> {
     const rows = await database.query<{ count: number }>(
       "SELECT count(*) FROM images WHERE uploader_id = $1 AND status = 'uploaded'",

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { addMilliseconds, Clock, DAY_MS } from '../../platform/clock.js';
 import { Database, type Transaction } from '../../platform/database/database.js';
-import { AppError } from '../../platform/errors.js';
-import { encodeImage } from './encode-image.js';
+import { AppError, createNotFoundError } from '../../platform/errors.js';
+import { type EncodedImage, encodeImage } from './encode-image.js';
 import { ImageStorage } from './image-storage.js';
 import { type ImageReference, ImagesRepository } from './images.repository.js';
 import type { ImagePurpose, ImageSize, Upload } from './images.schemas.js';
@@ -38,7 +38,7 @@ export class ImagesService {
     const path = `${randomUUID()}.jpg`;
     // The row precedes the files, so the purge finds the files of an interrupted upload.
     await this.repository.insertImage(this.database, { path, uploaderId, purpose }, this.clock.now());
-    await this.storage.writeImage(path, image);
+    await this.writeFiles(path, image);
     return { path };
   }
 
@@ -83,6 +83,20 @@ export class ImagesService {
   async purgeUnattachedImages(): Promise<void> {
     const createdBefore = addMilliseconds(this.clock.now(), -UNATTACHED_IMAGE_LIFETIME_MS);
     await this.removeFilesAndRows(await this.repository.markUnattachedDeleted(this.database, createdBefore));
+  }
+
+  private async writeFiles(path: string, image: EncodedImage): Promise<void> {
+    try {
+      await this.storage.writeImage(path, image);
+    } catch (error) {
+      await this.repository.markDeleted(this.database, [path]);
+      throw error;
+    }
+    // Deleting the uploader's account during the write removes the row, so no purge would find the files.
+    if (!(await this.repository.hasUnattachedImage(this.database, path))) {
+      await this.storage.removeImage(path);
+      throw createNotFoundError('Image', path);
+    }
   }
 
   private async removeFilesAndRows(paths: string[]): Promise<void> {

@@ -21,6 +21,7 @@ export const EMAILED_KINDS: NotificationKind[] = [
 
 export function composeNotificationMail(email: string, notification: NotificationContent): Mail {
   return {
+    id: notification.id,
     to: email,
     subject: notification.title,
     text: [

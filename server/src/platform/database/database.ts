@@ -1,5 +1,6 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
+import { isDeadlock } from './database-errors.js';
 import { type QueryOptions, runQuery } from './run-query.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -19,18 +20,27 @@ export interface Transaction extends Queryable {
 export class Database implements Queryable, OnApplicationShutdown {
   readonly pool: pg.Pool;
   private readonly logger = new Logger(Database.name);
+  private readonly acquiredClients = new Set<pg.PoolClient>();
 
   constructor(databaseUrl: string) {
     this.pool = new pg.Pool({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // A transaction's statements in one Promise.all share a round trip, and still run in order.
+      pipeline: true,
       // JIT compilation takes longer than any of this server's queries.
-      options: '-c jit=off',
+      // The default page cost assumes a spinning disk, and prefers sorting a whole list to reading its index.
+      options: '-c jit=off -c random_page_cost=1.1',
     });
     // Without both listeners, a dropped connection is an unhandled 'error' event that ends the process.
     const logConnectionError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
     this.pool.on('error', logConnectionError);
     this.pool.on('connect', (client) => client.on('error', logConnectionError));
+
+    // The Socket.IO adapter replaces its dropped LISTEN client without releasing it, which would exhaust the pool.
+    this.pool.on('acquire', (client) => this.acquiredClients.add(client));
+    this.pool.on('release', (_error, client) => this.acquiredClients.delete(client));
+    this.pool.on('connect', (client) => client.on('end', () => this.releaseClient(client)));
   }
 
   query<Row>(sql: string, values?: unknown[], options?: QueryOptions): Promise<Row[]> {
@@ -41,26 +51,20 @@ export class Database implements Queryable, OnApplicationShutdown {
     await this.query('SELECT 1');
   }
 
-  /** Inside `operation`, query only through `transaction`: waiting for a second connection can deadlock. */
+  /**
+   * Inside `operation`, query only through `transaction`: waiting for a second connection can deadlock.
+   * A cascading delete cannot follow the lock order, so `operation` runs again if PostgreSQL detects a deadlock.
+   */
   async runInTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    const commitCallbacks: CommitCallback[] = [];
-    const client = await this.pool.connect();
-    let result: Result;
     try {
-      await client.query('BEGIN');
-      result = await operation({
-        query: (sql, values, options) => runQuery(client, sql, values, options),
-        runAfterCommit: (callback) => commitCallbacks.push(callback),
-      });
-      await client.query('COMMIT');
+      return await this.attemptTransaction(operation);
     } catch (error) {
-      await client.query('ROLLBACK');
-      throw error;
-    } finally {
-      client.release();
+      if (!isDeadlock(error)) {
+        throw error;
+      }
+      this.logger.warn('Repeating a transaction after a deadlock');
+      return this.attemptTransaction(operation);
     }
-    await this.runCommitCallbacks(commitCallbacks);
-    return result;
   }
 
   /** Runs `processBatch`, which returns its row count, in one transaction after another until a batch is short. */
@@ -76,6 +80,35 @@ export class Database implements Queryable, OnApplicationShutdown {
 
   onApplicationShutdown(): Promise<void> {
     return this.pool.end();
+  }
+
+  private async attemptTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const commitCallbacks: CommitCallback[] = [];
+    const client = await this.pool.connect();
+    let result: Result;
+    try {
+      await client.query('BEGIN');
+      result = await operation({
+        query: (sql, values, options) => runQuery(client, sql, values, options),
+        runAfterCommit: (callback) => commitCallbacks.push(callback),
+      });
+      await client.query('COMMIT');
+    } catch (error) {
+      await client.query('ROLLBACK');
+      throw error;
+    } finally {
+      this.releaseClient(client);
+    }
+    await this.runCommitCallbacks(commitCallbacks);
+    return result;
+  }
+
+  private releaseClient(client: pg.PoolClient): void {
+    if (this.acquiredClients.has(client)) {
+      client.release();
+    }
   }
 
   private async runCommitCallbacks(callbacks: CommitCallback[]): Promise<void> {

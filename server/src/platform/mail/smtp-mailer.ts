@@ -9,8 +9,10 @@ const SMTP_TIMEOUT_MS = 10_000;
 @Injectable()
 export class SmtpMailer implements Mailer {
   private readonly transport: Transporter;
+  private readonly senderDomain: string;
 
   constructor(config: Config) {
+    this.senderDomain = config.mailFrom.replace(/.*@([^>\s]+).*/, '$1');
     this.transport = createTransport(
       {
         url: config.smtpUrl,
@@ -22,7 +24,7 @@ export class SmtpMailer implements Mailer {
     );
   }
 
-  async sendMail(mail: Mail): Promise<void> {
-    await this.transport.sendMail(mail);
+  async sendMail({ id, ...mail }: Mail): Promise<void> {
+    await this.transport.sendMail({ ...mail, messageId: id && `<${id}@${this.senderDomain}>` });
   }
 }
