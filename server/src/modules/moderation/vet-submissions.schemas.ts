@@ -25,7 +25,7 @@ export type VerifiedVetQuery = z.output<typeof verifiedVetQuerySchema>;
 
 const expectedVersionSchema = z
   .string()
-  .max(64)
+  .regex(/^[0-9a-f]{64}$/, 'must be the version of a vet submission')
   .optional()
   .describe('The version that the moderator saw. Any other current version gives 409 submission_changed.');
 

@@ -3,10 +3,11 @@ import { createCursorSchema, createPageSchema } from '../../platform/paging.js';
 import { createQueryNumberSchema } from '../../platform/validation/number.schemas.js';
 import { createTrimmedTextSchema, idSchema } from '../../platform/validation/text.schemas.js';
 import { instantOutputSchema } from '../../platform/validation/time.schemas.js';
-import { availabilityRuleSchema, slotSchema } from '../availability/availability.schemas.js';
+import { availabilityRuleSchema, openRangeSchema, slotSchema } from '../availability/availability.schemas.js';
 import { positionQuerySchema } from '../geocoding/geocoding.schemas.js';
 import { specialtySchema, vetSummarySchema } from '../vets/vets.schemas.js';
 
+const MIN_RADIUS_KM = 0.001;
 const MAX_RADIUS_KM = 50;
 
 const vetListingSchema = vetSummarySchema.extend({
@@ -19,8 +20,8 @@ const vetListingSchema = vetSummarySchema.extend({
   nextSlots: z.array(slotSchema),
 });
 
-/** A vet as the repositories read it. The availability module supplies `nextSlots`. */
-export type WithoutSlots<Listing> = Omit<Listing, 'nextSlots'>;
+/** A vet as the repositories read it. The availability module supplies the omitted fields. */
+export type WithoutAvailability<Listing> = Omit<Listing, 'nextSlots' | 'openRangesToday'>;
 
 const nearbyVetSchema = vetListingSchema.extend({ distanceKm: z.number() }).meta({ id: 'NearbyVet' });
 export type NearbyVet = z.input<typeof nearbyVetSchema>;
@@ -34,6 +35,7 @@ export const vetSchema = vetListingSchema
     feeNote: z.string().nullable(),
     bio: z.string(),
     openingHours: z.array(availabilityRuleSchema),
+    openRangesToday: z.array(openRangeSchema).describe("Today's opening hours without the blocked periods."),
     isSaved: z.boolean(),
   })
   .meta({ id: 'Vet' });
@@ -50,7 +52,9 @@ export type FavouriteVet = z.input<typeof favouriteVetSchema>;
 export const favouriteVetPageSchema = createPageSchema(favouriteVetSchema).meta({ id: 'FavouriteVetPage' });
 
 export const vetSearchQuerySchema = positionQuerySchema.extend({
-  radius: createQueryNumberSchema(z.number().positive().max(MAX_RADIUS_KM)).describe('In kilometres.'),
+  radius: createQueryNumberSchema(z.number().min(MIN_RADIUS_KM).max(MAX_RADIUS_KM)).describe(
+    'In kilometres.',
+  ),
   specialty: specialtySchema.optional(),
   minRating: createQueryNumberSchema(z.number().min(0).max(5)).optional(),
   name: createTrimmedTextSchema(100)
