@@ -1,61 +1,28 @@
-import { cp, mkdir, rm } from 'node:fs/promises';
 import { seedDemoData } from '../../dev/demo-data/seed-demo-data.js';
-import { PRESERVED_TABLE_NAMES } from '../support/test-database.js';
+import { DataSnapshot } from '../support/data-snapshot.js';
 import type { TestServer } from '../support/test-server.js';
-
-interface Table {
-  name: string;
-  columnList: string;
-}
 
 /** Seeds the demo data once, and restores a copy after that: encoding its images takes seconds. */
 export class DemoSnapshot {
-  private tables: Table[] = [];
-  private readonly directory: string;
+  private isSeeded = false;
+  private readonly snapshot: DataSnapshot;
 
   constructor(private readonly server: TestServer) {
-    this.directory = `${server.config.uploadDirectory}-snapshot`;
+    this.snapshot = new DataSnapshot(server);
   }
 
   /** Requires an empty database and upload directory. */
   async loadDemoData() {
-    if (this.tables.length === 0) {
-      await seedDemoData(this.server.app);
-      await this.saveSnapshot();
+    if (this.isSeeded) {
+      await this.snapshot.restoreSnapshot();
     } else {
-      await this.restoreSnapshot();
+      await seedDemoData(this.server.app);
+      await this.snapshot.saveSnapshot();
+      this.isSeeded = true;
     }
   }
 
   removeFiles() {
-    return rm(this.directory, { recursive: true, force: true });
-  }
-
-  private async saveSnapshot() {
-    const { database, config } = this.server;
-    this.tables = await database.query<Table>(
-      `SELECT table_name AS name, string_agg(quote_ident(column_name), ', ') AS column_list
-       FROM information_schema.columns
-       WHERE table_schema = 'public' AND table_name <> ALL($1) AND is_generated = 'NEVER'
-         AND table_name IN (SELECT tablename FROM pg_tables)
-       GROUP BY table_name`,
-      [PRESERVED_TABLE_NAMES],
-    );
-    await database.query('CREATE SCHEMA snapshot');
-    for (const { name, columnList } of this.tables) {
-      await database.query(`CREATE TABLE snapshot.${name} AS SELECT ${columnList} FROM ${name}`);
-    }
-    await mkdir(config.uploadDirectory, { recursive: true });
-    await cp(config.uploadDirectory, this.directory, { recursive: true });
-  }
-
-  private async restoreSnapshot() {
-    const insertions = this.tables.map(
-      ({ name, columnList }) =>
-        `inserted_${name} AS (INSERT INTO ${name} (${columnList}) OVERRIDING SYSTEM VALUE TABLE snapshot.${name})`,
-    );
-    // One statement checks the foreign keys only at its end, so the order of the tables does not matter.
-    await this.server.database.query(`WITH ${insertions.join(', ')} SELECT`);
-    await cp(this.directory, this.server.config.uploadDirectory, { recursive: true });
+    return this.snapshot.removeFiles();
   }
 }

@@ -42,3 +42,8 @@ export async function getSuccessBody(request: ReturnType<ApiClient['get']>) {
   }
   return body;
 }
+
+/** Returns a client with the same session that sends its requests to `baseUrl`. */
+export function redirectClient<Client extends ApiClient>(client: Client, baseUrl: string): Client {
+  return { ...client, ...createApiClient(baseUrl, client.token) };
+}

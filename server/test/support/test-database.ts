@@ -1,12 +1,21 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import type pg from 'pg';
-import { dropDatabase, getDatabaseUrl, hasDatabase, runAsAdmin } from '../../dev/database-admin.js';
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getDatabaseUrl,
+  hasDatabase,
+  runAsAdmin,
+} from '../../dev/database-admin.js';
 import { loadBundledGeodata } from '../../src/modules/geocoding/geodata-import.js';
 import type { Queryable } from '../../src/platform/database/database.js';
 import { runMigrations } from '../../src/platform/database/run-migrations.js';
 
 const MIGRATIONS_URL = new URL('../../migrations/', import.meta.url);
+const GEODATA_URL = new URL('../../geodata/', import.meta.url);
+// Enough for a few branches whose migrations differ, each with and without geodata.
+const RETAINED_TEMPLATE_COUNT = 6;
 export const PRESERVED_TABLE_NAMES = [
   'migrations',
   'cities',
@@ -17,7 +26,7 @@ export const PRESERVED_TABLE_NAMES = [
 
 /** Clones a migrated template and returns the clone's URL. Geodata is opt-in because it slows the clone. */
 export function createTestDatabase({ hasGeodata = false } = {}) {
-  const databaseName = `tailwell_test_${randomUUID().replaceAll('-', '')}`;
+  const databaseName = generateDatabaseName();
   return runAsAdmin(async (admin) => {
     const templateName = await createTemplateIfAbsent(admin, hasGeodata);
     await admin.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
@@ -25,18 +34,35 @@ export function createTestDatabase({ hasGeodata = false } = {}) {
   });
 }
 
-/** Deletes every row except the geodata. One statement checks the foreign keys only at its end. */
-export async function clearDatabase(database: Queryable) {
+/** Returns the URL of a new database without any table. */
+export async function createEmptyDatabase() {
+  const databaseUrl = getDatabaseUrl(generateDatabaseName());
+  await createDatabaseIfAbsent(databaseUrl);
+  return databaseUrl;
+}
+
+export async function listDataTableNames(database: Queryable) {
   const tables = await database.query<{ name: string }>(
     "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1)",
     [PRESERVED_TABLE_NAMES],
   );
-  const deletions = tables.map(({ name }) => `deleted_${name} AS (DELETE FROM ${name})`);
+  return tables.map(({ name }) => name);
+}
+
+/** Deletes every row except the geodata. One statement checks the foreign keys only at its end. */
+export async function clearDatabase(database: Queryable) {
+  const tableNames = await listDataTableNames(database);
+  const deletions = tableNames.map((name) => `deleted_${name} AS (DELETE FROM ${name})`);
   await database.query(`WITH ${deletions.join(', ')} SELECT`);
 }
 
+function generateDatabaseName() {
+  return `tailwell_test_${randomUUID().replaceAll('-', '')}`;
+}
+
 async function createTemplateIfAbsent(admin: pg.Client, hasGeodata: boolean) {
-  const templateName = `tailwell_template_${hashMigrations()}${hasGeodata ? '_geodata' : ''}`;
+  const sourceDirectories = hasGeodata ? [MIGRATIONS_URL, GEODATA_URL] : [MIGRATIONS_URL];
+  const templateName = `tailwell_template_${hashDirectories(sourceDirectories)}`;
   await admin.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
   if (!(await hasDatabase(admin, templateName))) {
     // The template gets its name last, so an interrupted run leaves no incomplete template.
@@ -49,14 +75,25 @@ async function createTemplateIfAbsent(admin: pg.Client, hasGeodata: boolean) {
       await loadBundledGeodata(draftUrl);
     }
     await admin.query(`ALTER DATABASE ${draftName} RENAME TO ${templateName}`);
+    await dropOldTemplates(admin);
   }
   await admin.query('SELECT pg_advisory_unlock_all()');
   return templateName;
 }
 
-function hashMigrations() {
-  const contents = readdirSync(MIGRATIONS_URL).map((fileName) =>
-    readFileSync(new URL(fileName, MIGRATIONS_URL)),
+async function dropOldTemplates(admin: pg.Client) {
+  const { rows } = await admin.query<{ datname: string }>(
+    "SELECT datname FROM pg_database WHERE starts_with(datname, 'tailwell_template_') ORDER BY oid DESC OFFSET $1",
+    [RETAINED_TEMPLATE_COUNT],
+  );
+  for (const { datname } of rows) {
+    await dropDatabase(getDatabaseUrl(datname));
+  }
+}
+
+function hashDirectories(directoryUrls: URL[]) {
+  const contents = directoryUrls.flatMap((directoryUrl) =>
+    readdirSync(directoryUrl).map((fileName) => readFileSync(new URL(fileName, directoryUrl))),
   );
   return createHash('sha256').update(Buffer.concat(contents)).digest('hex').slice(0, 12);
 }

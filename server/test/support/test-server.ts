@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ConsoleLogger, type Provider } from '@nestjs/common';
+import { ConsoleLogger, type LogLevel, type Provider } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { dropDatabase } from '../../dev/database-admin.js';
 import { FakeClock } from '../../dev/fake-clock.js';
@@ -30,6 +30,8 @@ export interface TestServerOptions {
   settings?: Record<string, string>;
   /** Replaces the default adapter that has the same token. */
   adapters?: Provider[];
+  /** By default, only errors are printed. */
+  logLevels?: LogLevel[];
   /** Runs before the server listens. */
   configureApp?: (app: NestFastifyApplication) => void;
 }
@@ -42,14 +44,15 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const mailer = new FakeMailer();
   const pushSender = new FakePushSender();
   const config = createLocalConfig({
-    DATABASE_URL: await createTestDatabase(options),
-    UPLOAD_DIRECTORY: await mkdtemp(join(tmpdir(), 'tailwell-uploads-')),
+    DATABASE_URL: options.settings?.DATABASE_URL ?? (await createTestDatabase(options)),
+    UPLOAD_DIRECTORY:
+      options.settings?.UPLOAD_DIRECTORY ?? (await mkdtemp(join(tmpdir(), 'tailwell-uploads-'))),
     RATE_LIMIT_PER_MINUTE: '1000000',
     ...options.settings,
   });
   const app = await createApp({
     config,
-    logger: new ConsoleLogger({ logLevels: ['error'] }),
+    logger: new ConsoleLogger({ logLevels: options.logLevels ?? ['error'] }),
     adapters: [
       { provide: Clock, useValue: clock },
       { provide: Mailer, useValue: mailer },
