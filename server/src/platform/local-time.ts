@@ -10,9 +10,24 @@ dayjs.extend(timezone);
 // The conversion is pure and slow, and slot generation repeats it for the same few opening times.
 const epochMsByLocalTime = new LRUCache<string, number>({ max: 50_000 });
 
+// Constructing a formatter takes 70 times as long as using it. The Swedish date format is YYYY-MM-DD.
+const dateFormattersByTimeZone = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 500,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone }),
+});
+
+export function isIanaTimeZone(name: string): boolean {
+  try {
+    // Intl also accepts offsets such as +03:00, which have no DST rules.
+    return /^[A-Z]/.test(dateFormattersByTimeZone.memo(name).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
+  return dateFormattersByTimeZone.memo(timeZone).format(instant);
 }
 
 /** Returns the time of day (HH:mm) of `instant` in `timeZone`. */

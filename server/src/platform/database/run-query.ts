@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
 const { builtins } = pg.types;
@@ -17,6 +18,7 @@ export interface QueryOptions {
 }
 
 const statementNamesBySql = new Map<string, string>();
+const keysByColumnName = new LRUCache<string, string>({ max: 1000, memoMethod: convertToCamelCase });
 
 export async function runQuery<Row>(
   connection: pg.Pool | pg.PoolClient,
@@ -26,9 +28,15 @@ export async function runQuery<Row>(
 ): Promise<Row[]> {
   const name = isPrepared ? getStatementName(sql) : undefined;
   const result = await connection.query({ name, text: sql, values, rowMode: 'array' });
-  const keys = result.fields.map((field) => convertToCamelCase(field.name));
-  // The caller declares the row type that its SQL selects.
-  return result.rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+  const keys = result.fields.map((field) => keysByColumnName.memo(field.name));
+  // Filling copies of one object is several times faster than calling Object.fromEntries for each row.
+  const emptyRow: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
+  return result.rows.map((columnValues) => {
+    const row = { ...emptyRow };
+    keys.forEach((key, index) => (row[key] = columnValues[index]));
+    // The caller declares the row type that its SQL selects.
+    return row as Row;
+  });
 }
 
 /** A named statement is parsed once per connection, so `sql` must come from a finite set of strings. */

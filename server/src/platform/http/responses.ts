@@ -1,12 +1,12 @@
 import { applyDecorators, HttpCode, HttpStatus, SerializeOptions } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** Documents the response and serializes it with `schema`, which drops every field that it does not list. */
 export function JsonResponse(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
     ApiResponse({ status, standardSchema: schema }),
   );
 }

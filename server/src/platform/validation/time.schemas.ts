@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isIanaTimeZone } from '../local-time.js';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
@@ -30,13 +31,4 @@ export const timeZoneSchema = z
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
   return year >= MIN_YEAR && year <= MAX_YEAR;
-}
-
-function isIanaTimeZone(name: string): boolean {
-  try {
-    // Intl also accepts offsets such as +03:00, which have no DST rules.
-    return /^[A-Z]/.test(new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);
-  } catch {
-    return false;
-  }
 }
