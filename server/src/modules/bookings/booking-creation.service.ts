@@ -37,8 +37,10 @@ export class BookingCreationService {
   /** Repeating a request with its `id` returns the stored booking. */
   createBooking(ownerId: string, request: CreateBookingRequest): Promise<Booking> {
     return this.database.runInTransaction(async (transaction) => {
-      await this.pets.lockOwnedPet(transaction, ownerId, request.petId);
-      const storedBooking = request.id && (await this.repository.findBooking(transaction, request.id));
+      const [, storedBooking] = await Promise.all([
+        this.pets.lockOwnedPet(transaction, ownerId, request.petId),
+        request.id && this.repository.findBooking(transaction, request.id),
+      ]);
       if (!storedBooking) {
         const vet = await this.vets.lockVetProfile(transaction, request.vetId);
         return this.bookSlot(transaction, vet, { ...request, ownerId });
@@ -57,23 +59,29 @@ export class BookingCreationService {
     if (vet.status !== 'verified') {
       throw createNotFoundError('Vet', vet.id);
     }
-    const slot = await this.availability.findOfferedSlot(transaction, vet.id, startsAt);
+    const minEndsAt = addMilliseconds(now, -UNCLOSED_BOOKING_TIMEOUT_MS);
+    const [slot, bookedSlots] = await Promise.all([
+      this.availability.findOfferedSlot(transaction, vet.id, startsAt),
+      this.repository.listBookedSlots(transaction, ownerId, minEndsAt, now),
+    ]);
     if (!slot) {
       throw createSlotTakenError(startsAt);
     }
-    const minEndsAt = addMilliseconds(now, -UNCLOSED_BOOKING_TIMEOUT_MS);
-    const bookedSlots = await this.repository.listBookedSlots(transaction, ownerId, minEndsAt, now);
     assertWithinOwnerLimits(bookedSlots, petId, slot);
 
-    await this.expiry.releaseExpiredSlots(transaction, vet.id, petId);
-    const booking = await this.repository.insertBooking(transaction, {
+    const newBooking = {
       ...request,
       ...slot,
       ...getInitialState(slot, vet.isAutoAcceptEnabled, now),
       id,
       vetId: vet.id,
       timeZone: vet.timeZone,
-    });
+    };
+    let booking = await this.repository.insertBooking(transaction, newBooking);
+    if (!booking) {
+      await this.expiry.releaseExpiredSlots(transaction, vet.id, petId);
+      booking = await this.repository.insertBooking(transaction, newBooking);
+    }
     if (!booking) {
       throw createSlotTakenError(startsAt);
     }

@@ -26,7 +26,7 @@ export class BookingExpiryService {
     });
   }
 
-  /** The overlap constraints count an expired request until its row is updated, so an insert calls this first. */
+  /** The overlap constraints count an expired request until its row is updated, so a refused insert calls this. */
   async releaseExpiredSlots(transaction: Transaction, vetId: string, petId: string): Promise<void> {
     const requests = await this.repository.lockExpiredRequests(transaction, vetId, petId, this.clock.now());
     await this.saveExpiries(transaction, requests);

@@ -28,12 +28,12 @@ export class PetRecordsService {
   }
 
   private async loadRecord(database: Queryable, pet: Pet): Promise<PetRecord> {
-    return {
-      pet,
-      photos: await this.photos.listPhotos(database, pet.id),
-      weights: await this.weights.listWeights(database, pet.id),
-      vaccinations: await this.vaccinations.listVaccinations(database, pet.id),
-      prescriptions: await this.prescriptions.listPrescriptions(database, pet.id),
-    };
+    const [photos, weights, vaccinations, prescriptions] = await Promise.all([
+      this.photos.listPhotos(database, pet.id),
+      this.weights.listWeights(database, pet.id),
+      this.vaccinations.listVaccinations(database, pet.id),
+      this.prescriptions.listPrescriptions(database, pet.id),
+    ]);
+    return { pet, photos, weights, vaccinations, prescriptions };
   }
 }

@@ -48,8 +48,11 @@ export class PetsService {
 
   /** The access check for a write. The lock on the owner's account serializes writes to all of their pets. */
   async lockOwnedPet(transaction: Transaction, ownerId: string, petId: string): Promise<Pet> {
-    await this.accounts.lockAccount(transaction, ownerId);
-    return this.getOwnedPet(transaction, ownerId, petId);
+    const [, pet] = await Promise.all([
+      this.accounts.lockAccount(transaction, ownerId),
+      this.getOwnedPet(transaction, ownerId, petId),
+    ]);
+    return pet;
   }
 
   /** Runs `operation` in a new transaction, after lockOwnedPet. */
