@@ -32,7 +32,9 @@ CREATE TABLE bookings (
   CONSTRAINT bookings_pet_overlap EXCLUDE USING gist (pet_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
     WHERE (status IN ('requested', 'accepted'))
 );
-CREATE UNIQUE INDEX bookings_active_slot ON bookings (vet_id, starts_at) WHERE status IN ('requested', 'accepted');
+-- The included columns let a slot list skip the table, in which a vet's bookings are on different pages.
+CREATE UNIQUE INDEX bookings_active_slot ON bookings (vet_id, starts_at) INCLUDE (ends_at, status, expires_at)
+  WHERE status IN ('requested', 'accepted');
 CREATE INDEX bookings_by_owner ON bookings (owner_id, starts_at, id);
 CREATE INDEX bookings_by_vet ON bookings (vet_id, starts_at, id);
 CREATE INDEX bookings_by_pet ON bookings (pet_id);

@@ -60,6 +60,8 @@ CREATE INDEX questions_by_pet ON questions (pet_id);
 CREATE INDEX questions_by_photo ON questions USING gin (photo_paths);
 CREATE INDEX questions_open ON questions (created_at, id) WHERE status = 'open' AND NOT hidden;
 CREATE INDEX questions_answered ON questions (created_at, id) WHERE answer_count > 0 AND NOT hidden;
+CREATE INDEX questions_answered_by_category ON questions (category, created_at, id)
+  WHERE answer_count > 0 AND NOT hidden;
 -- Every search reads the whole pending list, so its limit (kB) is far below the default.
 CREATE INDEX questions_by_search_term ON questions USING gin (search_vector) WITH (gin_pending_list_limit = 256)
   WHERE answer_count > 0 AND NOT hidden;

@@ -9,10 +9,10 @@ export type PublishedArticle = Article & { publishedAt: Date };
 
 const RECENT_ARTICLE_COUNT = 300;
 
-// $1 to $4 are the result of getPageValues.
+// $1 to $4 are the result of getPageValues. A parameter inside (SELECT ...) lets the planner reuse its plan.
 const PUBLISHED_ARTICLES = `
   SELECT * FROM articles
-  WHERE status = 'published' AND (published_at, id) < (coalesce($3, 'infinity'::timestamptz), $4::uuid)`;
+  WHERE status = 'published' AND (published_at, id) < ((SELECT coalesce($3, 'infinity'::timestamptz)), $4::uuid)`;
 const NEWEST_FIRST = 'ORDER BY published_at DESC, id DESC';
 const MATCHES_SEARCH = 'search_vector @@ (SELECT to_search_query($5))';
 
@@ -20,8 +20,8 @@ const SEARCH_STATEMENTS: SearchStatements = {
   recentRowsSql: selectPage(`
     SELECT * FROM (${PUBLISHED_ARTICLES} ${NEWEST_FIRST} LIMIT ${RECENT_ARTICLE_COUNT}) AS recent
     WHERE ${MATCHES_SEARCH}`),
-  // OFFSET 0 plans the subquery without the outer ORDER BY and LIMIT.
-  allMatchesSql: selectPage(`${PUBLISHED_ARTICLES} AND ${MATCHES_SEARCH} OFFSET 0`),
+  // OFFSET 0 plans the subquery without the outer LIMIT.
+  allMatchesSql: selectPage(`${PUBLISHED_ARTICLES} AND ${MATCHES_SEARCH} ${NEWEST_FIRST} OFFSET 0`),
 };
 
 @Injectable()
@@ -59,7 +59,7 @@ function selectPage(candidatesSql: string): string {
   return `
     WITH page AS (
       SELECT id FROM (${candidatesSql}) AS candidates
-      WHERE ($2::text IS NULL OR category = $2)
+      WHERE ((SELECT $2::text IS NULL) OR category = (SELECT $2))
         AND (SELECT status = 'verified' FROM vet_profiles WHERE account_id = vet_id)
         AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = vet_id)
       ${NEWEST_FIRST} LIMIT ${PAGE_QUERY_LIMIT}

@@ -8,33 +8,24 @@ interface VetCalendarRow extends VetCalendar {
   isVerified: boolean;
 }
 
+const TIME_COLUMNS = "to_char(start_time, 'HH24:MI') AS start, to_char(end_time, 'HH24:MI') AS end";
+
 /** The sorted rules of the enclosing query's vet_profiles row. */
-export const AVAILABILITY_RULES_JSON = `(
-  SELECT coalesce(json_agg(json_build_object(
-    'weekday', weekday, 'start', to_char(start_time, 'HH24:MI'), 'end', to_char(end_time, 'HH24:MI'),
-    'slotMinutes', slot_minutes
-  ) ORDER BY weekday, start_time), '[]')
-  FROM availability_rules WHERE vet_id = vet_profiles.account_id
-)`;
+export const AVAILABILITY_RULES_JSON = selectJsonArray(`
+  SELECT weekday, ${TIME_COLUMNS}, slot_minutes AS "slotMinutes"
+  FROM availability_rules WHERE vet_id = vet_profiles.account_id ORDER BY weekday, start_time`);
 
 // In the next two fragments, $2 is the current time. Today's date differs by at most 2 days between zones.
-const BLOCKED_PERIODS_JSON = `(
-  SELECT coalesce(json_agg(json_build_object(
-    'startDate', start_date, 'start', to_char(start_time, 'HH24:MI'),
-    'endDate', end_date, 'end', to_char(end_time, 'HH24:MI')
-  )), '[]')
-  FROM blocked_periods WHERE vet_id = vet_profiles.account_id AND end_date >= $2::timestamptz::date - 2
-)`;
+const BLOCKED_PERIODS_JSON = selectJsonArray(`
+  SELECT start_date AS "startDate", end_date AS "endDate", ${TIME_COLUMNS}
+  FROM blocked_periods WHERE vet_id = vet_profiles.account_id AND end_date >= $2::timestamptz::date - 2`);
 
 // A booking that has started ends within the minimum lead time, so it overlaps no offered slot.
-const BOOKED_RANGES_JSON = `(
-  SELECT coalesce(json_agg(json_build_object(
-    'startMs', date_part('epoch', starts_at) * 1000, 'endMs', date_part('epoch', ends_at) * 1000
-  )), '[]')
+const BOOKED_RANGES_JSON = selectJsonArray(`
+  SELECT date_part('epoch', starts_at) * 1000 AS "startMs", date_part('epoch', ends_at) * 1000 AS "endMs"
   FROM bookings
   WHERE vet_id = vet_profiles.account_id AND starts_at > $2
-    AND (status = 'accepted' OR (status = 'requested' AND expires_at > $2))
-)`;
+    AND (status = 'accepted' OR (status = 'requested' AND expires_at > $2))`);
 
 const CALENDAR_COLUMNS = `
   account_id AS vet_id, status = 'verified' AS is_verified, time_zone, ${AVAILABILITY_RULES_JSON} AS rules,
@@ -51,15 +42,16 @@ export class AvailabilityRepository {
   }
 
   listCalendars(database: Queryable, vetIds: string[], now: Date): Promise<VetCalendarRow[]> {
-    return database.query(`SELECT ${CALENDAR_COLUMNS} FROM vet_profiles WHERE account_id = ANY($1)`, [
-      vetIds,
-      now,
-    ]);
+    // The subquery hides the array's length. Without it, PostgreSQL plans again for every short array.
+    return database.query(
+      `SELECT ${CALENDAR_COLUMNS} FROM vet_profiles WHERE account_id = ANY(ARRAY(SELECT unnest($1::uuid[])))`,
+      [vetIds, now],
+    );
   }
 
   listRules(database: Queryable, vetId: string): Promise<AvailabilityRule[]> {
     return database.query(
-      `SELECT weekday, to_char(start_time, 'HH24:MI') AS start, to_char(end_time, 'HH24:MI') AS end, slot_minutes
+      `SELECT weekday, ${TIME_COLUMNS}, slot_minutes
        FROM availability_rules WHERE vet_id = $1 ORDER BY weekday, start_time`,
       [vetId],
     );
@@ -74,4 +66,8 @@ export class AvailabilityRepository {
       [vetId, JSON.stringify(rules)],
     );
   }
+}
+
+function selectJsonArray(rowsSql: string): string {
+  return `to_json(ARRAY(SELECT element FROM (${rowsSql}) AS element))`;
 }

@@ -11,8 +11,9 @@ const EXCERPT_LENGTH = 200;
 const RECENT_QUESTION_COUNT = 1500;
 
 // In every statement, $1 to $4 are the result of getListValues.
-const CURSOR = "(coalesce($3, 'infinity'::timestamptz), $4::uuid)";
-const IS_IN_CATEGORY = '($2::text IS NULL OR category = $2)';
+// Each (SELECT ...) hides a value from the planner, which therefore reuses its plan. Planning takes a millisecond.
+const CURSOR = "((SELECT coalesce($3, 'infinity'::timestamptz)), $4::uuid)";
+const IS_IN_CATEGORY = '((SELECT $2::text IS NULL) OR category = (SELECT $2))';
 const NEWEST_FIRST = 'ORDER BY sort_time DESC, id DESC';
 
 const QUESTIONS = `
@@ -35,20 +36,17 @@ const ANSWERED_BY_VIEWER_PAGE = selectPage(`
     )`);
 
 const MATCHES_SEARCH = 'search_vector @@ (SELECT to_search_query($5))';
-const SEARCH_STATEMENTS: SearchStatements = {
-  recentRowsSql: selectPage(`
-    SELECT * FROM (${ANSWERED_QUESTIONS} ${NEWEST_FIRST} LIMIT ${RECENT_QUESTION_COUNT}) AS recent
-    WHERE ${MATCHES_SEARCH}`),
-  // OFFSET 0 plans the subquery without the outer ORDER BY and LIMIT.
-  allMatchesSql: selectPage(`${ANSWERED_QUESTIONS} AND ${MATCHES_SEARCH} OFFSET 0`),
-};
+const SEARCH_STATEMENTS = createSearchStatements(ANSWERED_QUESTIONS);
+// Only a condition without OR can use the index questions_answered_by_category.
+const CATEGORY_SEARCH_STATEMENTS = createSearchStatements(`${ANSWERED_QUESTIONS} AND category = (SELECT $2)`);
 
 @Injectable()
 export class QuestionListsRepository {
   listAnswered(database: Queryable, viewerId: string, query: QuestionSearchQuery): Promise<ListedQuestion[]> {
     const values = getListValues(viewerId, query);
     if (query.search) {
-      return runTextSearch(database, SEARCH_STATEMENTS, [...values, query.search]);
+      const statements = query.category ? CATEGORY_SEARCH_STATEMENTS : SEARCH_STATEMENTS;
+      return runTextSearch(database, statements, [...values, query.search]);
     }
     return database.query(ANSWERED_PAGE, values);
   }
@@ -65,6 +63,16 @@ export class QuestionListsRepository {
   listAnsweredByVet(database: Queryable, vetId: string, query: QuestionQuery): Promise<ListedQuestion[]> {
     return database.query(ANSWERED_BY_VIEWER_PAGE, getListValues(vetId, query));
   }
+}
+
+function createSearchStatements(candidatesSql: string): SearchStatements {
+  return {
+    recentRowsSql: selectPage(`
+      SELECT * FROM (${candidatesSql} ${NEWEST_FIRST} LIMIT ${RECENT_QUESTION_COUNT}) AS recent
+      WHERE ${MATCHES_SEARCH}`),
+    // OFFSET 0 plans the subquery without the outer LIMIT.
+    allMatchesSql: selectPage(`${candidatesSql} AND ${MATCHES_SEARCH} ${NEWEST_FIRST} OFFSET 0`),
+  };
 }
 
 /** Selects the summaries of the first page of `candidatesSql`, without posts of accounts that the viewer blocked. */

@@ -8,13 +8,17 @@ import type { CreateReportRequest, Report, ReportedPost } from './reports.schema
 
 type ReportedPostRow = Omit<ReportedPost, 'post'> & { post: PostRow };
 
-// One row for each reported post that the moderator $1 may decide. The HAVING subquery gives NULL for a deleted
+// One row for each reported post that the moderator $1 may decide. The WHERE subquery gives NULL for a deleted
 // or unpublished post, whose reports therefore wait until it is published again.
+// OFFSET 0 keeps that subquery after the sort, so a page reads only its own posts.
 const REPORT_QUEUE = `(
-  SELECT target_type, target_id, count(*) AS report_count, min(created_at) AS first_reported_at
-  FROM reports WHERE NOT resolved
-  GROUP BY target_type, target_id
-  HAVING (
+  SELECT * FROM (
+    SELECT target_type, target_id, count(*) AS report_count, min(created_at) AS first_reported_at
+    FROM reports WHERE NOT resolved
+    GROUP BY target_type, target_id
+    ORDER BY first_reported_at, target_id OFFSET 0
+  ) AS targets
+  WHERE (
     SELECT NOT hidden AND NOT involved_account_ids @> ARRAY[$1::uuid]
     FROM ${POSTS} WHERE posts.type = target_type AND posts.id = target_id
   )
