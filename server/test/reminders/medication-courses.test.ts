@@ -92,6 +92,28 @@ describe('the schedule', () => {
     ]);
   });
 
+  it('does not repeat a given dose whose time is changed to later that day', async () => {
+    const course = await createCourse(FIRST_DOSE_AT);
+    await course.recordDose(FIRST_DOSE_AT, 'given');
+
+    await course.updateFields({ doseTimes: ['09:00', '21:00'] });
+
+    expect((await course.listDoses()).slice(0, 3)).toEqual([
+      { dueAt: FIRST_DOSE_AT, status: 'given' },
+      { dueAt: '2027-04-05T19:00:00.000Z', status: 'upcoming' },
+      { dueAt: '2027-04-06T07:00:00.000Z', status: 'upcoming' },
+    ]);
+  });
+
+  it('keeps the log when every dose time is removed', async () => {
+    const course = await createCourse(FIRST_DOSE_AT);
+    await course.recordDose(FIRST_DOSE_AT, 'given');
+
+    await course.updateFields({ doseTimes: [] });
+
+    expect(await course.listDoses()).toEqual([{ dueAt: FIRST_DOSE_AT, status: 'given' }]);
+  });
+
   it('does not repeat a given dose after a change of time zone', async () => {
     const course = await createCourse(FIRST_DOSE_AT);
     await course.recordDose(FIRST_DOSE_AT, 'given');
@@ -165,6 +187,16 @@ describe('notifications', () => {
     await course.updateFields({ dose: '2 ml' });
 
     await runJobsAt(server, SECOND_DOSE_AT);
+
+    expect(server.pushSender.messages).toEqual([]);
+  });
+
+  it('does not push a given dose again at its changed time', async () => {
+    const course = await createCourse(FIRST_DOSE_AT);
+    await course.recordDose(FIRST_DOSE_AT, 'given');
+    await course.updateFields({ doseTimes: ['09:00', '20:00'] });
+
+    await runJobsAt(server, '2027-04-05T07:00:00Z');
 
     expect(server.pushSender.messages).toEqual([]);
   });

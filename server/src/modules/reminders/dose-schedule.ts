@@ -34,6 +34,19 @@ export function listCourseDoses(
     .toSorted((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
 }
 
+/**
+ * Returns the `doseTimes` that take the place of one day's recorded doses at other times. Scheduling them on
+ * that day too would add a dose: one given at 08:00 would be due again after the time is changed to 09:00.
+ */
+export function listReplacementTimes(doseTimes: string[], storedDoses: CourseDose[]): string[] {
+  const replacedDoses = storedDoses.filter(
+    (dose) => dose.outcome !== null && !doseTimes.includes(dose.timeOfDay),
+  );
+  return doseTimes
+    .filter((timeOfDay) => !storedDoses.some((dose) => dose.timeOfDay === timeOfDay))
+    .slice(0, replacedDoses.length);
+}
+
 export function getDoseStatus({ dueAt, outcome }: CourseDose, now: Date): Dose['status'] {
   if (outcome !== null) {
     return outcome;

@@ -9,10 +9,11 @@ interface DoseFilter {
   lastDate: string;
 }
 
+// A prescription whose dose times were removed keeps its log.
 const SELECT_COURSES = `
   SELECT prescriptions.id AS prescription_id, pet_id, pets.name AS pet_name, drug, dose, start_on, end_on
   FROM prescriptions JOIN pets ON pets.id = pet_id
-  WHERE dose_times <> '{}'`;
+  WHERE (dose_times <> '{}' OR EXISTS (SELECT FROM doses WHERE prescription_id = prescriptions.id))`;
 
 @Injectable()
 export class DosesRepository {
@@ -54,14 +55,6 @@ export class DosesRepository {
         filters.map((filter) => filter.lastDate),
       ],
     );
-  }
-
-  async listRecordedDueTimes(database: Queryable, prescriptionId: string, after: Date): Promise<Date[]> {
-    const rows = await database.query<{ dueAt: Date }>(
-      'SELECT due_at FROM doses WHERE prescription_id = $1 AND due_at > $2 AND outcome IS NOT NULL',
-      [prescriptionId, after],
-    );
-    return rows.map((row) => row.dueAt);
   }
 
   async upsertDose(transaction: Transaction, prescriptionId: string, dose: CourseDose): Promise<void> {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { addMilliseconds, Clock } from '../../platform/clock.js';
 import type { Transaction } from '../../platform/database/database.js';
-import { convertToInstant, getLocalDate } from '../../platform/local-time.js';
+import { addDays, convertToInstant, getLocalDate } from '../../platform/local-time.js';
 import type { Account } from '../accounts/accounts.schemas.js';
-import { listCourseDoses } from './dose-schedule.js';
+import { listCourseDoses, listReplacementTimes } from './dose-schedule.js';
 import { DosesRepository } from './doses.repository.js';
 import type { Course } from './doses.schemas.js';
 import { findNextOccurrence, type Recurrence } from './recurrence.js';
@@ -32,13 +32,23 @@ export class MedicationCoursesService {
     const now = this.clock.now();
     const [previousReminder] = await this.endSchedule(transaction, id, now);
     const timeZone = previousReminder?.timeZone ?? owner.timeZone;
+    const today = getLocalDate(now, timeZone);
     // A new course includes today's earlier doses, and no earlier day's. A changed one applies from now.
-    const startsAfter = previousReminder ? now : getEndOfYesterday(now, timeZone);
-    const recordedDueTimes = await this.dosesRepository.listRecordedDueTimes(transaction, id, now);
+    const startsAfter = previousReminder ? now : getEndOfDay(addDays(today, -1), timeZone);
+    const endOfToday = getEndOfDay(today, timeZone);
+    const todaysDoses = await this.dosesRepository.listStoredDoses(transaction, [
+      { prescriptionId: id, firstDate: today, lastDate: today },
+    ]);
+    const replacementTimes = listReplacementTimes(doseTimes, todaysDoses);
+    const recordedTimes = todaysDoses
+      .filter(({ outcome }) => outcome !== null)
+      .map(({ timeOfDay }) => timeOfDay);
 
     for (const timeOfDay of doseTimes) {
       const recurrence: Recurrence = { startOn, endOn, timeOfDay, timeZone, repeat: 'daily' };
-      const firstDueAt = findNextOccurrence(recurrence, startsAfter);
+      const startsTomorrow = replacementTimes.includes(timeOfDay);
+      const isRecordedToday = startsTomorrow || recordedTimes.includes(timeOfDay);
+      const firstDueAt = findNextOccurrence(recurrence, startsTomorrow ? endOfToday : startsAfter);
       if (firstDueAt) {
         await this.remindersRepository.insertReminder(transaction, {
           ...recurrence,
@@ -50,7 +60,7 @@ export class MedicationCoursesService {
           startOn: getLocalDate(firstDueAt, timeZone),
           status: 'active',
           occurrenceAt: firstDueAt,
-          nextSendAt: findNextUnrecordedDose(recurrence, now, recordedDueTimes),
+          nextSendAt: findNextOccurrence(recurrence, isRecordedToday ? endOfToday : now),
           lastSentAt: null,
         });
       }
@@ -75,12 +85,6 @@ export class MedicationCoursesService {
   }
 }
 
-function getEndOfYesterday(now: Date, timeZone: string): Date {
-  return addMilliseconds(convertToInstant(getLocalDate(now, timeZone), '00:00', timeZone), -1);
-}
-
-function findNextUnrecordedDose(recurrence: Recurrence, now: Date, recordedDueTimes: Date[]): Date | null {
-  const dueAt = findNextOccurrence(recurrence, now);
-  const recordedDueAt = recordedDueTimes.find((time) => time.getTime() === dueAt?.getTime());
-  return recordedDueAt ? findNextOccurrence(recurrence, recordedDueAt) : dueAt;
+function getEndOfDay(date: string, timeZone: string): Date {
+  return addMilliseconds(convertToInstant(addDays(date, 1), '00:00', timeZone), -1);
 }
