@@ -85,16 +85,42 @@ describe("a vaccination's reminder", () => {
     ]);
   });
 
-  it('follows an edit of nextDueOn', async () => {
+  it.each([
+    [{ nextDueOn: '2027-05-01' }, { dueAt: '2027-05-01T07:00:00.000Z' }],
+    [{ name: 'DHP' }, { title: 'DHP booster' }],
+    [{ reminderRepeat: 'none' }, { repeat: 'none' }],
+  ])('follows the edit %j', async (changes, expectedFields) => {
     const owner = await createOwnerWithPet(server);
     const { id } = await addTestVaccination(owner, owner.pet.id, REMINDER_FIELDS);
 
-    await owner.put(`/pets/${owner.pet.id}/vaccinations/${id}`, {
-      ...REMINDER_FIELDS,
-      nextDueOn: '2027-05-01',
-    });
+    await owner.put(`/pets/${owner.pet.id}/vaccinations/${id}`, { ...REMINDER_FIELDS, ...changes });
 
-    expect(await listReminders(owner)).toMatchObject([{ dueAt: '2027-05-01T07:00:00.000Z' }]);
+    expect(await listReminders(owner)).toMatchObject([expectedFields]);
+  });
+
+  it.each([{ dueAt: '2027-04-05T16:00:00.000Z' }, { title: 'Call the clinic' }])(
+    "keeps the owner's own %j when the batch number is edited",
+    async (changes) => {
+      const owner = await createOwnerWithPet(server);
+      const { id } = await addTestVaccination(owner, owner.pet.id, REMINDER_FIELDS);
+      const [reminder] = await listReminders(owner);
+      await owner.patch(`/reminders/${reminder.id}`, changes);
+
+      await owner.put(`/pets/${owner.pet.id}/vaccinations/${id}`, { ...REMINDER_FIELDS, batchNo: 'A214' });
+
+      expect(await listReminders(owner)).toMatchObject([changes]);
+    },
+  );
+
+  it('is restored when the later dose is deleted', async () => {
+    const owner = await createOwnerWithPet(server);
+    await addTestVaccination(owner, owner.pet.id, REMINDER_FIELDS);
+    const expectedReminders = await listReminders(owner);
+    const laterDose = await addTestVaccination(owner, owner.pet.id, { givenOn: '2027-04-05' });
+
+    await owner.delete(`/pets/${owner.pet.id}/vaccinations/${laterDose.id}`);
+
+    expect(await listReminders(owner)).toEqual(expectedReminders);
   });
 
   it('is removed with the vaccination', async () => {

@@ -55,35 +55,44 @@ export class VaccinationsService {
   updateVaccination(owner: Account, vaccination: VaccinationWrite): Promise<Vaccination> {
     return this.pets.runWithOwnedPet(owner.id, vaccination.petId, async (transaction) => {
       assertVaccinationDates(vaccination, getLocalDate(this.clock.now(), owner.timeZone));
+      const vaccinations = await this.repository.listVaccinations(transaction, vaccination.petId);
+      const previousVaccination = getVaccinationById(vaccinations, vaccination.id);
       await this.repository.updateVaccination(transaction, vaccination);
-      return this.updateReminders(transaction, owner, vaccination);
+      return this.updateReminders(transaction, owner, vaccination, previousVaccination);
     });
   }
 
   /** A foreign key deletes the reminder. Deleting an absent vaccination succeeds, so a retry is safe. */
   deleteVaccination(ownerId: string, petId: string, vaccinationId: string): Promise<void> {
-    return this.pets.runWithOwnedPet(ownerId, petId, (transaction) =>
-      this.repository.deleteVaccination(transaction, petId, vaccinationId),
-    );
+    return this.pets.runWithOwnedPet(ownerId, petId, async (transaction) => {
+      await this.repository.deleteVaccination(transaction, petId, vaccinationId);
+      const vaccinations = await this.repository.listVaccinations(transaction, petId);
+      await this.reminders.updateStatuses(transaction, vaccinations);
+    });
   }
 
-  /** Sets the written vaccination's reminder, cancels those of superseded doses, and returns the vaccination. */
+  /** Sets the written vaccination's reminder, updates those of the pet's other doses, and returns the vaccination. */
   private async updateReminders(
     transaction: Transaction,
     owner: Account,
     write: VaccinationWrite,
+    previousVaccination?: Vaccination,
   ): Promise<Vaccination> {
     const vaccinations = await this.repository.listVaccinations(transaction, write.petId);
-    const vaccination = vaccinations.find(({ id }) => id === write.id);
-    if (!vaccination) {
-      throw createNotFoundError('Vaccination', write.id);
-    }
-    const canHaveReminder = vaccination.nextDueOn !== null && !vaccination.isSuperseded;
+    const storedVaccination = getVaccinationById(vaccinations, write.id);
+    const canHaveReminder = storedVaccination.nextDueOn !== null && !storedVaccination.isSuperseded;
     const reminderRepeat = canHaveReminder ? (write.reminderRepeat ?? null) : null;
-    await this.reminders.setReminder(transaction, owner, vaccination, reminderRepeat);
-
-    const supersededIds = vaccinations.filter(({ isSuperseded }) => isSuperseded).map(({ id }) => id);
-    await this.reminders.cancelReminders(transaction, supersededIds);
-    return { ...vaccination, reminderRepeat };
+    const vaccination = { ...storedVaccination, reminderRepeat };
+    await this.reminders.setReminder(transaction, owner, vaccination, previousVaccination);
+    await this.reminders.updateStatuses(transaction, vaccinations);
+    return vaccination;
   }
+}
+
+function getVaccinationById(vaccinations: Vaccination[], vaccinationId: string): Vaccination {
+  const vaccination = vaccinations.find(({ id }) => id === vaccinationId);
+  if (!vaccination) {
+    throw createNotFoundError('Vaccination', vaccinationId);
+  }
+  return vaccination;
 }

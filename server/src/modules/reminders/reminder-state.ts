@@ -55,6 +55,11 @@ export function reopenOccurrence(state: ReminderState, occurrenceAt: Date): Stat
   return isLastCompleted && state.status !== 'cancelled' ? moveToOccurrence(state, latest) : {};
 }
 
+/** Makes a cancelled reminder active again, without sending a sent occurrence a second time. */
+export function restoreState(state: ReminderState): StateChanges {
+  return moveToOccurrence(state, state.occurrenceAt);
+}
+
 /** Keeps each occurrence's local date and time. */
 export function changeTimeZone(state: ReminderState, timeZone: string): StateChanges {
   const convertOccurrence = (occurrenceAt: Date): Date =>

@@ -89,6 +89,14 @@ export class RemindersRepository {
     return reminder;
   }
 
+  lockCancelledReminders(transaction: Transaction, vaccinationIds: string[]): Promise<StoredReminder[]> {
+    return transaction.query(
+      `SELECT ${REMINDER_COLUMNS} FROM reminders
+       WHERE source_vaccination_id = ANY($1) AND status = 'cancelled' FOR NO KEY UPDATE`,
+      [vaccinationIds],
+    );
+  }
+
   lockUnsentReminders(transaction: Transaction, ownerId: string): Promise<StoredReminder[]> {
     return transaction.query(
       `SELECT ${REMINDER_COLUMNS} FROM reminders WHERE owner_id = $1 AND next_send_at IS NOT NULL FOR NO KEY UPDATE`,

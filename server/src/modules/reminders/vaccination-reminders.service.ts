@@ -4,7 +4,7 @@ import type { Transaction } from '../../platform/database/database.js';
 import { convertToInstant } from '../../platform/local-time.js';
 import type { Account } from '../accounts/accounts.schemas.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-import { createInitialState } from './reminder-state.js';
+import { changeRepeat, createInitialState, restoreState } from './reminder-state.js';
 import { RemindersRepository } from './reminders.repository.js';
 import type { ReminderRepeat } from './reminders.schemas.js';
 import { RemindersService } from './reminders.service.js';
@@ -16,6 +16,8 @@ interface SourceVaccination {
   petId: string;
   name: string;
   nextDueOn: string | null;
+  isSuperseded: boolean;
+  reminderRepeat: ReminderRepeat | null;
 }
 
 @Injectable()
@@ -26,48 +28,56 @@ export class VaccinationRemindersService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  /** Creates or updates the vaccination's reminder, or deletes it when `repeat` or `nextDueOn` is null. */
+  /**
+   * Creates or updates the vaccination's reminder, or deletes it when `reminderRepeat` or `nextDueOn` is null.
+   * The owner may have renamed or moved the reminder, so an update applies only the differences from
+   * `previousVaccination`.
+   */
   async setReminder(
     transaction: Transaction,
     owner: Pick<Account, 'id' | 'timeZone'>,
-    vaccination: SourceVaccination,
-    repeat: ReminderRepeat | null,
+    { id, petId, name, nextDueOn, reminderRepeat: repeat }: SourceVaccination,
+    previousVaccination?: SourceVaccination,
   ): Promise<void> {
-    const reminder = await this.repository.lockVaccinationReminder(transaction, vaccination.id);
-    if (repeat === null || vaccination.nextDueOn === null) {
+    const reminder = await this.repository.lockVaccinationReminder(transaction, id);
+    if (repeat === null || nextDueOn === null) {
       if (reminder) {
         await this.repository.deleteReminders(transaction, [reminder.id]);
       }
       return;
     }
 
-    const title = composeTitle(vaccination.name);
-    const dueAt = convertToInstant(vaccination.nextDueOn, REMINDER_TIME, owner.timeZone);
-    const state = createInitialState(dueAt, repeat, owner.timeZone);
+    const title = composeTitle(name);
+    const dueAt = convertToInstant(nextDueOn, REMINDER_TIME, owner.timeZone);
+    const initialState = createInitialState(dueAt, repeat, owner.timeZone);
     if (reminder) {
-      const hasSameSchedule =
-        reminder.status !== 'cancelled' && reminder.startOn === state.startOn && reminder.repeat === repeat;
-      await this.reminders.saveChanges(
-        transaction,
-        reminder,
-        hasSameSchedule ? { title } : { ...state, title },
-      );
+      await this.reminders.saveChanges(transaction, reminder, {
+        ...(name !== previousVaccination?.name && { title }),
+        ...(repeat !== reminder.repeat && changeRepeat(reminder, repeat)),
+        ...(nextDueOn !== previousVaccination?.nextDueOn && initialState),
+      });
     } else {
       await this.repository.insertReminder(transaction, {
-        ...state,
+        ...initialState,
         id: randomUUID(),
         ownerId: owner.id,
-        petId: vaccination.petId,
-        sourceVaccinationId: vaccination.id,
+        petId,
+        sourceVaccinationId: id,
         title,
       });
     }
   }
 
-  /** For vaccinations that a newer dose has superseded. */
-  async cancelReminders(transaction: Transaction, vaccinationIds: string[]): Promise<void> {
-    const reminderIds = await this.repository.cancelVaccinationReminders(transaction, vaccinationIds);
-    await this.notifications.deleteNotifications(transaction, reminderIds);
+  /** Cancels the reminders of superseded vaccinations, and restores those of vaccinations that no longer are. */
+  async updateStatuses(transaction: Transaction, vaccinations: SourceVaccination[]): Promise<void> {
+    const supersededIds = vaccinations.filter(({ isSuperseded }) => isSuperseded).map(({ id }) => id);
+    const cancelledIds = await this.repository.cancelVaccinationReminders(transaction, supersededIds);
+    await this.notifications.deleteNotifications(transaction, cancelledIds);
+
+    const currentIds = vaccinations.filter(({ isSuperseded }) => !isSuperseded).map(({ id }) => id);
+    for (const reminder of await this.repository.lockCancelledReminders(transaction, currentIds)) {
+      await this.reminders.saveChanges(transaction, reminder, restoreState(reminder));
+    }
   }
 }
 
