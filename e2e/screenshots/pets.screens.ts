@@ -28,6 +28,12 @@ captureScreen('pet-long-names', {
   url: `/pets/${getDemoId('bartholomew')}`,
   states: ['full'],
 });
+captureScreen('pet-vaccinations', {
+  actor: 'owner',
+  url: BISCUIT_URL,
+  states: ['small'],
+  prepare: (page) => page.getByRole('button', { name: /^Book Leptospirosis/ }).scrollIntoViewIfNeeded(),
+});
 captureState('pet-delete', { actor: 'owner', url: MISO_URL, prepare: openDeleteSheet });
 captureState('pet-delete-refused', {
   actor: 'owner',
@@ -79,10 +85,9 @@ captureState('vaccination', {
   url: BISCUIT_URL,
   prepare: (page) => pressButton(page, /^Leptospirosis Due/),
 });
-captureState('vaccination-book', {
+captureScreen('vaccination-book', {
   actor: 'owner',
-  url: BISCUIT_URL,
-  prepare: (page) => pressButton(page, 'Book Leptospirosis'),
+  url: `${BISCUIT_URL}/book/${getDemoId('biscuit-leptospirosis')}`,
 });
 captureScreen('vaccination-form', {
   actor: 'owner',

@@ -1,3 +1,4 @@
+import { goOffline } from '../support';
 import { captureScreen, captureState, getDemoId } from './support';
 
 const REMINDER_URL = `/reminders/${getDemoId('miso-rabies-reminder')}`;
@@ -37,4 +38,15 @@ captureState('dose-sheet', {
   actor: 'owner',
   url: DOSE_LOG_URL,
   prepare: (page) => page.getByRole('button', { name: 'Yesterday, 20:00 Given' }).click(),
+});
+captureState('todays-doses-outdated', {
+  actor: 'owner',
+  url: '/',
+  prepare: async (page, { server }) => {
+    await page.getByRole('heading', { name: "Today's doses" }).waitFor();
+    await goOffline(page);
+    await server.advanceClock({ days: 1 });
+    await page.clock.fastForward('05:00');
+    await page.getByRole('button', { name: /Open the dose log/ }).waitFor();
+  },
 });

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NewReminderScreen } from '@/features/reminders/new-reminder-screen';
+import { NewReminderScreen } from '@/features/reminders/form/new-reminder-screen';
 
 export default function NewReminderRoute(): ReactElement {
   const { petId } = useLocalSearchParams<{ petId?: string }>();

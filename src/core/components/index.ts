@@ -1,3 +1,4 @@
+export { DeleteSheet } from './delete-sheet';
 export { OfflineBanner } from './offline-banner';
 export { PagedListScreen } from './paged-list-screen';
 export { QueryView } from './query-view';

@@ -1,6 +1,12 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { readData, type Schemas } from '@/core/api';
+import { type ApiClient, readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
 
 import { invalidateKeys } from './query-client';
@@ -26,13 +32,14 @@ export function useTodaysDoses(): UseQueryResult<DoseLog[]> {
 }
 
 export function useDoseLog(prescriptionId: string): UseQueryResult<DoseLog> {
+  return useQuery({ ...createDoseLogQuery(useApi(), prescriptionId), refetchInterval: REFETCH_INTERVAL_MS });
+}
+
+/** Keeps the logs in the persisted cache, so that they are readable offline without having been opened. */
+export function useDoseLogPrefetch(prescriptionIds: string[]): void {
   const api = useApi();
-  return useQuery({
-    queryKey: [...queryKeys.doses, 'log', prescriptionId],
-    meta: { isPersisted: true },
-    queryFn: () =>
-      readData(api.GET('/prescriptions/{id}/doses', { params: { path: { id: prescriptionId } } })),
-    refetchInterval: REFETCH_INTERVAL_MS,
+  useQueries({
+    queries: prescriptionIds.map((id) => ({ ...createDoseLogQuery(api, id), notifyOnChangeProps: [] })),
   });
 }
 
@@ -49,4 +56,12 @@ export function useRecordDose(): ApiMutation<
     // The mutation stays pending until the doses show the new outcome.
     onSuccess: () => invalidateKeys(queryClient, [queryKeys.doses]),
   });
+}
+
+function createDoseLogQuery(api: ApiClient, id: string): UseQueryOptions<DoseLog> {
+  return {
+    queryKey: [...queryKeys.doses, 'log', id],
+    queryFn: () => readData(api.GET('/prescriptions/{id}/doses', { params: { path: { id } } })),
+    meta: { isPersisted: true },
+  };
 }

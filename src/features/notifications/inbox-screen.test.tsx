@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildNotification } from '@dev/in-memory-api/routes/notifications';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import {
+  buildOwnerAccount,
+  buildVetAccount,
+  createInMemoryApi,
+  flushRequests,
+  renderApp,
+} from '@dev/testing';
 
 import { NotificationBell } from './notification-bell';
 
@@ -37,6 +43,18 @@ it.each([
   const { notification } = await renderWithUnreadNotification(url);
 
   expect(notification.isRead).toBe(isRead);
+});
+
+it('marks a verification notification read when the vet views their profile', async () => {
+  const api = createInMemoryApi();
+  const account = buildVetAccount();
+  const notification = buildNotification({ kind: 'vet_verified', subjectId: account.id });
+  api.notifications.inbox.push(notification);
+
+  await renderApp({ url: '/profile', api, account });
+  await flushRequests();
+
+  expect(notification.isRead).toBe(true);
 });
 
 it('marks the bell when a notification arrives', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '@/core/api';
 import { type Pet, useDeletePet } from '@/core/queries/pets';
-import { DeleteSheet } from '@/features/pets/forms/delete-sheet';
+import { DeleteSheet } from '@/core/components';
 import { AppText, goBack, Sheet } from '@/ui';
 
 import { SheetLink } from './sheet-link';

@@ -40,6 +40,21 @@ describe('adding a photo', () => {
     });
   });
 
+  it('reports an upload that fails after the screen was left', async () => {
+    const { device, user } = await renderPetRoute('');
+    const failUpload = jest.fn();
+    device.photos.uploadPhoto.mockReturnValue(
+      new Promise((_resolve, reject) => failUpload.mockImplementation(reject)),
+    );
+    await addPhoto(user);
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    failUpload(new Error('The connection was lost'));
+    await flushRequests();
+
+    expect(screen.getByText('Not all of your photos were added.')).toBeOnTheScreen();
+  });
+
   it('stores one photo when a failed upload is retried', async () => {
     const { api, user } = await renderPetRoute('');
     api.setCondition('lostResponse');

@@ -2,14 +2,13 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactElement, useState } from 'react';
 
-import { useErrorToast } from '@/core/components';
+import { DeleteSheet, useErrorToast } from '@/core/components';
 import {
   MAX_PET_PHOTO_COUNT,
   type PetPhoto,
   useDeletePetPhoto,
   useSetCoverPhoto,
 } from '@/core/queries/pet-photos';
-import { DeleteSheet } from '@/features/pets/forms/delete-sheet';
 import { AddPhotoTile } from '@/features/photos/add-photo-tile';
 import { PhotoPermissionBanner } from '@/features/photos/photo-permission';
 import { PhotoTile } from '@/features/photos/photo-tile';

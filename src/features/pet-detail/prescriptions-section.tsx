@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { type Prescription, useDeletePrescription } from '@/core/queries/prescriptions';
 import type { CalendarDate } from '@/core/time';
-import { DeleteSheet } from '@/features/pets/forms/delete-sheet';
+import { DeleteSheet } from '@/core/components';
 import { PrescriptionList } from '@/features/pets/prescriptions/prescription-list';
 
 import { EditDeleteButtons } from './edit-delete-buttons';

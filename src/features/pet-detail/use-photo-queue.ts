@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { useCreatePetPhoto } from '@/core/queries/pet-photos';
@@ -24,6 +25,7 @@ export interface PhotoQueue {
 /** Adds picked photos to the pet's gallery in order. After a failure the remaining photos stay queued. */
 export function usePhotoQueue(petId: string): PhotoQueue {
   const { showToast } = useToast();
+  const navigation = useNavigation();
   const createPhoto = useCreatePetPhoto(petId);
   const [queuedPhotos, setQueuedPhotos] = useState<QueuedPhoto[]>([]);
 
@@ -36,13 +38,21 @@ export function usePhotoQueue(petId: string): PhotoQueue {
     showToast({ message: photos.length === 1 ? 'Photo added' : `${photos.length} photos added` });
   });
 
+  // An upload outlives the screen, whose footer would otherwise show the failure.
+  function uploadPhotos(photos: QueuedPhoto[]): void {
+    upload.mutateAsync(photos).catch(() => {
+      if (!navigation.isFocused())
+        showToast({ tone: 'error', message: 'Not all of your photos were added.' });
+    });
+  }
+
   const currentUri = queuedPhotos[0]?.uri ?? '';
   return {
     queuedCount: queuedPhotos.length,
     uploadFraction: upload.uploadProgress[currentUri] ?? 1,
     upload,
-    addPhotos: (uris) => upload.mutate(uris.map((uri) => ({ id: randomUUID(), uri }))),
-    retryUploads: () => upload.mutate(queuedPhotos),
+    addPhotos: (uris) => uploadPhotos(uris.map((uri) => ({ id: randomUUID(), uri }))),
+    retryUploads: () => uploadPhotos(queuedPhotos),
     discardPhotos: () => setQueuedPhotos([]),
   };
 }

@@ -1,12 +1,12 @@
+import { router } from 'expo-router';
 import { SyringeIcon } from 'phosphor-react-native/src/icons/Syringe';
 import { type ReactElement, useState } from 'react';
 
 import { useDeleteVaccination, type Vaccination } from '@/core/queries/vaccinations';
 import { type CalendarDate, formatDate } from '@/core/time';
-import { DeleteSheet } from '@/features/pets/forms/delete-sheet';
+import { DeleteSheet } from '@/core/components';
 import { VaccinationList } from '@/features/pets/vaccinations/vaccination-list';
 
-import { BookVaccinationSheet } from './book-vaccination-sheet';
 import { EditDeleteButtons } from './edit-delete-buttons';
 import { RecordSection } from './record-section';
 import { SheetLink } from './sheet-link';
@@ -18,7 +18,6 @@ interface VaccinationsSectionProps {
 }
 
 export function VaccinationsSection({ petId, vaccinations, today }: VaccinationsSectionProps): ReactElement {
-  const [vaccinationToBook, setVaccinationToBook] = useState<Vaccination | null>(null);
   const [vaccinationToDelete, setVaccinationToDelete] = useState<Vaccination | null>(null);
   const addPath = `/pets/${petId}/vaccinations/new`;
 
@@ -38,7 +37,7 @@ export function VaccinationsSection({ petId, vaccinations, today }: Vaccinations
         <VaccinationList
           vaccinations={vaccinations}
           today={today}
-          onBook={setVaccinationToBook}
+          onBook={({ id }) => router.navigate(`/pets/${petId}/book/${id}`)}
           renderActions={(vaccination, closeSheet) => (
             <>
               {!vaccination.isSuperseded && (
@@ -57,9 +56,6 @@ export function VaccinationsSection({ petId, vaccinations, today }: Vaccinations
           )}
         />
       </RecordSection>
-      {vaccinationToBook && (
-        <BookVaccinationSheet vaccination={vaccinationToBook} onClose={() => setVaccinationToBook(null)} />
-      )}
       {vaccinationToDelete && (
         <DeleteVaccinationSheet
           vaccination={vaccinationToDelete}

@@ -6,12 +6,12 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactElement } from 'react';
 
 import { OfflineBanner } from '@/core/components';
-import { joinDetails, specialtyLabels } from '@/core/format';
 import { useAccountQuery } from '@/core/queries/account';
 import { queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { useVetProfile } from '@/core/queries/vet-profile';
 import { useAccount } from '@/core/session';
+import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
 import { VetAvatar } from '@/features/photos/vet-avatar';
 import { ReviewsSection } from '@/features/reviews/reviews-section';
 import { AutoAcceptRow } from '@/features/vet-account/auto-accept-row';
@@ -23,7 +23,9 @@ import { AccountRows } from './account-rows';
 export function VetProfileScreen(): ReactElement {
   const { id, vetStatus } = useAccount();
   const accountQuery = useAccountQuery();
+  const reviewCount = useVetProfile().data?.ratingCount ?? 0;
   const refreshSections = useRefresh(queryKeys.account, queryKeys.vetProfile, queryKeys.reviews);
+  useMarkSubjectRead(id);
 
   return (
     <Screen
@@ -34,7 +36,7 @@ export function VetProfileScreen(): ReactElement {
     >
       <VetStatusCard />
       <PracticeSection />
-      {vetStatus === 'verified' && <ReviewsSection vetId={id} />}
+      {(vetStatus === 'verified' || reviewCount > 0) && <ReviewsSection vetId={id} />}
       <AccountRows />
     </Screen>
   );
@@ -46,7 +48,7 @@ function VetHeader(): ReactElement {
   return (
     <TabHeader
       title={name}
-      subtitle={profile && joinDetails(specialtyLabels[profile.specialty], profile.clinicName)}
+      subtitle={profile?.clinicName}
       leading={<VetAvatar vet={{ name, photoPath: profile?.photoPath ?? null }} size="xl" />}
       actions={
         <IconButton

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/ui';
 
 export function openNewReminder(petId?: string): void {
-  router.push({ pathname: '/reminders/new', params: { petId } });
+  router.navigate({ pathname: '/reminders/new', params: { petId } });
 }
 
 /** The empty state of a section of reminders. */
@@ -14,7 +14,7 @@ export function AddReminderRow({ petId }: { petId?: string }): ReactElement {
     <ListRow
       icon={BellIcon}
       iconTone="neutral"
-      title="No reminders yet"
+      title="No reminders set"
       subtitle="Add one for worming or grooming"
       onPress={() => openNewReminder(petId)}
     />

@@ -1,38 +1,32 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/core/api';
+import { DeleteSheet } from '@/core/components';
 import { type Reminder, useDeleteReminder } from '@/core/queries/reminders';
-import { Button, ConfirmSheet, goBack, useSheetState, useToast } from '@/ui';
+import { Button, goBack, useSheetState } from '@/ui';
 
 export function DeleteReminderButton({ reminder }: { reminder: Reminder }): ReactElement {
-  const deletion = useDeleteReminder(reminder.id);
-  const confirmation = useSheetState();
-  const { showToast } = useToast();
+  const deleteReminder = useDeleteReminder(reminder.id);
+  const sheet = useSheetState();
 
-  function deleteReminder(): void {
-    deletion.mutate(undefined, {
-      onSuccess: () => {
-        confirmation.close();
-        showToast({ message: 'Reminder deleted' });
-        goBack('/reminders');
-      },
-    });
+  function openSheet(): void {
+    deleteReminder.reset();
+    sheet.open();
   }
 
   return (
     <>
-      <Button label="Delete reminder" variant="dangerText" onPress={confirmation.open} />
-      <ConfirmSheet
-        {...confirmation.props}
-        title="Delete this reminder?"
-        message={`You won't be reminded about “${reminder.title}” again.`}
-        confirmLabel="Delete"
-        cancelLabel="Keep reminder"
-        isDestructive
-        isLoading={deletion.isPending}
-        errorMessage={deletion.error && getErrorMessage(deletion.error)}
-        onConfirm={deleteReminder}
-      />
+      <Button label="Delete reminder" variant="dangerText" onPress={openSheet} />
+      {sheet.props.isOpen && (
+        <DeleteSheet
+          title="Delete this reminder?"
+          message={`You won't be reminded about “${reminder.title}” again.`}
+          confirmLabel="Delete"
+          successMessage="Reminder deleted"
+          mutation={deleteReminder}
+          onClose={sheet.close}
+          onDeleted={() => goBack('/reminders')}
+        />
+      )}
     </>
   );
 }

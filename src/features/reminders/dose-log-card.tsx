@@ -6,9 +6,9 @@ import type { DoseLog } from '@/core/queries/doses';
 import { getToday } from '@/core/time';
 import { Button, ListRow, RowGroup } from '@/ui';
 
-import { DoseDayRow } from './dose-day-row';
-import { groupDosesByDay } from './dose-days';
-import { countPastDoses, formatCourseTitle } from './dose-format';
+import { DoseDayRow } from './doses/dose-day-row';
+import { groupDosesByDay } from './doses/dose-days';
+import { countPastDoses, formatCourseTitle } from './doses/dose-format';
 
 const COLLAPSED_DAY_COUNT = 5;
 

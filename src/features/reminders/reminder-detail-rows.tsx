@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 
 import { usePets } from '@/core/queries/pets';
@@ -25,7 +24,7 @@ export function ReminderDetailRows({ reminder, now }: { reminder: Reminder; now:
           leading={<PetPhotoAvatar species={pet.species} photoPath={pet.coverPhotoPath} />}
           title={pet.name}
           subtitle="Health record"
-          onPress={() => router.push(`/pets/${pet.id}`)}
+          onPress={() => router.navigate(`/pets/${pet.id}`)}
         />
       )}
       <ListRow
@@ -38,14 +37,6 @@ export function ReminderDetailRows({ reminder, now }: { reminder: Reminder; now:
           icon={GlobeIcon}
           title={`Keeps ${timeZoneLabel}`}
           subtitle={`Due at ${formatTime(dueAt, timeZone)} there`}
-        />
-      )}
-      {isActive && reminder.sourceVaccinationId !== null && (
-        <ListRow
-          icon={MapPinIcon}
-          title="Book the vaccination"
-          subtitle="Find a vet nearby"
-          onPress={() => router.dismissTo('/vets')}
         />
       )}
     </RowGroup>

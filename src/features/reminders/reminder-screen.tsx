@@ -15,6 +15,7 @@ import { ReminderLoader } from './reminder-loader';
 import { ReminderSummaryCard } from './reminder-summary-card';
 import { isReminderDue } from './reminder-timing';
 import { useReminderCompletion } from './use-reminder-completion';
+import { VaccinationLinks } from './vaccination-links';
 
 export function ReminderScreen({ reminderId }: { reminderId: string }): ReactElement {
   useMarkSubjectRead(reminderId);
@@ -29,13 +30,14 @@ function ReminderDetail({ reminder }: { reminder: Reminder }): ReactElement {
   const query = useReminders();
   const now = useNow();
   const completion = useReminderCompletion();
+  const { petId, sourceVaccinationId, status } = reminder;
   const isDue = isReminderDue(reminder, now);
 
   const editButton = (
     <IconButton
       icon={PencilSimpleIcon}
       label="Edit reminder"
-      onPress={() => router.push(`/reminders/${reminder.id}/edit`)}
+      onPress={() => router.navigate(`/reminders/${reminder.id}/edit`)}
     />
   );
   const completeButton = (
@@ -50,12 +52,21 @@ function ReminderDetail({ reminder }: { reminder: Reminder }): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader title="Reminder" fallbackHref="/reminders" actions={editButton} />}
+      header={
+        <StackHeader
+          title="Reminder"
+          fallbackHref="/reminders"
+          actions={status !== 'cancelled' && editButton}
+        />
+      }
       banner={<OfflineBanner query={query} />}
-      footer={reminder.status === 'active' && completeButton}
+      footer={status === 'active' && completeButton}
       onRefresh={query.refetch}
     >
       <ReminderSummaryCard reminder={reminder} now={now} />
+      {status === 'active' && petId !== null && sourceVaccinationId !== null && (
+        <VaccinationLinks petId={petId} vaccinationId={sourceVaccinationId} />
+      )}
       <ReminderDetailRows reminder={reminder} now={now} />
       <DeleteReminderButton reminder={reminder} />
     </Screen>

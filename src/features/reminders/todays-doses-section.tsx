@@ -1,61 +1,53 @@
+import { router } from 'expo-router';
 import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { joinDetails } from '@/core/format';
-import { useTodaysDoses } from '@/core/queries/doses';
-import { formatRelativeDateTime, useNow } from '@/core/time';
-import { AppText, BoldText, ListRow, RowGroup, Section } from '@/ui';
+import { type DoseLog, useDoseLogPrefetch, useTodaysDoses } from '@/core/queries/doses';
+import { getCalendarDate, useNow } from '@/core/time';
+import { Banner, ListRow, RowGroup, Section } from '@/ui';
 
-import { DoseCheckbox } from './dose-checkbox';
-import { DOSE_STATUSES, formatCourseTitle } from './dose-format';
-import { DoseSheet } from './dose-sheet';
-import { type CourseDose, useDoseRecording } from './use-dose-recording';
+import { DoseChecklist } from './doses/dose-checklist';
+import { formatCourseTitle } from './doses/dose-format';
+
+const TITLE = "Today's doses";
 
 /** Renders nothing on a day without doses. */
 export function TodaysDosesSection(): ReactElement | null {
-  const { data: courses = [] } = useTodaysDoses();
-  const recording = useDoseRecording();
+  const { data, dataUpdatedAt, isError, refetch } = useTodaysDoses();
+  const courses = data ?? [];
   const now = useNow();
+  useDoseLogPrefetch(courses.map((course) => course.prescriptionId));
 
-  const doses = courses
-    .flatMap((course) => course.doses.map((dose) => ({ ...dose, course })))
-    .sort((first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt));
-  if (doses.length === 0) return null;
-
-  const progress = (
-    <AppText variant="caption" color="textMuted">
-      {doses.filter(recording.isGiven).length} of {doses.length} given
-    </AppText>
-  );
-
-  return (
-    <Section title="Today's doses" trailing={progress}>
-      <RowGroup>
-        {doses.map((dose) => (
-          <ListRow
-            key={`${dose.course.prescriptionId} ${dose.dueAt}`}
-            icon={PillIcon}
-            iconTone={dose.status === 'upcoming' ? 'primary' : DOSE_STATUSES[dose.status].tone}
-            title={formatCourseTitle(dose.course)}
-            subtitle={<DoseSubtitle dose={dose} now={now} />}
-            onPress={() => recording.openSheet(dose)}
-            trailing={<DoseCheckbox dose={dose} recording={recording} />}
-          />
-        ))}
-      </RowGroup>
-      <DoseSheet recording={recording} hasLogLink />
-    </Section>
-  );
+  // The checked doses of an earlier day would suggest that today's have been given.
+  const isOutdated = courses.length > 0 && getCalendarDate(new Date(dataUpdatedAt)) < getCalendarDate(now);
+  if (isError && (data === undefined || isOutdated)) {
+    return (
+      <Section title={TITLE}>
+        <Banner
+          tone="warning"
+          message="We couldn't check today's doses."
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+        {isOutdated && <DoseLogLinks courses={courses} />}
+      </Section>
+    );
+  }
+  return courses.length > 0 ? <DoseChecklist title={TITLE} courses={courses} now={now} /> : null;
 }
 
-/** Names the day, because cached doses may be from an earlier one. */
-function DoseSubtitle({ dose, now }: { dose: CourseDose; now: Date }): ReactNode {
-  const details = joinDetails(dose.course.petName, formatRelativeDateTime(dose.dueAt, now));
-  if (dose.status === 'upcoming') return details;
-  const { label, color } = DOSE_STATUSES[dose.status];
+function DoseLogLinks({ courses }: { courses: DoseLog[] }): ReactElement {
   return (
-    <>
-      {details} · <BoldText color={color}>{label}</BoldText>
-    </>
+    <RowGroup>
+      {courses.map((course) => (
+        <ListRow
+          key={course.prescriptionId}
+          icon={PillIcon}
+          title={formatCourseTitle(course)}
+          subtitle={joinDetails(course.petName, 'Open the dose log')}
+          onPress={() => router.navigate(`/doses/${course.prescriptionId}`)}
+        />
+      ))}
+    </RowGroup>
   );
 }

@@ -20,6 +20,7 @@ interface RecordFormScreenProps<Values extends FieldValues, Output> {
   mutation: SaveMutation<NoInfer<Output>>;
   submitLabel?: string;
   successMessage: string;
+  onSaved?: (values: Output) => void;
   children: ReactNode;
 }
 
@@ -31,6 +32,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
   mutation,
   submitLabel = 'Save',
   successMessage,
+  onSaved,
   children,
 }: RecordFormScreenProps<Values, Output>): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
@@ -41,6 +43,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
       onSuccess: () => {
         showToast({ message: successMessage });
         goBack(parentHref);
+        onSaved?.(values);
       },
       onError: (error) => showFieldErrors(form, error),
     });

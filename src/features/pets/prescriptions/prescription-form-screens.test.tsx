@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushRequests } from '@dev/testing';
+import { createFakeDevice, flushRequests } from '@dev/testing';
 import { renderPetRoute } from '@dev/testing/render-pet-route';
 
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
@@ -53,3 +53,21 @@ it('removes the stored photo of an edited prescription', async () => {
 
   expect(api.petRecords.prescriptions).toMatchObject([{ id: 'meloxicam', photoPath: null }]);
 });
+
+it.each([
+  [['08:00'], 1],
+  [[], 0],
+])(
+  'saving the dose times %j requests the notification permission %i times',
+  async (doseTimes, expectedCount) => {
+    const { device, user } = await renderPetRoute('/prescriptions/meloxicam', {
+      prescriptions: [{ id: 'meloxicam', doseTimes }],
+      device: createFakeDevice({ notifications: 'undetermined' }),
+    });
+
+    await user.press(getSaveButton());
+    await flushRequests();
+
+    expect(device.permissions.requestPermission).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -5,6 +5,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { FormDateField, FormTextField } from '@/core/forms';
 import { NotFoundScreen } from '@/core/navigation/not-found-screen';
 import { type Prescription, useSavePrescription } from '@/core/queries/prescriptions';
+import { useNotificationPrompt } from '@/features/notifications/use-notification-prompt';
 import { PhotoField } from '@/features/photos/photo-field';
 import { usePhotoMutation } from '@/features/photos/use-photo-mutation';
 
@@ -65,6 +66,11 @@ function PrescriptionForm({ title, petId, prescription }: PrescriptionFormProps)
       photoPath: photo && (await uploadPhoto(photo, 'prescription')),
     }),
   );
+  const promptForNotifications = useNotificationPrompt();
+
+  function handleSaved({ doseTimes }: PrescriptionFormOutput): void {
+    if (doseTimes.length > 0) promptForNotifications();
+  }
 
   return (
     <RecordFormScreen
@@ -73,6 +79,7 @@ function PrescriptionForm({ title, petId, prescription }: PrescriptionFormProps)
       form={form}
       mutation={saveWithPhoto}
       successMessage="Prescription saved"
+      onSaved={handleSaved}
     >
       <MedicineFields />
       <FormDateField control={control} name="startOn" label="First day" />

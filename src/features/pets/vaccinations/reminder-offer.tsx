@@ -3,7 +3,7 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { type CalendarDate, formatDate, formatTimeOfDay } from '@/core/time';
+import { type CalendarDate, formatDate, formatTimeOfDay, getToday } from '@/core/time';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
 import { REPEAT_LABELS, REPEAT_OPTIONS } from '@/features/reminders/repeat-options';
 import { ListRow, OptionSheet, RowGroup, SwitchRow, useSheetState } from '@/ui';
@@ -28,7 +28,7 @@ export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElem
         <SwitchRow
           icon={BellIcon}
           title="Remind me"
-          subtitle={`${formatDate(dueOn)} at ${formatTimeOfDay(REMINDER_TIME)}`}
+          subtitle={formatReminderTime(dueOn)}
           isOn={reminderField.value}
           onChange={reminderField.onChange}
         />
@@ -53,4 +53,9 @@ export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElem
       />
     </>
   );
+}
+
+function formatReminderTime(dueOn: CalendarDate): string {
+  if (dueOn < getToday()) return "Right away, as it's overdue";
+  return `${formatDate(dueOn)} at ${formatTimeOfDay(REMINDER_TIME)}`;
 }

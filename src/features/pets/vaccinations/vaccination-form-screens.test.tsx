@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushRequests } from '@dev/testing';
+import { createFakeDevice, flushRequests } from '@dev/testing';
 import { renderPetRoute } from '@dev/testing/render-pet-route';
 
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
 
 async function renderFilledForm() {
-  const app = await renderPetRoute('/vaccinations/new', { pet: { species: 'rabbit' } });
+  const device = createFakeDevice({ notifications: 'undetermined' });
+  const app = await renderPetRoute('/vaccinations/new', { pet: { species: 'rabbit' }, device });
   await app.user.press(screen.getByRole('radio', { name: 'Myxomatosis' }));
   await app.user.press(screen.getByRole('radio', { name: '1 year' }));
   return app;
@@ -21,6 +22,15 @@ it('saves a suggested vaccine with a yearly reminder by default', async () => {
   expect(api.petRecords.vaccinations).toMatchObject([
     { name: 'Myxomatosis', givenOn: '2027-01-12', nextDueOn: '2028-01-12', reminderRepeat: 'yearly' },
   ]);
+});
+
+it('requests the notification permission after saving with a reminder', async () => {
+  const { device, user } = await renderFilledForm();
+
+  await user.press(getSaveButton());
+  await flushRequests();
+
+  expect(device.permissions.requestPermission).toHaveBeenCalledWith('notifications');
 });
 
 it('saves no reminder when the offer is declined', async () => {

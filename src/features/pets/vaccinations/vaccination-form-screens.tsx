@@ -5,8 +5,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormDateField, FormTextField } from '@/core/forms';
 import { NotFoundScreen } from '@/core/navigation/not-found-screen';
 import type { Pet } from '@/core/queries/pets';
-import { useSaveVaccination, type Vaccination } from '@/core/queries/vaccinations';
+import { useSaveVaccination, type Vaccination, type VaccinationRequest } from '@/core/queries/vaccinations';
 import { getToday } from '@/core/time';
+import { useNotificationPrompt } from '@/features/notifications/use-notification-prompt';
 
 import { PetRecordLoader } from '../forms/pet-record-loader';
 import { RecordFormScreen } from '../forms/record-form-screen';
@@ -60,6 +61,11 @@ function VaccinationForm({ title, pet, vaccination }: VaccinationFormProps): Rea
   const { control } = form;
   const [givenOn, nextDueOn] = useWatch({ control, name: ['givenOn', 'nextDueOn'] });
   const saveVaccination = useSaveVaccination(pet.id, vaccination.id);
+  const promptForNotifications = useNotificationPrompt();
+
+  function handleSaved({ reminderRepeat }: VaccinationRequest): void {
+    if (reminderRepeat) promptForNotifications();
+  }
 
   return (
     <RecordFormScreen
@@ -68,6 +74,7 @@ function VaccinationForm({ title, pet, vaccination }: VaccinationFormProps): Rea
       form={form}
       mutation={saveVaccination}
       successMessage="Vaccination saved"
+      onSaved={handleSaved}
     >
       <VaccineField species={pet.species} />
       <FormDateField control={control} name="givenOn" label="Given on" maximumDate={getToday()} />

@@ -24,7 +24,7 @@ export const vaccinationFormSchema = z
   })
   .transform(({ hasReminder, reminderRepeat, ...fields }): VaccinationRequest => ({
     ...fields,
-    reminderRepeat: hasReminder ? reminderRepeat : null,
+    reminderRepeat: hasReminder && fields.nextDueOn !== null ? reminderRepeat : null,
   }));
 
 type VaccinationFormValues = z.input<typeof vaccinationFormSchema>;

@@ -3,14 +3,13 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { type ReactElement, useState } from 'react';
 
-import { OfflineBanner, QueryView } from '@/core/components';
+import { DeleteSheet, OfflineBanner, QueryView } from '@/core/components';
 import { formatWeight, joinDetails } from '@/core/format';
 import { type PetWeight, useDeletePetWeight } from '@/core/queries/pet-weights';
 import { usePetRecord } from '@/core/queries/pets';
 import { formatDate } from '@/core/time';
 import { Button, EmptyState, IconButton, ListRow, ListScreen, ListSkeleton, StackHeader } from '@/ui';
 
-import { DeleteSheet } from '../forms/delete-sheet';
 import { WeightCard } from './weight-card';
 
 export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement {
@@ -27,7 +26,7 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
           <Button
             label="Add weight"
             icon={PlusIcon}
-            onPress={() => router.push(`/pets/${petId}/weights/new`)}
+            onPress={() => router.navigate(`/pets/${petId}/weights/new`)}
           />
         }
         onRefresh={query.refetch}

@@ -10,7 +10,7 @@ import {
   isSameDateTime,
   type ReminderFormValues,
 } from './reminder-form-schema';
-import { ReminderLoader } from './reminder-loader';
+import { ReminderLoader } from '../reminder-loader';
 
 export function EditReminderScreen({ reminderId }: { reminderId: string }): ReactElement {
   return (

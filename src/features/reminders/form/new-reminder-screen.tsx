@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { usePermission } from '@/core/device/use-permission';
 import { usePets } from '@/core/queries/pets';
 import { useCreateReminder } from '@/core/queries/reminders';
 import { addToDate, getToday } from '@/core/time';
+import { useNotificationPrompt } from '@/features/notifications/use-notification-prompt';
 import { goBack, useToast } from '@/ui';
 
 import { ReminderForm } from './reminder-form';
@@ -13,7 +13,7 @@ const DEFAULT_TIME = '09:00';
 
 export function NewReminderScreen({ petId }: { petId?: string }): ReactElement {
   const creation = useCreateReminder();
-  const permission = usePermission('notifications');
+  const promptForNotifications = useNotificationPrompt();
   const { showToast } = useToast();
   const { data: pets = [] } = usePets();
   const onlyPet = pets.length === 1 ? pets[0] : undefined;
@@ -25,10 +25,7 @@ export function NewReminderScreen({ petId }: { petId?: string }): ReactElement {
         onSuccess: () => {
           showToast({ message: 'Reminder added' });
           goBack('/reminders');
-          // Android reports "denied" before its first prompt.
-          if (permission.status === 'undetermined' || permission.status === 'denied') {
-            void permission.requestPermission();
-          }
+          promptForNotifications();
         },
       },
     );

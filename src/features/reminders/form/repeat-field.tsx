@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ReminderRepeat } from '@/core/queries/reminders';
 import { OptionSheet, PickerField, useSheetState } from '@/ui';
 
-import { REPEAT_LABELS, REPEAT_OPTIONS } from './repeat-options';
+import { REPEAT_LABELS, REPEAT_OPTIONS } from '../repeat-options';
 
 interface RepeatFieldProps {
   value: ReminderRepeat;

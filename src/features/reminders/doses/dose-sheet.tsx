@@ -31,7 +31,7 @@ export function DoseSheet({ recording, hasLogLink = false }: DoseSheetProps): Re
   const logAction = {
     label: 'View dose log',
     icon: ListBulletsIcon,
-    onPress: () => router.push(`/doses/${dose.course.prescriptionId}`),
+    onPress: () => router.navigate(`/doses/${dose.course.prescriptionId}`),
   };
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '@/core/api';
 import type { ApiMutation } from '@/core/queries/use-api-mutation';
@@ -12,7 +12,6 @@ interface DeleteSheetProps {
   mutation: ApiMutation<unknown>;
   onClose: () => void;
   onDeleted?: () => void;
-  children?: ReactNode;
 }
 
 /** Asks before running `mutation`. It is open while mounted. */
