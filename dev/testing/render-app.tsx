@@ -70,6 +70,7 @@ export async function renderApp({
   return {
     api,
     device,
+    socket,
     user: userEvent.setup(),
     getPathname: () => view.getPathname(),
     /** A cold start: only the device's storage and the API's state carry over. */

@@ -9,7 +9,10 @@ export const stackScreenOptions: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: colors.background },
 };
 
-/** The layout of a route group. It makes the group one screen of RootNavigator, which guards it as a whole. */
+/**
+ * The layout of a route group. It makes the group one screen of RootNavigator, which guards it as a whole.
+ * A `router.replace` into another group therefore replaces this whole stack, not only its top screen.
+ */
 export function GroupStack(): ReactElement {
   return <Stack screenOptions={stackScreenOptions} />;
 }

@@ -6,6 +6,7 @@ import { buildOwnerAccount, buildVetAccount, flushRequests, renderApp } from '@d
 
 const routes = {
   '(owner)/owner-example': () => <Text>Owner example</Text>,
+  '(owner)/owner-form': () => <Text>Owner form</Text>,
   '(vet)/vet-example': () => <Text>Vet example</Text>,
   '(moderator)/moderator-example': () => <Text>Moderator example</Text>,
   '(account)/account-example': () => <Text>Account example</Text>,
@@ -50,6 +51,30 @@ it('goes back across route groups', async () => {
   act(() => router.back());
 
   expect(screen.getByText('Owner example')).toBeOnTheScreen();
+});
+
+it.each([
+  ['within a route group', '/account-example', '/owner-example'],
+  ['across route groups', '/public-example', '/account-example'],
+])('goes back to the screen before a replace %s', async (_description, previousUrl, replacementUrl) => {
+  const { getPathname } = await renderApp({ account: buildOwnerAccount(), routes });
+  act(() => router.push(previousUrl));
+  act(() => router.push('/owner-form'));
+  act(() => router.replace(replacementUrl));
+
+  act(() => router.back());
+
+  expect(getPathname()).toBe(previousUrl);
+});
+
+it('goes back past the whole route group that a replace left', async () => {
+  const { getPathname } = await renderApp({ url: '/owner-example', account: buildOwnerAccount(), routes });
+  act(() => router.push('/owner-form'));
+  act(() => router.replace('/account-example'));
+
+  act(() => router.back());
+
+  expect(getPathname()).toBe('/');
 });
 
 it("goes back from a deep link to the account's first tab", async () => {
