@@ -1,16 +1,10 @@
 import { AvailabilityRepository } from '../../src/modules/availability/availability.repository.js';
 import type { AvailabilityRule } from '../../src/modules/availability/availability.schemas.js';
+import { getWeekday } from '../../src/modules/availability/vet-calendar.js';
 import { getDemoId } from './demo-id.js';
 import type { DemoSeeder } from './demo-seeder.js';
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
-
-const AMARA_RULES = [
-  ...createRules([1], '09:00', '12:30', 30),
-  ...createRules([1], '13:30', '17:00', 30),
-  ...createRules([2, 3, 4, 5], '09:00', '17:00', 30),
-  ...createRules([6], '09:00', '13:00', 30),
-];
 
 const RULE_SETS = [
   [
@@ -31,7 +25,7 @@ const BLOCKED_PERIODS = [
 export async function seedAvailability(seeder: DemoSeeder): Promise<void> {
   const repository = seeder.app.get(AvailabilityRepository);
   const amaraId = getDemoId('amara');
-  await repository.replaceRules(seeder.transaction, amaraId, AMARA_RULES);
+  await repository.replaceRules(seeder.transaction, amaraId, createAmaraRules(seeder));
   await seedBlockedPeriods(seeder, amaraId);
 
   const otherVets = await seeder.transaction.query<{ id: string }>(
@@ -41,6 +35,18 @@ export async function seedAvailability(seeder: DemoSeeder): Promise<void> {
   for (const [index, vet] of otherVets.entries()) {
     await repository.replaceRules(seeder.transaction, vet.id, RULE_SETS[index % RULE_SETS.length] ?? []);
   }
+}
+
+/** Dr Okafor's six-day week starts today, so her demo bookings lie within her hours on any weekday. */
+function createAmaraRules(seeder: DemoSeeder): AvailabilityRule[] {
+  const getWeekdays = (...dayOffsets: number[]): number[] =>
+    dayOffsets.map((dayOffset) => getWeekday(seeder.getDate(dayOffset)));
+  return [
+    ...createRules(getWeekdays(0), '09:00', '12:30', 30),
+    ...createRules(getWeekdays(0), '13:30', '17:00', 30),
+    ...createRules(getWeekdays(1, 2, 3, 4), '09:00', '17:00', 30),
+    ...createRules(getWeekdays(5), '09:00', '13:00', 30),
+  ];
 }
 
 async function seedBlockedPeriods(seeder: DemoSeeder, vetId: string): Promise<void> {

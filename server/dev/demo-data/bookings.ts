@@ -41,7 +41,7 @@ const MAYA_PAST_BOOKINGS: DemoBooking[] = [
   },
 ];
 
-/** Dr Okafor's accepted bookings: one list for today, and one for each of her next working days. */
+/** Dr Okafor's bookings, one list per day from today. Each stays accepted until it has ended. */
 const AGENDA = [
   [
     { time: '09:00', pet: 'pepper', reason: 'Annual check' },
@@ -78,7 +78,7 @@ const AGENDA = [
   [{ time: '10:30', pet: 'otis', reason: 'Pain review' }],
 ];
 
-/** Dr Okafor's open requests, for her next three working days. */
+/** Dr Okafor's open requests, one for each of the next three days. */
 const REQUESTS = [
   { key: 'rufus-requested', time: '09:30', pet: 'rufus', reason: 'Upset stomach', createdHoursAgo: 19 },
   { key: 'pepper-requested', time: '11:30', pet: 'pepper', reason: 'Dental clean', createdHoursAgo: 11 },
@@ -98,7 +98,7 @@ const VISIT_HISTORY = [
 ];
 
 export async function seedBookings(seeder: DemoSeeder): Promise<void> {
-  const bookings = [...listCompletedBookings(), ...MAYA_PAST_BOOKINGS, ...listAmaraBookings(seeder)];
+  const bookings = [...listCompletedBookings(), ...MAYA_PAST_BOOKINGS, ...listAmaraBookings()];
   for (const booking of bookings) {
     await insertDemoBooking(seeder, booking);
   }
@@ -117,17 +117,16 @@ function listCompletedBookings(): DemoBooking[] {
   );
 }
 
-function listAmaraBookings(seeder: DemoSeeder): DemoBooking[] {
-  const agenda = AGENDA.flatMap((visits, dayIndex) =>
-    visits.map((visit): DemoBooking => {
-      const dayOffset = getWorkingDayOffset(seeder, dayIndex);
-      return { ...visit, vet: 'amara', dayOffset, status: dayIndex === 0 ? 'completed' : 'accepted' };
-    }),
+function listAmaraBookings(): DemoBooking[] {
+  const agenda = AGENDA.flatMap((visits, dayOffset) =>
+    visits.map((visit): DemoBooking => ({ ...visit, vet: 'amara', dayOffset, status: 'completed' })),
   );
-  const requests = REQUESTS.map((request, index): DemoBooking => {
-    const dayOffset = getWorkingDayOffset(seeder, index + 1);
-    return { ...request, vet: 'amara', dayOffset, status: 'requested' };
-  });
+  const requests = REQUESTS.map((request, index): DemoBooking => ({
+    ...request,
+    vet: 'amara',
+    dayOffset: index + 1,
+    status: 'requested',
+  }));
   const pastVisit = { vet: 'amara', dayOffset: -2 };
   return [
     { ...pastVisit, pet: 'juno', time: '09:30', reason: 'Nail trim', status: 'no_show' },
@@ -142,10 +141,4 @@ function listAmaraBookings(seeder: DemoSeeder): DemoBooking[] {
     ...agenda,
     ...requests,
   ];
-}
-
-/** Dr Okafor works from Monday to Saturday. `dayIndex` is at most 6, and 0 is today on any weekday. */
-function getWorkingDayOffset(seeder: DemoSeeder, dayIndex: number): number {
-  const dayCountUntilSunday = 7 - new Date(seeder.getDate(0)).getUTCDay();
-  return dayIndex < dayCountUntilSunday ? dayIndex : dayIndex + 1;
 }

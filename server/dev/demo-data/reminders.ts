@@ -75,7 +75,7 @@ const COURSES: DemoCourse[] = [
   {
     prescriptionKey: 'bartholomew-amoxicillin',
     petKey: 'bartholomew',
-    title: 'Amoxicillin with clavulanic acid, chewable, One and a half 250 mg tablets',
+    title: 'Amoxicillin with clavulanic acid, chewable, 1.5 tablets',
     dayOffsets: [-3, 10],
     outcomesByTime: { '08:00': ['given', 'given', 'given'], '20:00': ['given', null, 'skipped'] },
   },

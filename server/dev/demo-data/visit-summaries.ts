@@ -19,7 +19,7 @@ export async function seedVisitSummaries(seeder: DemoSeeder): Promise<void> {
     booking_id: getDemoId('clover-completed'),
     pet_id: getDemoId('clover'),
     visited_on: seeder.getDate(-41),
-    note: 'The teeth are wearing evenly, with no spurs. Keep hay as most of the diet, and check again in six months.',
+    note: 'I filed down a spur on a back tooth. Keep hay as most of the diet, and check again in six months.',
     vaccinations: '[]',
     prescriptions: '[]',
   });

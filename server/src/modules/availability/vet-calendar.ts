@@ -26,8 +26,13 @@ export function* generateBookableDates(now: Date, timeZone: string): Generator<s
   }
 }
 
+/** Monday is 1 and Sunday is 7. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
 export function getOpeningRanges({ rules, timeZone }: VetCalendar, date: string): OpeningRange[] {
-  const weekday = new Date(date).getUTCDay() || 7;
+  const weekday = getWeekday(date);
   return rules
     .filter((rule) => rule.weekday === weekday)
     .map(({ start, end, slotMinutes }) => ({
