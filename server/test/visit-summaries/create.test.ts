@@ -9,6 +9,8 @@ import {
   transitionBooking,
 } from '../support/bookings.js';
 import { getPetRecord } from '../support/health-records.js';
+import { listNotifications } from '../support/notifications.js';
+import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { createVerifiedVet } from '../support/vets.js';
 import {
@@ -54,16 +56,6 @@ describe('POST /bookings/{id}/summary', () => {
     expect(responses).toMatchObject([expectedResponse, expectedResponse]);
   });
 
-  it('accepts a summary for a booking that was completed without one', async () => {
-    const { vet, booking } = await setUpEndedBooking(server);
-    await transitionBooking(vet, booking.id, 'completed');
-    server.clock.advanceTime(2 * DAY_MS);
-
-    const response = await postSummary(vet, booking.id);
-
-    expect(response).toMatchObject({ status: 201, body: { visitedOn: '2027-04-06' } });
-  });
-
   it('stores no summary when the booking has not started', async () => {
     const { vet, booking } = await setUpAcceptedBooking(server);
 
@@ -103,6 +95,43 @@ describe('POST /bookings/{id}/summary', () => {
     const response = await postSummary(await createVerifiedVet(server), booking.id);
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('POST /bookings/{id}/summary, 2 days after a completion without a summary', () => {
+  async function setUpEarlierCompletion() {
+    const scenario = await setUpEndedBooking(server);
+    await transitionBooking(scenario.vet, scenario.booking.id, 'completed');
+    server.clock.advanceTime(2 * DAY_MS);
+    return scenario;
+  }
+
+  it('dates the summary on the day of the visit', async () => {
+    const { vet, booking } = await setUpEarlierCompletion();
+
+    const response = await postSummary(vet, booking.id);
+
+    expect(response).toMatchObject({ status: 201, body: { visitedOn: '2027-04-06' } });
+  });
+
+  it('emits booking:updated to the owner', async () => {
+    const { vet, owner, booking } = await setUpEarlierCompletion();
+    const event = waitForEvent(await connectSocket(owner), 'booking:updated');
+
+    await postSummary(vet, booking.id);
+
+    expect(await event).toEqual({ bookingId: booking.id });
+  });
+
+  it("keeps the booking's earlier notifications", async () => {
+    const { vet, owner, booking } = await setUpEarlierCompletion();
+
+    await postSummary(vet, booking.id);
+
+    expect(await listNotifications(owner)).toMatchObject([
+      { kind: 'visit_summary' },
+      { kind: 'booking_completed' },
+    ]);
   });
 });
 

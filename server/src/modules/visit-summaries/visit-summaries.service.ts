@@ -7,6 +7,7 @@ import { BookingTransitionsService } from '../bookings/booking-transitions.servi
 import { BookingsService } from '../bookings/bookings.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { PetsService } from '../pets/pets.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { createSummaryContent } from './summary-content.js';
 import { VisitSummariesRepository } from './visit-summaries.repository.js';
 import type { CreateVisitSummaryRequest, VisitSummary } from './visit-summaries.schemas.js';
@@ -20,6 +21,7 @@ export class VisitSummariesService {
     private readonly transitions: BookingTransitionsService,
     private readonly pets: PetsService,
     private readonly notifications: NotificationsService,
+    private readonly realtime: RealtimeGateway,
   ) {}
 
   async findSummary(account: Account, bookingId: string): Promise<VisitSummary | undefined> {
@@ -42,9 +44,13 @@ export class VisitSummariesService {
       }
 
       const content = createSummaryContent(request, getLocalDate(booking.startsAt, booking.timeZone));
-      await this.transitions.transitionBooking(transaction, vet, bookingId, { status: 'completed' });
-      // The summary's notification replaces that of the completion, so the owner receives one.
-      await this.notifications.deleteNotifications(transaction, [bookingId]);
+      if (booking.status === 'completed') {
+        this.realtime.emitAfterCommit(transaction, [ownerId], 'booking:updated', { bookingId });
+      } else {
+        await this.transitions.transitionBooking(transaction, vet, bookingId, { status: 'completed' });
+        // The summary's notification replaces that of the completion, so the owner receives one.
+        await this.notifications.deleteNotifications(transaction, [bookingId]);
+      }
       await this.notifications.createNotification(transaction, {
         accountId: ownerId,
         mentionedAccountId: vet.id,
