@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SheetTextInputContext, type SheetTextInput } from './fields/text-input-context';
+import { SheetProvider } from './sheets/sheet-provider';
 import { ToastProvider } from './toast/toast-provider';
 
 type UiProviderProps = {
@@ -20,7 +20,7 @@ export function UiProvider({ sheetTextInput, children }: UiProviderProps): React
       <KeyboardProvider>
         <SheetTextInputContext value={sheetInputValue}>
           <ToastProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
           </ToastProvider>
         </SheetTextInputContext>
       </KeyboardProvider>

@@ -38,6 +38,7 @@ export function PickerSheet({
       isOpen={isOpen}
       onClose={closeSheet}
       title={title}
+      isContentDraggable={false}
       footer={<Button label="Done" onPress={confirmValue} />}
     >
       {renderInput(value, setDraftValue)}

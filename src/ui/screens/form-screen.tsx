@@ -46,6 +46,7 @@ function FormContent({ hero, footer, children }: FormContentProps): ReactElement
     <>
       <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         bottomOffset={footerHeight + CARET_CLEARANCE}
       >
         {hero}

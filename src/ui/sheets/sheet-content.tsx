@@ -9,6 +9,7 @@ import { useMeasuredHeight } from '../layout/use-measured-height';
 import { useScreenInsets } from '../layout/use-screen-insets';
 import { AppText } from '../text/app-text';
 import { colors, sizes, spacing } from '../theme';
+import { useIsTopSheet } from './sheet-stack';
 
 export type SheetContentProps = {
   title: string;
@@ -21,17 +22,26 @@ export type SheetContentProps = {
 };
 
 export function SheetContent({
+  sheetId,
   title,
   onClose,
   titleTrailing,
   footer,
   children,
-}: SheetContentProps): ReactElement {
+}: SheetContentProps & { sheetId: string }): ReactElement {
+  const isTopSheet = useIsTopSheet(sheetId);
   const insets = useScreenInsets();
   // The sheet takes its height from the scroll content, so the footer overlays padding of the same height.
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!isTopSheet}
+      onAccessibilityEscape={onClose}
+      style={[styles.dialog, !isTopSheet && styles.inactive]}
+    >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column gap="md" style={[styles.content, { paddingBottom: footer ? footerHeight : insets.bottom }]}>
           <Row gap="sm">
@@ -61,6 +71,8 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   dialog: { flex: 1 },
+  // A second tap during the exit animation would repeat the action.
+  inactive: { pointerEvents: 'none' },
   content: { paddingHorizontal: sizes.pageMargin },
   footer: {
     position: 'absolute',

@@ -7,6 +7,7 @@ import { IsInsideSheetContext } from '../fields/text-input-context';
 import { useScreenInsets } from '../layout/use-screen-insets';
 import { colors, durationsMs, radii, spacing } from '../theme';
 import { SheetContent, type SheetContentProps } from './sheet-content';
+import { useSheetStackEntry } from './sheet-stack';
 import { useSheetPresentation } from './use-sheet-presentation';
 
 const ANIMATION_CONFIG = { duration: durationsMs.enter, easing: Easing.out(Easing.cubic) };
@@ -17,6 +18,8 @@ type SheetProps = SheetStateProps &
   SheetContentProps & {
     /** False ignores swipes and backdrop taps, to protect typed text. Close and Back still call `onClose`. */
     isDismissible?: boolean;
+    /** False leaves vertical drags to the content, such as picker wheels. The handle still drags the sheet. */
+    isContentDraggable?: boolean;
   };
 
 /** A modal bottom sheet. Its content mounts on each opening, and sees only contexts provided above UiProvider. */
@@ -24,7 +27,12 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
   return isOpen ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-function PresentedSheet({ isDismissible = true, ...contentProps }: Omit<SheetProps, 'isOpen'>): ReactElement {
+function PresentedSheet({
+  isDismissible = true,
+  isContentDraggable = true,
+  ...contentProps
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const sheetId = useSheetStackEntry();
   const modalRef = useSheetPresentation(contentProps.onClose);
   const insets = useScreenInsets();
 
@@ -43,6 +51,7 @@ function PresentedSheet({ isDismissible = true, ...contentProps }: Omit<SheetPro
       topInset={insets.top}
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={isDismissible}
+      enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
       backdropComponent={isDismissible ? DismissibleBackdrop : StaticBackdrop}
       backgroundComponent={null}
@@ -53,7 +62,7 @@ function PresentedSheet({ isDismissible = true, ...contentProps }: Omit<SheetPro
       style={styles.sheet}
     >
       <IsInsideSheetContext value>
-        <SheetContent {...contentProps} />
+        <SheetContent {...contentProps} sheetId={sheetId} />
       </IsInsideSheetContext>
     </BottomSheetModal>
   );

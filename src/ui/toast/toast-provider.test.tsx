@@ -1,6 +1,7 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { useSheetStackEntry } from '../sheets/sheet-stack';
 import type { ToastOptions } from './toast';
 import { ToastProvider, useToast } from './toast-provider';
 
@@ -47,4 +48,12 @@ it('keeps a toast with an action beyond 4 seconds', () => {
   act(() => jest.advanceTimersByTime(4000));
 
   expect(screen.getByText('Reminder done')).toBeOnTheScreen();
+});
+
+it('shows the toast at the top while a sheet is open', () => {
+  renderHook(useSheetStackEntry);
+
+  showToast({ message: 'Pet saved' });
+
+  expect(screen.root).toHaveStyle({ top: 20 });
 });

@@ -10,6 +10,7 @@ import { AppIcon } from '../images/app-icon';
 import { useScreenInsets } from '../layout/use-screen-insets';
 import { FadeIn } from '../motion/fade-in';
 import { PressableScale } from '../motion/pressable-scale';
+import { useHasOpenSheet } from '../sheets/sheet-stack';
 import { AppText } from '../text/app-text';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 
@@ -26,6 +27,8 @@ type ToastProps = ToastOptions & { onDismiss: () => void };
 
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps): ReactElement {
   const insets = useScreenInsets();
+  const hasOpenSheet = useHasOpenSheet();
+  const positionStyle = hasOpenSheet ? { top: insets.top } : { bottom: insets.tabBar + spacing.md };
 
   function handleActionPress(): void {
     onDismiss();
@@ -34,7 +37,8 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
 
   return (
     <KeyboardStickyView
-      style={[styles.container, !action && styles.passThrough, { bottom: insets.tabBar + spacing.md }]}
+      enabled={!hasOpenSheet}
+      style={[styles.container, !action && styles.passThrough, positionStyle]}
     >
       <FadeIn key={message} style={[styles.toast, tone === 'error' && styles.error]}>
         <AppIcon icon={TOAST_ICONS[tone]} color="onPrimary" weight="fill" />
