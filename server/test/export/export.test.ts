@@ -2,9 +2,11 @@ import { strFromU8, unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { type ApiClient, getSuccessBody } from '../support/api-client.js';
 import { createTestArticle } from '../support/articles.js';
+import { setUpAcceptedBooking } from '../support/bookings.js';
 import { setUpAnsweredQuestion } from '../support/consultations.js';
 import { addTestVaccination } from '../support/health-records.js';
 import { addTestPhoto, createOwnerWithPet } from '../support/pets.js';
+import { openPetRecord } from '../support/record-access.js';
 import { setUpReview } from '../support/reviews.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { createVerifiedVet } from '../support/vets.js';
@@ -50,6 +52,15 @@ it("exports an owner's bookings and reviews", async () => {
   expect(await downloadData(owner)).toMatchObject({
     bookings: [{ id: booking.id, petId: owner.pet.id, vetName: 'Dr Amara Okafor' }],
     reviews: [{ stars: 5 }],
+  });
+});
+
+it("exports when a vet last opened the owner's record", async () => {
+  const { vet, owner, booking } = await setUpAcceptedBooking(server);
+  await openPetRecord(vet, booking.id);
+
+  expect(await downloadData(owner)).toMatchObject({
+    recordViews: [{ vetId: vet.id, lastOpenedAt: server.clock.now().toISOString() }],
   });
 });
 

@@ -14,13 +14,17 @@ const SQL_BY_SECTION_NAME = {
     SELECT doses.* FROM doses JOIN prescriptions ON prescriptions.id = prescription_id
     WHERE ${IS_OWN_PET} ORDER BY due_at`,
   visitSummaries: `SELECT * FROM visit_summaries WHERE ${IS_OWN_PET} ORDER BY visited_on`,
+  recordViews: `
+    SELECT booking_id, pet_id, vet_id, last_opened_at FROM record_views JOIN bookings ON bookings.id = booking_id
+    WHERE owner_id = $1 ORDER BY last_opened_at`,
   reminders: `
     SELECT id, pet_id, title, start_on, time_of_day, time_zone, repeat, end_on, status, last_sent_at
     FROM reminders WHERE owner_id = $1 ORDER BY start_on`,
   bookings: `
     SELECT id, vet_id, (SELECT name FROM accounts WHERE accounts.id = vet_id) AS vet_name,
       CASE WHEN owner_id = $1 THEN pet_id END AS pet_id, CASE WHEN owner_id = $1 THEN reason END AS reason,
-      starts_at, ends_at, time_zone, status, decline_reason, cancelled_by, cancellation_reason, created_at
+      starts_at, ends_at, time_zone, status, decline_reason, cancelled_by, cancellation_reason, created_at,
+      completed_at
     FROM bookings WHERE owner_id = $1 OR vet_id = $1 ORDER BY starts_at`,
   reviews: `
     SELECT id, booking_id, vet_id, stars, comment, hidden, created_at

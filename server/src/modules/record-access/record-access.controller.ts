@@ -2,7 +2,7 @@ import { Controller, Get } from '@nestjs/common';
 import { Access, CurrentAccount } from '../../platform/http/access.js';
 import { IdParam } from '../../platform/http/id-param.js';
 import { JsonResponse } from '../../platform/http/responses.js';
-import type { Page } from '../../platform/paging.js';
+import { createSinglePage, type Page } from '../../platform/paging.js';
 import type { Account } from '../accounts/accounts.schemas.js';
 import {
   type RecordReader,
@@ -30,6 +30,6 @@ export class RecordAccessController {
     @CurrentAccount() owner: Account,
     @IdParam() petId: string,
   ): Promise<Page<RecordReader>> {
-    return { items: await this.recordAccess.listReaders(owner.id, petId), nextCursor: null };
+    return createSinglePage(await this.recordAccess.listReaders(owner.id, petId));
   }
 }
