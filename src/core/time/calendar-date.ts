@@ -1,29 +1,25 @@
 import dayjs from 'dayjs';
 
-import { getDateTimeFormat } from './date-time-format';
+import { format24HourTime, formatInstant, type Instant } from './date-time-format';
 import { getDeviceTimeZone } from './time-zone';
 
 /** A `YYYY-MM-DD` string. Calendar dates compare correctly with `<` and `>`. */
 export type CalendarDate = string;
 
-/** A point in time: a Date or an ISO 8601 string from the API. */
-export type Instant = Date | string;
-
 export function getCalendarDate(instant: Instant, timeZone = getDeviceTimeZone()): CalendarDate {
-  const format = getDateTimeFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit', timeZone });
-  const [month, day, year] = format.format(new Date(instant)).split('/');
+  const text = formatInstant(instant, 'en-US', {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    timeZone,
+  });
+  const [month, day, year] = text.split('/');
   return `${year}-${month}-${day}`;
 }
 
 /** The `HH:mm` time that `timeZone` shows at `instant`. */
 export function getTimeOfDay(instant: Instant, timeZone = getDeviceTimeZone()): string {
-  const format = getDateTimeFormat('en-GB', {
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-    timeZone,
-  });
-  return format.format(new Date(instant));
+  return format24HourTime(instant, 'en-GB', timeZone);
 }
 
 export function getToday(timeZone?: string): CalendarDate {

@@ -1,7 +1,7 @@
 import { deviceLocale } from '@/core/format';
 
 import { addToDate, type CalendarDate, countDaysBetween } from './calendar-date';
-import { getDateTimeFormat } from './date-time-format';
+import { formatInstant } from './date-time-format';
 
 const DATE_STYLES = {
   /** 13 January 2027 */
@@ -38,7 +38,7 @@ const REFERENCE_MONDAY = '2024-01-01';
 /** For an instant, pass `getCalendarDate(instant, timeZone)`. */
 export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
   // A date-only string parses as midnight UTC, so any other zone could shift the day.
-  return getDateTimeFormat(deviceLocale, { ...DATE_STYLES[style], timeZone: 'UTC' }).format(new Date(date));
+  return formatInstant(date, deviceLocale, { ...DATE_STYLES[style], timeZone: 'UTC' });
 }
 
 /** "Yesterday", "Today", "Tomorrow", or the date in `style`. */

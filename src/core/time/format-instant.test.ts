@@ -48,4 +48,12 @@ describe('formatTimeOfDay', () => {
   it('applies no zone offset', () => {
     expect(formatTimeOfDay('08:00')).toBe('08:00');
   });
+
+  it("follows the phone's 12-hour setting in a 24-hour locale", () => {
+    jest
+      .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
+      .mockReturnValueOnce([{ uses24hourClock: false }]);
+
+    expect(formatTimeOfDay('14:30')).toMatch(/^2:30\spm$/);
+  });
 });

@@ -3,20 +3,22 @@ import { getCalendars } from 'expo-localization';
 
 import { deviceLocale, formatCount } from '@/core/format';
 
-import { countDaysBetween, getCalendarDate, type Instant } from './calendar-date';
-import { getDateTimeFormat } from './date-time-format';
+import { countDaysBetween, getCalendarDate } from './calendar-date';
+import { format24HourTime, formatInstant, type Instant } from './date-time-format';
 import { formatDate, formatRelativeDate } from './format-date';
 import { getDeviceTimeZone } from './time-zone';
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
-const TIME_STYLE: Intl.DateTimeFormatOptions = getCalendars()[0].uses24hourClock
-  ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-  : { timeStyle: 'short' };
+const TWELVE_HOUR_STYLE = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
+const LOCALE_TIME_STYLE = { timeStyle: 'short' } as const;
 
-/** "10:30" */
+/** "14:30" or "2:30 PM". The phone's clock setting, where it has one, overrides the default of its locale. */
 export function formatTime(instant: Instant, timeZone = getDeviceTimeZone()): string {
-  return getDateTimeFormat(deviceLocale, { ...TIME_STYLE, timeZone }).format(new Date(instant));
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock) return format24HourTime(instant, deviceLocale, timeZone);
+  const style = uses24hourClock === null ? LOCALE_TIME_STYLE : TWELVE_HOUR_STYLE;
+  return formatInstant(instant, deviceLocale, { ...style, timeZone });
 }
 
 /** Formats an `HH:mm` time of day, such as an opening hour or a dose time. */
