@@ -9,6 +9,9 @@ import { queryKeys } from './query-keys';
 export type Schedule = Schemas['Schedule'];
 export type ScheduleDay = Schemas['ScheduleDay'];
 
+/** A booking ends, and the date changes, without an event. */
+const REFETCH_INTERVAL_MS = 60_000;
+
 /** Has no data for an owner. */
 export function useSchedule(): UseQueryResult<Schedule> {
   const api = useApi();
@@ -17,6 +20,7 @@ export function useSchedule(): UseQueryResult<Schedule> {
     queryKey: [...queryKeys.bookings, 'schedule'],
     queryFn: () => readData(api.GET('/me/schedule')),
     enabled: role === 'vet',
+    refetchInterval: REFETCH_INTERVAL_MS,
     meta: { isPersisted: true },
   });
 }

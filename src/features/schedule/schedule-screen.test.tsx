@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBooking, buildPermissions } from '@dev/in-memory-api/routes/bookings';
 import { buildVetAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
@@ -104,12 +104,24 @@ describe('agenda', () => {
   });
 });
 
-it('lists a past booking that is still accepted', async () => {
-  const permissions = buildPermissions({ canClose: true });
+describe('unclosed bookings', () => {
+  function buildUnclosedBooking(startsAt) {
+    return buildBooking({ status: 'accepted', startsAt, permissions: buildPermissions({ canClose: true }) });
+  }
 
-  await renderSchedule({
-    bookings: [buildBooking({ status: 'accepted', startsAt: '2027-01-11T15:00:00.000Z', permissions })],
+  it('lists a past booking that is still accepted', async () => {
+    await renderSchedule({ bookings: [buildUnclosedBooking('2027-01-11T15:00:00.000Z')] });
+
+    expect(screen.getByText(/Yesterday, 15:00/)).toBeOnTheScreen();
   });
 
-  expect(screen.getByText(/Yesterday, 15:00/)).toBeOnTheScreen();
+  it('adds a booking that ends while the screen is open', async () => {
+    const { api } = await renderSchedule({ bookings: [buildUnclosedBooking('2027-01-11T15:00:00.000Z')] });
+    api.bookings.push(buildUnclosedBooking('2027-01-12T10:10:00.000Z'));
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await flushRequests();
+
+    expect(screen.getByText(/Today, 10:10/)).toBeOnTheScreen();
+  });
 });

@@ -57,7 +57,12 @@ function ScheduleSections({ schedule, now }: { schedule: Schedule; now: Date }):
       {schedule.requestCount > 0 && <RequestsSection requestCount={schedule.requestCount} now={now} />}
       {hasAgenda && <AgendaSection schedule={schedule} now={now} />}
       {schedule.unclosedCount > 0 && (
-        <UnclosedBookingsSection unclosedCount={schedule.unclosedCount} now={now} />
+        // A new count remounts the section, which refetches its list.
+        <UnclosedBookingsSection
+          key={schedule.unclosedCount}
+          unclosedCount={schedule.unclosedCount}
+          now={now}
+        />
       )}
       <RowGroup>
         <ListRow
