@@ -28,11 +28,18 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Without this permission, Android 12 and later may defer a scheduled notification.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    // The calendar plugin adds these permissions, but the system's event editor needs neither.
-    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+    blockedPermissions: [
+      // The calendar plugin adds these two, but the system's event editor needs neither.
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      // Expo's template adds this one, but the app never draws over other apps.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-router',
+    // The text is English, so a phone set to Arabic or Hebrew must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

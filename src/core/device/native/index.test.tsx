@@ -14,7 +14,7 @@ it('starts a new installation on Welcome with the production adapters', async ()
   getNativeModule('ExpoSecureStore').getValueWithKeyAsync.mockResolvedValue(null);
   getNativeModule('ExpoNetwork').getNetworkStateAsync.mockResolvedValue({ isConnected: true });
   jest.spyOn(Storage, 'getItemSync').mockReturnValue(null);
-  jest.spyOn(Storage, 'setItemSync').mockImplementation();
+  jest.spyOn(Storage, 'setItemAsync').mockResolvedValue();
 
   const router = renderRouter('app', { wrapper: NativeAdaptersProvider });
   await screen.findByRole('heading', { name: /A good vet/ });

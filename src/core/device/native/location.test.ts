@@ -32,3 +32,11 @@ it('returns null when no position arrives within 5 seconds', async () => {
 
   expect(await position).toBeNull();
 });
+
+it("does not open Android's location settings dialog", async () => {
+  await nativeLocation.getCurrentPosition();
+
+  expect(locationModule.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});

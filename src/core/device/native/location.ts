@@ -4,10 +4,16 @@ import { POSITION_TIMEOUT_MS, type LocationAdapter, type Position } from '../typ
 
 const MAX_CACHED_POSITION_AGE_MS = 60_000;
 
+const POSITION_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Balanced,
+  // With location services off, Android would otherwise open its dialog on each automatic refetch.
+  mayShowUserSettingsDialog: false,
+};
+
 async function readPosition(): Promise<Position> {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS })) ??
-    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+    (await Location.getCurrentPositionAsync(POSITION_OPTIONS));
   return { lat: coords.latitude, lng: coords.longitude };
 }
 

@@ -31,3 +31,14 @@ it('reads the key-value store synchronously', () => {
 
   expect(nativeKeyValueStore.getItem('cache')).toBe('cached value');
 });
+
+it('starts a write only after the previous one has completed', async () => {
+  jest.useFakeTimers();
+  jest.spyOn(Storage, 'setItemAsync').mockReturnValue(new Promise(() => {}));
+
+  nativeKeyValueStore.setItem('draft', 'first');
+  nativeKeyValueStore.setItem('draft', 'second');
+  await jest.runAllTimersAsync();
+
+  expect(Storage.setItemAsync.mock.calls).toEqual([['draft', 'first']]);
+});

@@ -12,8 +12,15 @@ export const nativeSecureStore: SecureStore = {
   removeItem: (key) => ExpoSecureStore.deleteItemAsync(key),
 };
 
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+/** Runs writes in order, off the JavaScript thread: a draft is written on each keystroke. */
+function enqueueWrite(write: () => Promise<unknown>): void {
+  lastWrite = lastWrite.then(write, write);
+}
+
 export const nativeKeyValueStore: KeyValueStore = {
   getItem: (key) => Storage.getItemSync(key),
-  setItem: (key, value) => Storage.setItemSync(key, value),
-  removeItem: (key) => Storage.removeItemSync(key),
+  setItem: (key, value) => enqueueWrite(() => Storage.setItemAsync(key, value)),
+  removeItem: (key) => enqueueWrite(() => Storage.removeItemAsync(key)),
 };

@@ -5,7 +5,7 @@ export interface SecureStore {
   removeItem: (key: string) => Promise<void>;
 }
 
-/** Synchronous persistent storage, compatible with zustand's `StateStorage`. */
+/** Persistent storage for zustand, which reads a key once at start-up. A write may complete after it returns. */
 export interface KeyValueStore {
   getItem: (key: string) => string | null;
   setItem: (key: string, value: string) => void;
