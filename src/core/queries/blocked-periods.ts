@@ -40,9 +40,10 @@ export function useCreateBlockedPeriod(): ApiMutation<BlockedPeriod, Schemas['Cr
 
   return useApiMutation({
     mutationFn: createPeriod,
-    reconcileRecord: async ({ id }, body) => {
-      await api.DELETE('/me/blocked-periods/{id}', { params: { path: { id } } });
-      return createPeriod(body, id);
+    reconcileRecord: async (storedPeriod, body) => {
+      if (isSamePeriod(storedPeriod, body)) return storedPeriod;
+      await api.DELETE('/me/blocked-periods/{id}', { params: { path: { id: storedPeriod.id } } });
+      return createPeriod(body, storedPeriod.id);
     },
     invalidatedKeys: [BLOCKED_PERIODS_KEY, queryKeys.bookings, queryKeys.vets],
   });
@@ -54,4 +55,13 @@ export function useDeleteBlockedPeriod(): ApiMutation<unknown, string> {
     mutationFn: (id) => api.DELETE('/me/blocked-periods/{id}', { params: { path: { id } } }),
     invalidatedKeys: [BLOCKED_PERIODS_KEY, queryKeys.bookings, queryKeys.vets],
   });
+}
+
+function isSamePeriod(first: LocalPeriod, second: LocalPeriod): boolean {
+  return (
+    first.startDate === second.startDate &&
+    first.start === second.start &&
+    first.endDate === second.endDate &&
+    first.end === second.end
+  );
 }

@@ -93,6 +93,31 @@ it('shows a booking that was made after the list loaded', async () => {
   expect(screen.getByText('1 booking to cancel')).toBeOnTheScreen();
 });
 
+it('returns to the list when a booking was made while the vet wrote the message', async () => {
+  const { api, pressButton, pickDate } = await renderForm({ bookingsToEnd: [buildAcceptedBooking()] });
+  await pickDate(/^First day/, WEDNESDAY);
+  await pressButton('Continue');
+  api.schedule.affectedBookings.bookingsToEnd.push(buildAcceptedBooking());
+
+  await pressButton('Cancel 1 booking and save');
+
+  expect(screen.queryByLabelText('Message to owners')).not.toBeOnTheScreen();
+  expect(screen.getByText('2 bookings to cancel')).toBeOnTheScreen();
+});
+
+it('stores the dates that were changed after a lost response', async () => {
+  const { api, pressButton, pickDate } = await renderForm();
+  await pickDate(/^First day/, WEDNESDAY);
+  api.setCondition('lostResponse');
+  await pressButton('Save');
+  api.setCondition('online');
+
+  await pickDate(/^Last day/, '2027-01-15');
+  await pressButton('Save');
+
+  expect(api.schedule.blockedPeriods).toMatchObject([{ endDate: '2027-01-15' }]);
+});
+
 it('stores one period when Save is repeated after a lost response', async () => {
   const { api, pressButton, pickDate } = await renderForm();
   await pickDate(/^First day/, WEDNESDAY);

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 
 import { OfflineBanner, QueryView } from '@/core/components';
 import { type BlockedPeriod, useBlockedPeriods } from '@/core/queries/blocked-periods';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefresh } from '@/core/queries/use-refresh';
 import { AppText, Button, EmptyState, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
 
 import { ConflictsSection } from '../conflicts-section';
@@ -11,6 +13,8 @@ import { BlockedPeriodRow } from './blocked-period-row';
 
 export function BlockedPeriodsScreen(): ReactElement {
   const periodsQuery = useBlockedPeriods();
+  const refreshScreen = useRefresh(queryKeys.availability, queryKeys.bookings);
+
   return (
     <Screen
       header={<StackHeader title="Time off" fallbackHref="/schedule" />}
@@ -18,7 +22,7 @@ export function BlockedPeriodsScreen(): ReactElement {
       footer={
         <Button label="Add time off" icon={PlusIcon} onPress={() => router.navigate('/time-off/new')} />
       }
-      onRefresh={periodsQuery.refetch}
+      onRefresh={refreshScreen}
     >
       <QueryView query={periodsQuery} skeleton={<ListSkeleton count={2} />}>
         {(periods) => <BlockedPeriodList periods={periods} />}

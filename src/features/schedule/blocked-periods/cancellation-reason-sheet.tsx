@@ -34,7 +34,7 @@ export function CancellationReasonSheet({
       {...sheetProps}
       title="Let the owners know"
       message="Each owner gets your message and can pick another of your free slots."
-      confirmLabel={`Cancel ${formatCount(bookingCount, 'booking')} and save`}
+      confirmLabel={bookingCount > 0 ? `Cancel ${formatCount(bookingCount, 'booking')} and save` : 'Save'}
       cancelLabel="Go back"
       isDestructive
       isLoading={mutation.isPending}

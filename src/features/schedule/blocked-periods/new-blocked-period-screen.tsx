@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import type { Schemas } from '@/core/api';
+import { hasErrorCode, type Schemas } from '@/core/api';
 import { QueryView, WriteErrorBanner } from '@/core/components';
 import { UnsavedChangesGuard } from '@/core/forms';
 import { useAffectedBookings, useCreateBlockedPeriod } from '@/core/queries/blocked-periods';
@@ -36,6 +36,10 @@ export function NewBlockedPeriodScreen(): ReactElement {
         reasonSheet.close();
         showToast({ message: needsReason ? 'Time off added and owners notified' : 'Time off added' });
         goBack('/time-off');
+      },
+      onError: (error) => {
+        // The sheet covers the list, and the vet must see each booking before cancelling it.
+        if (hasErrorCode(error, 'affected_bookings_changed')) reasonSheet.close();
       },
     });
   }
