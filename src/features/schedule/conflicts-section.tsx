@@ -21,7 +21,7 @@ export function ConflictsSection(): ReactElement | null {
       <Banner
         tone="warning"
         lead={`${formatCount(bookings.length, 'visit is', 'visits are')} still booked outside your hours.`}
-        message="Open a visit to cancel it."
+        message="Open a visit to cancel it or call the owner."
         action={isCollapsed ? { label: 'Show visits', onPress: () => setIsExpanded(true) } : undefined}
       />
       {!isCollapsed && (

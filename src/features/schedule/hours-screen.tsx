@@ -26,9 +26,9 @@ export function HoursScreen(): ReactElement {
       <QueryView query={rulesQuery} skeleton={<ListSkeleton count={7} />}>
         {(rules) => (
           <>
-            <ConflictsSection />
             <ClinicTimeZoneLabel />
             <WeeklyHoursEditor savedRules={rules} />
+            <ConflictsSection />
             <RowGroup>
               <AutoAcceptRow />
               <ListRow
