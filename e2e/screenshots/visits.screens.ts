@@ -34,6 +34,16 @@ captureState('visit-starting-soon', {
   },
 });
 captureState('visit-completed', { actor: 'vet', url: `/visits/${COMPLETED_BOOKING_ID}` });
+captureState('visit-without-summary', {
+  actor: 'vet',
+  url: '/past-visits',
+  prepare: (page) => page.getByRole('button', { name: /^Pepper/ }).click(),
+});
+captureState('visit-missed', {
+  actor: 'vet',
+  url: '/past-visits',
+  prepare: (page) => page.getByRole('button', { name: /No-show/ }).click(),
+});
 captureState('visit-record-closed', {
   actor: 'vet',
   url: UNCLOSED_URL,

@@ -9,7 +9,7 @@ import { BookingOutcomeBanner } from '@/features/bookings/booking-outcome-banner
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
 import { AllergyBanner } from '@/features/pets/allergy-banner';
 import { VetSummarySection } from '@/features/visit-summaries/vet-summary-section';
-import { EmptyState, ListSkeleton } from '@/ui';
+import { Banner, EmptyState, ListSkeleton } from '@/ui';
 
 import { BookingRows } from './booking-rows';
 import { CancellationCutoffBanner } from './cancellation-cutoff-banner';
@@ -30,8 +30,8 @@ export function VetBookingSections({ booking }: { booking: Booking }): ReactElem
     <>
       <PatientHeading booking={booking} record={record} today={today} />
       {record && <AllergyBanner allergies={record.pet.allergies} />}
-      {recordQuery.isLoadingError && booking.pet?.hasAllergies && (
-        <AllergyBanner allergies="yes. Load the record to see which." />
+      {isRecordShared && recordQuery.isLoadingError && booking.pet?.hasAllergies && (
+        <Banner tone="danger" lead="Has allergies." message="Load the record to see which." />
       )}
       <BookingOutcomeBanner booking={booking} />
       <BookingRows booking={booking} />

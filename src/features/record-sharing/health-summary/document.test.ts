@@ -33,6 +33,14 @@ it('lists an ended prescription apart from the current ones', () => {
   expect(markup).toMatch(/Current medication.*Meloxicam.*Past medication.*Ear drops/s);
 });
 
+it('marks past medication in the table head, which repeats on each page', () => {
+  const prescriptions = [buildPrescription({ petId: 'pet-1', endOn: '2027-01-11' })];
+
+  const markup = renderHealthSummary(buildSharedRecord({ prescriptions }), OWNER, TODAY);
+
+  expect(markup).toContain('<th>Past medicine</th>');
+});
+
 it('states that no allergy is recorded', () => {
   expect(renderHealthSummary(buildSharedRecord(), OWNER, TODAY)).toMatch(
     /Allergies:<\/strong>\s+none recorded/,

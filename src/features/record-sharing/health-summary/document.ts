@@ -46,11 +46,11 @@ function listSections(record: PetRecord, owner: Owner, today: CalendarDate): (Ht
   return [
     renderIdentity(pet, owner, today),
     renderAllergies(pet),
-    renderSection('Current medication', renderPrescriptionTable(currentPrescriptions)),
+    renderSection('Current medication', renderPrescriptionTable('Current medicine', currentPrescriptions)),
     renderSection('Vaccinations', renderVaccinationTable(vaccinations, today)),
     renderWeightSection(weights),
     endedPrescriptions.length > 0
-      ? renderSection('Past medication', renderPrescriptionTable(endedPrescriptions))
+      ? renderSection('Past medication', renderPrescriptionTable('Past medicine', endedPrescriptions))
       : null,
     pet.notes ? renderSection("Owner's notes", html`<p class="notes" dir="auto">${pet.notes}</p>`) : null,
   ];

@@ -6,9 +6,10 @@ import { getVaccinationStatus, sortByDueDate } from '@/features/pets/vaccination
 import { html, type Html, type HtmlContent } from './html';
 import { renderTable } from './table';
 
-export function renderPrescriptionTable(prescriptions: Prescription[]): Html {
+/** `drugColumnTitle` tells current from past medication on a page that lacks the section's title. */
+export function renderPrescriptionTable(drugColumnTitle: string, prescriptions: Prescription[]): Html {
   return renderTable(
-    ['Medicine', 'Dose', 'How often', 'Dates', 'Prescribed by'],
+    [drugColumnTitle, 'Dose', 'How often', 'Dates', 'Prescribed by'],
     prescriptions.map(listPrescriptionCells),
   );
 }
