@@ -56,9 +56,11 @@ export function registerArticleRoutes(router: Router): Article[] {
     items: articles.filter((article) => article.vet.id === account.id),
     nextCursor: null,
   }));
-  router.post('/articles', ({ account: { id, name }, body }) =>
-    insertRecordOnce(articles, buildArticle({ ...body, vet: buildVetSummary({ id, name }) })),
-  );
+  router.post('/articles', ({ account: { id, name }, body }) => {
+    const article = insertRecordOnce(articles, buildArticle({ ...body, vet: buildVetSummary({ id, name }) }));
+    // As on the server, a repeated id updates the stored article.
+    return Object.assign(article, body);
+  });
   router.get('/articles/{id}', ({ params }) => getRecordById(articles, params.id));
   router.patch('/articles/{id}', ({ params, body }) =>
     Object.assign(getRecordById(articles, params.id), body, { updatedAt: new Date().toISOString() }),

@@ -87,13 +87,13 @@ describe.each([
   {
     recordType: 'question',
     useCreate: useCreateQuestion,
-    body: { title: 'Itchy paws', body: 'Since Monday.', category: 'diseases', photoPaths: [] },
+    body: { id: 'draft', title: 'Itchy paws', body: 'Since Monday.', category: 'diseases', photoPaths: [] },
     changes: { body: 'Since Sunday.' },
   },
   {
     recordType: 'answer',
     useCreate: () => useCreateAnswer('question'),
-    body: { body: 'See a vet this week.' },
+    body: { id: 'draft', body: 'See a vet this week.' },
     changes: { body: 'See a vet today.' },
   },
   {
@@ -120,4 +120,19 @@ describe.each([
 
     expect(mutation.status).toBe('success');
   });
+});
+
+it('accepts the stored question when a retry has uploaded its photo under another path', async () => {
+  const body = {
+    id: 'draft',
+    title: 'Itchy paws',
+    body: 'Red.',
+    category: 'diseases',
+    photoPaths: ['1.jpg'],
+  };
+  const testCase = { useCreate: useCreateQuestion, body, changes: { photoPaths: ['2.jpg'] } };
+
+  const { mutation } = await retryWithChanges(testCase, 'lostResponse');
+
+  expect(mutation.status).toBe('success');
 });

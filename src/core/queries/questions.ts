@@ -45,11 +45,20 @@ export function useQuestion(id: string): UseQueryResult<Question> {
   });
 }
 
+/** Throws EarlierVersionStoredError if the request's `id` belongs to a question with other content. */
 export function useCreateQuestion(): ApiMutation<Question, Schemas['CreateQuestionRequest']> {
   const api = useApi();
   return useApiMutation({
-    mutationFn: (body, clientId) => readData(api.POST('/questions', { body: { ...body, id: clientId } })),
-    reconcileRecord: requireStoredFields,
+    mutationFn: async (body) => {
+      const { photoPaths = [], ...fields } = body;
+      const question = await readData(api.POST('/questions', { body }));
+      // A restored draft uploads its photos again, under new paths, so only their count is comparable.
+      requireStoredFields(
+        { ...question, photoCount: question.photoPaths.length },
+        { ...fields, photoCount: photoPaths.length },
+      );
+      return question;
+    },
     invalidatedKeys: [queryKeys.questions],
   });
 }
@@ -74,14 +83,14 @@ export function useSetHelpfulAnswer(id: string): ApiMutation<Question, string | 
   });
 }
 
+/** Throws EarlierVersionStoredError if the request's `id` belongs to an answer with another text. */
 export function useCreateAnswer(id: string): ApiMutation<Answer, Schemas['CreateAnswerRequest']> {
   const api = useApi();
   return useApiMutation({
-    mutationFn: (body, clientId) =>
-      readData(
-        api.POST('/questions/{id}/answers', { params: { path: { id } }, body: { ...body, id: clientId } }),
-      ),
-    reconcileRecord: requireStoredFields,
+    mutationFn: async (body) => {
+      const answer = await readData(api.POST('/questions/{id}/answers', { params: { path: { id } }, body }));
+      return requireStoredFields(answer, body);
+    },
     invalidatedKeys: [queryKeys.questions],
   });
 }

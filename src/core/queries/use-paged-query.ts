@@ -20,6 +20,8 @@ interface PagedQueryOptions<Item> {
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   meta?: QueryMeta;
   enabled?: boolean;
+  initialData?: InfiniteData<Page<Item>, string | null>;
+  initialDataUpdatedAt?: number;
   placeholderData?: typeof keepPreviousData;
 }
 

@@ -4,10 +4,9 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/core/api';
-import { useErrorToast } from '@/core/components';
+import { DeleteSheet, useErrorToast } from '@/core/components';
 import { type Article, useDeleteArticle, useUpdateArticle } from '@/core/queries/articles';
-import { ActionSheet, ConfirmSheet, MoreButton, useSheetState, useToast } from '@/ui';
+import { ActionSheet, MoreButton, useSheetState, useToast } from '@/ui';
 
 interface OwnArticleMenuProps {
   article: Article;
@@ -23,7 +22,7 @@ export function OwnArticleMenu({
   const menu = useSheetState();
   const deleteSheet = useSheetState();
   const updateArticle = useUpdateArticle();
-  const deleteArticle = useDeleteArticle();
+  const deleteArticle = useDeleteArticle(id);
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
 
@@ -46,12 +45,6 @@ export function OwnArticleMenu({
     );
   }
 
-  function handleDeleted(): void {
-    deleteSheet.close();
-    showToast({ message: 'Article deleted' });
-    onDeleted?.();
-  }
-
   const editAction = {
     label: 'Edit',
     icon: PencilSimpleIcon,
@@ -69,16 +62,17 @@ export function OwnArticleMenu({
     <>
       <MoreButton label={`Options for ${title}`} variant={variant} onPress={menu.open} />
       <ActionSheet {...menu.props} title="Your article" actions={actionsByStatus[status]} />
-      <ConfirmSheet
-        {...deleteSheet.props}
-        title="Delete this article?"
-        message={`“${title}” will be deleted for good.`}
-        confirmLabel="Delete article"
-        isDestructive
-        isLoading={deleteArticle.isPending}
-        errorMessage={deleteArticle.error && getErrorMessage(deleteArticle.error)}
-        onConfirm={() => deleteArticle.mutate(id, { onSuccess: handleDeleted })}
-      />
+      {deleteSheet.props.isOpen && (
+        <DeleteSheet
+          title="Delete this article?"
+          message={`“${title}” will be deleted for good.`}
+          confirmLabel="Delete article"
+          successMessage="Article deleted"
+          mutation={deleteArticle}
+          onClose={deleteSheet.close}
+          onDeleted={onDeleted}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { categoryLabels, listOptions } from '@/core/format';
 import type { Category } from '@/core/queries/articles';
-import { Chip, Field, Row } from '@/ui';
+import { Chip, Field, Row, useToast } from '@/ui';
 
 const OPTIONS = listOptions(categoryLabels);
 
@@ -19,7 +20,20 @@ interface CategoryFieldProps<Values extends FieldValues> {
 }
 
 export function CategoryField<Values extends FieldValues>(props: CategoryFieldProps<Values>): ReactElement {
-  const { field, fieldState } = useController(props);
+  const {
+    field: { ref, value: selectedCategory, onChange },
+    fieldState,
+  } = useController(props);
+  const { showToast } = useToast();
+
+  // The form focuses its first invalid field. Chips take no focus, so their error can be out of view.
+  useImperativeHandle(ref, () => ({
+    focus: (): void => {
+      Keyboard.dismiss();
+      showToast({ message: 'Choose a category first.', tone: 'error' });
+    },
+  }));
+
   return (
     <Field label="Category" error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label="Category" gap="sm" isWrapping>
@@ -27,8 +41,8 @@ export function CategoryField<Values extends FieldValues>(props: CategoryFieldPr
           <Chip
             key={value}
             label={label}
-            isSelected={value === field.value}
-            onPress={() => field.onChange(value)}
+            isSelected={value === selectedCategory}
+            onPress={() => onChange(value)}
           />
         ))}
       </Row>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildQuestion } from '@dev/in-memory-api/routes/questions';
-import { buildVetAccount, createInMemoryApi, renderApp } from '@dev/testing';
+import { buildVetAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
 const ANSWER_TEXT = 'Bring a urine sample.';
 
@@ -29,6 +29,21 @@ it('restores the draft after a restart', async () => {
   await restartApp(`/questions/${question.id}/answer`);
 
   expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(ANSWER_TEXT);
+});
+
+it('posts one answer when the draft is retried after a lost response and a restart', async () => {
+  const { api, user, restartApp, question } = await renderFilledForm();
+  api.setCondition('lostResponse');
+  await user.press(screen.getByRole('button', { name: 'Post answer' }));
+  await flushRequests();
+  api.setCondition('online');
+  await restartApp(`/questions/${question.id}/answer`);
+
+  await user.press(screen.getByRole('button', { name: 'Post answer' }));
+  await flushRequests();
+
+  expect(screen.getByText('Answer posted')).toBeOnTheScreen();
+  expect(question.answers).toHaveLength(1);
 });
 
 it('keeps the text when the question was closed in the meantime', async () => {

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { limits } from '@/core/api';
-import { QueryView, WriteErrorBanner } from '@/core/components';
-import { createRequiredTextSchema, FormTextField, useFormDraft } from '@/core/forms';
+import { EarlierVersionStoredError, limits } from '@/core/api';
+import { QueryView } from '@/core/components';
+import { createRequiredTextSchema, FormTextField, showFieldErrors, useFormDraft } from '@/core/forms';
 import { useCreateAnswer, useQuestion } from '@/core/queries/questions';
 import { Button, CardSkeleton, Divider, FormScreen, goBack, StackHeader, useToast } from '@/ui';
 
 import { QuestionContent } from './detail/question-content';
 import { DiscardDraftButton } from './discard-draft-button';
+import { DraftErrorBanner } from './draft-error-banner';
 
 const answerFormSchema = z.object({
   body: createRequiredTextSchema(limits.CreateAnswerRequest.body, 'Write your answer.'),
@@ -20,7 +21,7 @@ export function AnswerScreen({ questionId }: { questionId: string }): ReactEleme
   const questionHref = `/questions/${questionId}`;
   const query = useQuestion(questionId);
   const form = useForm({ resolver: zodResolver(answerFormSchema), defaultValues: { body: '' } });
-  const { clearDraft, discardDraft } = useFormDraft(`answer:${questionId}`, form);
+  const { getDraftId, renewDraftId, clearDraft, discardDraft } = useFormDraft(`answer:${questionId}`, form);
   const createAnswer = useCreateAnswer(questionId);
   const { showToast } = useToast();
 
@@ -30,7 +31,19 @@ export function AnswerScreen({ questionId }: { questionId: string }): ReactEleme
     goBack(questionHref);
   }
 
-  const submitForm = form.handleSubmit((values) => createAnswer.mutate(values, { onSuccess: handlePosted }));
+  function handleError(error: Error): void {
+    if (error instanceof EarlierVersionStoredError) renewDraftId();
+    showFieldErrors(form, error);
+  }
+
+  function handleDiscard(): void {
+    discardDraft();
+    createAnswer.reset();
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    createAnswer.mutate({ ...values, id: getDraftId() }, { onSuccess: handlePosted, onError: handleError }),
+  );
 
   return (
     <FormScreen
@@ -39,10 +52,10 @@ export function AnswerScreen({ questionId }: { questionId: string }): ReactEleme
           title="Write an answer"
           variant="close"
           fallbackHref={questionHref}
-          actions={<DiscardDraftButton hasDraft={form.formState.isDirty} onDiscard={discardDraft} />}
+          actions={<DiscardDraftButton hasDraft={form.formState.isDirty} onDiscard={handleDiscard} />}
         />
       }
-      banner={<WriteErrorBanner error={createAnswer.error} />}
+      banner={<DraftErrorBanner error={createAnswer.error} />}
       footer={<Button label="Post answer" isLoading={createAnswer.isPending} onPress={submitForm} />}
     >
       <QueryView query={query} variant="compact" skeleton={<CardSkeleton count={1} />}>

@@ -80,6 +80,31 @@ it('restores unsaved input after a restart', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bath time');
 });
 
+describe('after a lost response and a restart', () => {
+  async function restoreSubmittedDraft() {
+    const app = await renderFilledEditor();
+    app.api.setCondition('lostResponse');
+    await app.pressButton('Save draft');
+    app.api.setCondition('online');
+    await app.restartApp('/articles/new');
+    return app;
+  }
+
+  it('says that the article is already saved', async () => {
+    await restoreSubmittedDraft();
+
+    expect(await screen.findByText(/This article was saved after all/)).toBeOnTheScreen();
+  });
+
+  it('updates the saved article instead of creating another', async () => {
+    const { api, pressButton } = await restoreSubmittedDraft();
+
+    await pressButton('Publish');
+
+    expect(api.articles).toMatchObject([{ title: 'Bath time', status: 'published' }]);
+  });
+});
+
 it('does not restore discarded input', async () => {
   const { pressButton, restartApp } = await renderFilledEditor();
   await pressButton('Close');

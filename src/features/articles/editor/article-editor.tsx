@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { TextHIcon } from 'phosphor-react-native/src/icons/TextH';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { WriteErrorBanner } from '@/core/components';
@@ -19,6 +19,7 @@ import {
 } from './article-form';
 import { PreviewButton } from './preview-button';
 import { SaveButtons } from './save-buttons';
+import { StoredDraftBanner } from './stored-draft-banner';
 import { useSaveArticle } from './use-save-article';
 
 /** Edits `article`, or a new article without it. */
@@ -28,7 +29,8 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
     resolver: zodResolver(articleFormSchema),
     defaultValues: getDefaultValues(article),
   });
-  const { clearDraft } = useFormDraft(`article:${article?.id ?? 'new'}`, form);
+  const { getDraftId, clearDraft } = useFormDraft(`article:${article?.id ?? 'new'}`, form);
+  const [restoredDraftId] = useState(getDraftId);
   const save = useSaveArticle(article?.id);
   const { showToast } = useToast();
   const cursorIndexRef = useRef(0);
@@ -42,11 +44,11 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
 
   function saveArticle(values: ArticleFormValues, status: EditableStatus): void {
     if (status === 'published' && values.body === '') {
-      form.setError('body', { message: 'Write some text before you publish.' });
+      form.setError('body', { message: 'Write some text before you publish.' }, { shouldFocus: true });
       return;
     }
     save.mutate(
-      { ...values, status },
+      { ...values, status, draftId: getDraftId() },
       { onSuccess: handleSaved, onError: (error) => showFieldErrors(form, error) },
     );
   }
@@ -85,6 +87,7 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
       {!canPublish && (
         <Banner tone="info" message="Save drafts now, and publish once your licence is verified." />
       )}
+      {restoredDraftId !== undefined && <StoredDraftBanner draftId={restoredDraftId} />}
       <ArticleFields
         control={form.control}
         uploadProgress={save.uploadProgress}

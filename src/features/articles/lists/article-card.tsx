@@ -16,7 +16,7 @@ interface ArticleCardProps {
 }
 
 export function ArticleCard({ article, isCompact = false }: ArticleCardProps): ReactElement {
-  const coverSource = useImageSource(article.coverPath, 'full', 'public');
+  const coverSource = useImageSource(article.coverPath, isCompact ? 'thumbnail' : 'full', 'public');
   return (
     <Column gap="xs" style={isCompact ? styles.compact : styles.fullWidth}>
       <PressableScale

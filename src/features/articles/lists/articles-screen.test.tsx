@@ -33,6 +33,17 @@ describe('for an owner', () => {
     expect(screen.getByText('Bath time')).toBeOnTheScreen();
   });
 
+  it('filters the cached articles by a category that was never loaded, offline', async () => {
+    const { user, setOnline } = await renderArticles();
+    await setOnline(false);
+
+    await user.press(screen.getByRole('radio', { name: 'Grooming' }));
+    await flushRequests();
+
+    expect(screen.getByRole('button', { name: 'Bath time' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Changing food' })).toBeNull();
+  });
+
   it('opens a listed article after an offline restart', async () => {
     const { user, setOnline, restartApp } = await renderArticles();
     await setOnline(false);

@@ -56,6 +56,16 @@ it('refuses a title over the limit and counts the excess', async () => {
   expect(api.questions).toEqual([]);
 });
 
+it('announces a missing category, whose field can be out of view', async () => {
+  const { user } = await renderApp({ url: '/questions/new', account: buildOwnerAccount() });
+  await user.paste(screen.getByLabelText('Your question'), 'Is grass safe?');
+  await user.paste(screen.getByLabelText('Details'), 'He grazes on every walk.');
+
+  await postQuestion(user);
+
+  expect(screen.getByText('Choose a category first.')).toBeOnTheScreen();
+});
+
 it('shows the first whole minute at which the next question is allowed', async () => {
   const { api, user } = await renderFilledForm();
   const createdAt = '2027-01-12T07:15:30.000Z';
@@ -76,15 +86,43 @@ it('keeps the input when posting fails offline', async () => {
   expect(screen.getByLabelText('Details')).toHaveDisplayValue('He grazes on every walk.');
 });
 
-it('creates one question when a lost response is retried', async () => {
-  const { api, user } = await renderFilledForm();
-  api.setCondition('lostResponse');
-  await postQuestion(user);
-  api.setCondition('online');
+describe('after a lost response and a restart', () => {
+  async function restoreSubmittedDraft() {
+    const app = await renderFilledForm();
+    app.api.setCondition('lostResponse');
+    await postQuestion(app.user);
+    app.api.setCondition('online');
+    await app.restartApp('/questions/new');
+    return app;
+  }
 
-  await postQuestion(user);
+  it('does not post the draft twice', async () => {
+    const { api, user } = await restoreSubmittedDraft();
 
-  expect(api.questions).toHaveLength(1);
+    await postQuestion(user);
+
+    expect(screen.getByText('Question posted')).toBeOnTheScreen();
+    expect(api.questions).toHaveLength(1);
+  });
+
+  it('reports that the earlier version was posted instead of the edited draft', async () => {
+    const { user } = await restoreSubmittedDraft();
+    await user.paste(screen.getByLabelText('Your question'), 'Is clover safe?');
+
+    await postQuestion(user);
+
+    expect(screen.getByText(/Your earlier version went through/)).toBeOnTheScreen();
+  });
+
+  it('posts the edited draft as a new question on the second attempt', async () => {
+    const { api, user } = await restoreSubmittedDraft();
+    await user.paste(screen.getByLabelText('Your question'), 'Is clover safe?');
+    await postQuestion(user);
+
+    await postQuestion(user);
+
+    expect(api.questions).toMatchObject([{ title: 'Is grass safe?' }, { title: 'Is clover safe?' }]);
+  });
 });
 
 describe('the draft', () => {

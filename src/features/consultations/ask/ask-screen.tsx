@@ -4,6 +4,7 @@ import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { EarlierVersionStoredError } from '@/core/api';
 import { showFieldErrors, useFormDraft } from '@/core/forms';
 import { usePets } from '@/core/queries/pets';
 import { useCreateQuestion } from '@/core/queries/questions';
@@ -23,13 +24,14 @@ export function AskScreen(): ReactElement {
     resolver: zodResolver(questionFormSchema),
     defaultValues: { title: '', body: '', category: undefined, petId: onlyPet?.id ?? null, photos: [] },
   });
-  const { clearDraft, discardDraft } = useFormDraft('question', form);
+  const { getDraftId, renewDraftId, clearDraft, discardDraft } = useFormDraft('question', form);
   const { showToast } = useToast();
   const createQuestion = useCreateQuestion();
 
   const postQuestion = usePhotoMutation(async ({ photos, ...values }: QuestionFormValues, uploadPhoto) =>
     createQuestion.mutateAsync({
       ...values,
+      id: getDraftId(),
       // A restored draft can refer to a pet that has since been deleted.
       petId: pets.find((pet) => pet.id === values.petId)?.id,
       photoPaths: await Promise.all(photos.map((photo) => uploadPhoto(photo, 'question'))),
@@ -42,11 +44,18 @@ export function AskScreen(): ReactElement {
     router.dismissTo('/consult?list=own');
   }
 
+  function handleError(error: Error): void {
+    if (error instanceof EarlierVersionStoredError) renewDraftId();
+    showFieldErrors(form, error);
+  }
+
+  function handleDiscard(): void {
+    discardDraft();
+    postQuestion.reset();
+  }
+
   const submitForm = form.handleSubmit((values) =>
-    postQuestion.mutate(values, {
-      onSuccess: handlePosted,
-      onError: (error) => showFieldErrors(form, error),
-    }),
+    postQuestion.mutate(values, { onSuccess: handlePosted, onError: handleError }),
   );
 
   return (
@@ -56,7 +65,7 @@ export function AskScreen(): ReactElement {
           title="New question"
           variant="close"
           fallbackHref="/consult"
-          actions={<DiscardDraftButton hasDraft={form.formState.isDirty} onDiscard={discardDraft} />}
+          actions={<DiscardDraftButton hasDraft={form.formState.isDirty} onDiscard={handleDiscard} />}
         />
       }
       banner={<QuestionErrorBanner error={postQuestion.error} />}
