@@ -1,10 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useModerationQueues } from '@/core/queries/moderation';
 import { queryKeys } from '@/core/queries/query-keys';
+import { useRefetchOnFocus } from '@/core/queries/use-refetch-on-focus';
+import { useRefresh } from '@/core/queries/use-refresh';
 import { useNow } from '@/core/time';
 import { IconButton, SegmentedControl, TabHeader } from '@/ui';
 
@@ -19,15 +20,9 @@ type Segment = keyof typeof LISTS_BY_SEGMENT;
 export function ModerationScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('vets');
   const { data: queues } = useModerationQueues();
-  const queryClient = useQueryClient();
   const now = useNow();
-
-  const refreshQueues = useCallback(
-    () => queryClient.invalidateQueries({ queryKey: queryKeys.moderation }),
-    [queryClient],
-  );
-  // The tab stays mounted, and no socket event announces a new submission or report.
-  useFocusEffect(useCallback(() => void refreshQueues(), [refreshQueues]));
+  const refreshQueues = useRefresh(queryKeys.moderation);
+  useRefetchOnFocus(queryKeys.moderation);
 
   const header = (
     <>

@@ -1,4 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { buildAnswer, buildQuestion } from '@dev/in-memory-api/routes/questions';
 import {
@@ -52,4 +52,15 @@ it('starts a vet on the open questions', async () => {
 
   expect(screen.getByText('Howling at night')).toBeOnTheScreen();
   expect(screen.queryByText('Itchy paws')).toBeNull();
+});
+
+it('lists a new question when the vet returns to the tab', async () => {
+  const { api, user } = await renderList('/questions', buildVetAccount());
+  await user.press(screen.getByRole('tab', { name: 'Articles' }));
+  api.questions.push(buildQuestion({ title: 'Sneezing kitten' }));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  await user.press(screen.getByRole('tab', { name: 'Questions' }));
+
+  expect(await screen.findByText('Sneezing kitten')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { PagedListScreen } from '@/core/components';
+import { queryKeys } from '@/core/queries/query-keys';
 import { type QuestionListName, useQuestions } from '@/core/queries/questions';
+import { useRefetchOnFocus } from '@/core/queries/use-refetch-on-focus';
 import { useNow } from '@/core/time';
 import { CategoryFilter } from '@/features/categories/category-filter';
 import { useListFilters } from '@/features/categories/use-list-filters';
@@ -34,6 +36,7 @@ export function QuestionListScreen({
   const category = hasCategoryFilter ? filters.category : undefined;
   const query = useQuestions(listName, { category, search });
   const now = useNow();
+  useRefetchOnFocus(queryKeys.questions);
 
   const noMatchesState = (
     <EmptyState
