@@ -33,13 +33,16 @@ export function useVetSubmission(id: string): UseQueryResult<VetSubmission> {
   return useQuery({
     queryKey: [...queryKeys.moderation, 'vetSubmission', id],
     queryFn: () => readData(api.GET('/moderation/vets/{id}', { params: { path: { id } } })),
+    // A licence check must not start from a cached version.
+    gcTime: 0,
   });
 }
 
-export function useVerifyVet({ id, version }: VetSubmission): ApiMutation<unknown> {
+/** Takes the version of the submission that the moderator checked. */
+export function useVerifyVet(id: string): ApiMutation<unknown, string> {
   const api = useApi();
   return useApiMutation({
-    mutationFn: () =>
+    mutationFn: (version) =>
       api.POST('/moderation/vets/{id}/verify', { params: { path: { id } }, body: { version } }),
     invalidatedKeys: DECISION_DEPENDENT_KEYS,
   });

@@ -24,7 +24,7 @@ export function HideSheet({ item: { post, reasonCounts }, onUndo, onClose }: Hid
   return (
     <ReasonSheet
       title={`Hide this ${post.type}?`}
-      message="The author is told this reason. You can restore it from History."
+      message={`The author is told the reason. You can restore the ${post.type} from History.`}
       confirmLabel={`Hide ${post.type}`}
       isDestructive
       initialReason={reasonCounts[0]?.reason}

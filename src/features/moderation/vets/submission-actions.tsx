@@ -1,6 +1,7 @@
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { hasErrorCode } from '@/core/api';
 import { useErrorToast } from '@/core/components';
 import { useVerifyVet, type VetSubmission } from '@/core/queries/vet-submissions';
 import { useAccount } from '@/core/session';
@@ -13,7 +14,9 @@ interface SubmissionActionsProps {
 
 export function SubmissionActions({ vet, onReject }: SubmissionActionsProps): ReactElement {
   const account = useAccount();
-  const verifyVet = useVerifyVet(vet);
+  const verifyVet = useVerifyVet(vet.id);
+  // A refetch can replace the details unnoticed, so Verify sends the first version until the server refuses it.
+  const [initialVersion, setInitialVersion] = useState<string | null>(vet.version);
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
 
@@ -22,12 +25,24 @@ export function SubmissionActions({ vet, onReject }: SubmissionActionsProps): Re
     goBack('/moderation');
   }
 
-  if (vet.id === account.id)
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, 'submission_changed')) setInitialVersion(null);
+    showErrorToast(error);
+  }
+
+  function verifySubmission(): void {
+    verifyVet.mutate(initialVersion ?? vet.version, { onSuccess: handleVerified, onError: handleError });
+  }
+
+  if (vet.id === account.id) {
     return <IconLabel label="Another moderator decides on your profile." isCentered />;
-  if (vet.status === 'rejected')
+  }
+  if (vet.status === 'rejected') {
     return <IconLabel label="This vet can correct their details and apply again." isCentered />;
-  if (vet.status === 'verified')
+  }
+  if (vet.status === 'verified') {
     return <Button label="Revoke verification" variant="dangerSoft" onPress={onReject} />;
+  }
   return (
     <ButtonRow>
       <Button label="Reject" variant="outline" onPress={onReject} />
@@ -35,7 +50,7 @@ export function SubmissionActions({ vet, onReject }: SubmissionActionsProps): Re
         label="Verify"
         icon={SealCheckIcon}
         isLoading={verifyVet.isPending}
-        onPress={() => verifyVet.mutate(undefined, { onSuccess: handleVerified, onError: showErrorToast })}
+        onPress={verifySubmission}
       />
     </ButtonRow>
   );

@@ -1,17 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { PagedListScreen } from '@/core/components';
 import { queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { useVerifiedVetSearch } from '@/core/queries/vet-submissions';
-import { useDebouncedValue } from '@/core/time';
+import { useListFilters } from '@/features/categories/use-list-filters';
 import { CardSkeleton, EmptyState, SearchField, StackHeader } from '@/ui';
 
 import { SubmissionCard } from './submission-card';
 
 export function VerifiedVetSearchScreen(): ReactElement {
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const { search: searchText = '', searchFieldProps } = useListFilters();
   const query = useVerifiedVetSearch(searchText);
   // Unlike query.refetch, this sends no request while searchText is empty.
   const refreshResults = useRefresh(queryKeys.moderation);
@@ -21,9 +20,7 @@ export function VerifiedVetSearchScreen(): ReactElement {
       query={query}
       onRefresh={refreshResults}
       header={<StackHeader title="Verified vets" fallbackHref="/moderation" />}
-      listHeader={
-        <SearchField placeholder="Name, clinic or licence number" value={text} onChangeText={setText} />
-      }
+      listHeader={<SearchField placeholder="Name, clinic or licence number" {...searchFieldProps} />}
       getItemKey={(vet) => vet.id}
       renderItem={(vet) => <SubmissionCard vet={vet} />}
       skeleton={searchText === '' ? <SearchPrompt /> : <CardSkeleton />}

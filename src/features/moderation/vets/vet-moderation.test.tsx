@@ -41,6 +41,34 @@ it('shows the new details when the vet changed them before Verify', async () => 
   expect(screen.getByText('A new bio')).toBeOnTheScreen();
 });
 
+describe('when a background refetch has replaced the details', () => {
+  async function openReplacedSubmission() {
+    const app = await openSubmission();
+    Object.assign(app.vet, { licenceNo: 'VR 999', version: 'second' });
+    await app.setOnline(false);
+    await app.setOnline(true);
+    await screen.findByText('VR 999');
+    return app;
+  }
+
+  it('refuses the first Verify', async () => {
+    const { user, vet } = await openReplacedSubmission();
+
+    await pressButton(user, 'Verify');
+
+    expect(vet.status).toBe('pending');
+  });
+
+  it('accepts the second Verify', async () => {
+    const { user, vet } = await openReplacedSubmission();
+    await pressButton(user, 'Verify');
+
+    await pressButton(user, 'Verify');
+
+    expect(vet.status).toBe('verified');
+  });
+});
+
 it('requires a reason to reject', async () => {
   const { user } = await openSubmission();
 
