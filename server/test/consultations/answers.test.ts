@@ -34,6 +34,16 @@ describe('POST /questions/{id}/answers', () => {
     expect(await listNotifications(owner)).toMatchObject([{ kind: 'answer_new', subjectId: question.id }]);
   });
 
+  it('does not notify an asker who has blocked the vet', async () => {
+    const { owner, vet, question, answer } = await setUpAnsweredQuestion(server);
+    await owner.post('/me/blocks', { targetType: 'answer', targetId: answer.id });
+    const earlierNotifications = await listNotifications(owner);
+
+    await createTestAnswer(vet, question.id);
+
+    expect(await listNotifications(owner)).toEqual(earlierNotifications);
+  });
+
   it('emits answer:new to the asker', async () => {
     const { owner, vet, question } = await setUpOpenQuestion(server);
     const event = waitForEvent(await connectSocket(owner), 'answer:new');

@@ -1,4 +1,4 @@
-import { formatPetSnapshot, formatShortVetName } from './question-text';
+import { formatBookLabel, formatPetSnapshot, formatShortVetName } from './question-text';
 
 it.each([
   [{ species: 'cat', ageInDays: 3400, weightKg: 4.6 }, 'Cat, 9 years, 4.6 kg'],
@@ -11,9 +11,19 @@ it.each([
 
 it.each([
   ['Dr Amara Okafor', 'Dr Okafor'],
-  ['Dr. Siobhán Mary O’Neill', 'Dr. O’Neill'],
+  ['Dr. Siobhán O’Neill', 'Dr. O’Neill'],
+  ['Dr Jan van der Berg', 'Dr Jan van der Berg'],
+  ['Dr Amara Okafor MRCVS', 'Dr Amara Okafor MRCVS'],
+  ['Dr Okafor MRCVS', 'Dr Okafor MRCVS'],
   ['Dr Okafor', 'Dr Okafor'],
   ['Drew Anne Lee', 'Drew Anne Lee'],
 ])('formatShortVetName formats %j as %j', (name, expectedName) => {
   expect(formatShortVetName(name)).toBe(expectedName);
+});
+
+it.each([
+  ['Dr Amara Okafor', 'Book Dr Okafor'],
+  ['Dr Amara Okafor BVSc MRCVS', 'Book this vet'],
+])('formatBookLabel formats %j as %j', (vetName, expectedLabel) => {
+  expect(formatBookLabel(vetName)).toBe(expectedLabel);
 });

@@ -25,6 +25,14 @@ export class AnswersRepository {
     );
   }
 
+  async isVetBlocked(database: Queryable, blockerId: string, vetId: string): Promise<boolean> {
+    const rows = await database.query('SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+      blockerId,
+      vetId,
+    ]);
+    return rows.length > 0;
+  }
+
   async findQuestionId(database: Queryable, answerId: string): Promise<string | undefined> {
     const [row] = await database.query<{ questionId: string }>(
       'SELECT question_id FROM answers WHERE id = $1',

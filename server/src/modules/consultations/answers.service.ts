@@ -59,7 +59,7 @@ export class AnswersService {
   }
 
   private async notifyAsker(transaction: Transaction, question: StoredQuestion, vet: Account): Promise<void> {
-    if (!question.askerId) {
+    if (!question.askerId || (await this.repository.isVetBlocked(transaction, question.askerId, vet.id))) {
       return;
     }
     this.realtime.emitAfterCommit(transaction, [question.askerId], 'answer:new', { questionId: question.id });

@@ -12,7 +12,7 @@ import { openBookingForm } from '@/features/vets/open-booking-form';
 import { AppText, Button, Card, Column, Row } from '@/ui';
 
 import { HelpfulBadge } from '../question-badges';
-import { formatShortVetName } from '../question-text';
+import { formatBookLabel } from '../question-text';
 import { HelpfulButton } from './helpful-button';
 
 export function AnswerCard({ question, answer }: { question: Question; answer: Answer }): ReactElement {
@@ -45,7 +45,7 @@ export function AnswerCard({ question, answer }: { question: Question; answer: A
           {canBook && (
             <Column style={styles.bookButton}>
               <Button
-                label={`Book ${formatShortVetName(vet.name)}`}
+                label={formatBookLabel(vet.name)}
                 variant="soft"
                 size="small"
                 onPress={() => openBookingForm({ vetId: vet.id, ...getBookingDefaults(question) })}

@@ -22,35 +22,20 @@ export function AnswersSection({ question }: { question: Question }): ReactEleme
 }
 
 function NoAnswersState({ question }: { question: Question }): ReactElement {
-  if (question.status === 'closed' || question.hidden) {
-    return (
-      <EmptyState
-        variant="compact"
-        artwork="questions"
-        title="No answers"
-        message="Vets can no longer reply."
-      />
-    );
-  }
-  if (!question.isOwn) {
-    return (
-      <EmptyState
-        variant="compact"
-        artwork="questions"
-        title="No answers yet"
-        message="The owner is waiting for a vet."
-      />
-    );
-  }
+  const isAskerWaiting = question.isOwn && question.status === 'open';
   return (
     <>
-      <EmptyState
-        variant="compact"
-        artwork="questions"
-        title="Waiting for a vet"
-        message="We'll tell you as soon as one answers."
-      />
-      <EmergencyBanner />
+      <EmptyState variant="compact" artwork="questions" {...getNoAnswersText(question)} />
+      {isAskerWaiting && <EmergencyBanner />}
     </>
   );
+}
+
+function getNoAnswersText({ status, hidden, isOwn }: Question): { title: string; message: string } {
+  if (status === 'closed' || hidden) return { title: 'No answers', message: 'Vets can no longer reply.' };
+  if (status === 'answered') {
+    return { title: 'No answers to show', message: "They are all from vets that you've blocked." };
+  }
+  if (isOwn) return { title: 'Waiting for a vet', message: "We'll tell you as soon as one answers." };
+  return { title: 'No answers yet', message: 'The owner is waiting for a vet.' };
 }

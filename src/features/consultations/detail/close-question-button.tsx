@@ -10,6 +10,11 @@ export function CloseQuestionButton({ questionId }: { questionId: string }): Rea
   const closeQuestion = useCloseQuestion(questionId);
   const { showToast } = useToast();
 
+  function openSheet(): void {
+    closeQuestion.reset();
+    sheet.open();
+  }
+
   function handleClosed(): void {
     sheet.close();
     showToast({ message: 'Question closed' });
@@ -22,7 +27,7 @@ export function CloseQuestionButton({ questionId }: { questionId: string }): Rea
         icon={LockSimpleIcon}
         variant="outline"
         size="small"
-        onPress={sheet.open}
+        onPress={openSheet}
       />
       <ConfirmSheet
         {...sheet.props}

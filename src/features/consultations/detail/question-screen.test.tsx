@@ -93,3 +93,9 @@ it('tells the asker that a moderator has hidden the question', async () => {
 
   expect(screen.getByText(/Hidden by a moderator/)).toBeOnTheScreen();
 });
+
+it('explains an answered question whose answers are all from blocked vets', async () => {
+  await renderQuestion(buildQuestion({ isOwn: true, status: 'answered', answers: [] }));
+
+  expect(screen.getByText("They are all from vets that you've blocked.")).toBeOnTheScreen();
+});
