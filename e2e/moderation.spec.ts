@@ -1,6 +1,7 @@
 import { expect, readData, test } from './support';
 import type { Actors } from './support/actors';
 import { createAcceptedBooking } from './support/bookings';
+import { hidePost } from './support/moderation';
 
 const ARTICLE_TITLE = 'Garlic cures fleas';
 
@@ -37,12 +38,8 @@ test('a reported article disappears when a moderator hides it', async ({ actors,
 
 test('a hidden article returns when a moderator restores it', async ({ actors, openApp }) => {
   const { target } = await publishArticle(actors);
-  const moderator = await actors.createModerator();
-  await moderator.api.POST('/moderation/posts/{targetType}/{targetId}/hide', {
-    params: { path: target },
-    body: { reason: 'spam' },
-  });
-  const page = await openApp(moderator, '/moderation');
+  await hidePost(actors, target);
+  const page = await openApp(await actors.createModerator(), '/moderation');
 
   await page.getByRole('radio', { name: 'History' }).click();
   await page.getByRole('button', { name: 'Restore' }).click();

@@ -1,3 +1,4 @@
+import { hidePost } from '../support/moderation';
 import { captureScreen, captureState, getDemoId } from './support';
 
 const ARTICLE_URL = `/articles/${getDemoId('article-changing-food')}`;
@@ -31,4 +32,16 @@ captureState('editor-validation', {
   actor: 'pendingVet',
   url: '/articles/new',
   prepare: (page) => page.getByRole('button', { name: 'Save draft' }).click(),
+});
+captureState('own-article-menu', {
+  actor: 'vet',
+  url: ARTICLE_URL,
+  prepare: (page) => page.getByRole('button', { name: 'Options for' }).click(),
+});
+captureState('reader-hidden', {
+  url: ARTICLE_URL,
+  actor: async ({ actors }) => {
+    await hidePost(actors, { targetType: 'article', targetId: getDemoId('article-changing-food') });
+    return actors.signInAs('vet@tailwell.test');
+  },
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { hidePost } from '../support/moderation';
 import { captureScreen, captureState, getDemoId } from './support';
 
 const getQuestionUrl = (key: string) => `/questions/${getDemoId(`question-${key}`)}`;
@@ -24,6 +25,18 @@ captureState('my-questions-empty', { actor: 'moderator', url: '/consult?list=own
 
 captureScreen('question', { actor: 'owner', url: getQuestionUrl('thirst') });
 captureState('question-open', { actor: 'owner', url: getQuestionUrl('left-alone') });
+captureState('question-close-sheet', {
+  actor: 'owner',
+  url: getQuestionUrl('left-alone'),
+  prepare: (page) => page.getByRole('button', { name: 'Close this question' }).click(),
+});
+captureState('question-hidden', {
+  url: getQuestionUrl('left-alone'),
+  actor: async ({ actors }) => {
+    await hidePost(actors, { targetType: 'question', targetId: getDemoId('question-left-alone') });
+    return actors.signInAs('owner@tailwell.test');
+  },
+});
 captureScreen('question-of-another-owner', {
   actor: 'owner',
   url: getQuestionUrl('night-pacing'),
@@ -41,6 +54,14 @@ captureState('ask-validation', {
   actor: 'owner',
   url: '/questions/new',
   prepare: (page) => page.getByRole('button', { name: 'Post question' }).click(),
+});
+captureState('ask-discard-sheet', {
+  actor: 'owner',
+  url: '/questions/new',
+  prepare: async (page) => {
+    await fillQuestionForm(page);
+    await page.getByRole('button', { name: 'Discard draft' }).click();
+  },
 });
 captureState('ask-limit', {
   actor: async ({ actors }) => {

@@ -12,11 +12,11 @@ const server = await useTestServer();
 /** Each booking moves the clock, so they are created one after another. */
 async function setUpCompletedBookings(bookingCount: number) {
   const vet = await createBookableVet(server);
-  const visits = [];
+  const ownerBookings = [];
   for (let index = 0; index < bookingCount; index++) {
-    visits.push(await setUpCompletedBooking(server, vet));
+    ownerBookings.push(await setUpCompletedBooking(server, vet));
   }
-  return { vet, visits };
+  return { vet, ownerBookings };
 }
 
 describe('POST /bookings/{id}/review', () => {
@@ -29,11 +29,13 @@ describe('POST /bookings/{id}/review', () => {
   });
 
   it('gives 4.4 (20) for 20 concurrent reviews with 87 stars in total', async () => {
-    const { vet, visits } = await setUpCompletedBookings(20);
+    const { vet, ownerBookings } = await setUpCompletedBookings(20);
     const stars = [...Array(7).fill(5), ...Array(13).fill(4)];
 
     await Promise.all(
-      visits.map(({ owner, booking }, index) => postReview(owner, booking.id, { stars: stars[index] })),
+      ownerBookings.map(({ owner, booking }, index) =>
+        postReview(owner, booking.id, { stars: stars[index] }),
+      ),
     );
 
     expect(await getRating(vet)).toEqual({ ratingAvg: 4.4, ratingCount: 20 });

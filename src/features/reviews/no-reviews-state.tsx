@@ -11,7 +11,7 @@ interface NoReviewsStateProps {
 export function NoReviewsState({ ratingCount = 0, variant }: NoReviewsStateProps): ReactElement {
   const text =
     ratingCount === 0
-      ? { title: 'No reviews yet', message: 'Only owners who have had a visit can leave one.' }
+      ? { title: 'No reviews yet', message: 'Owners can leave one after a visit.' }
       : { title: 'No reviews to show', message: "They are all from accounts that you've blocked." };
   return <EmptyState artwork="questions" variant={variant} {...text} />;
 }

@@ -74,7 +74,7 @@ export class ReviewsRepository {
     );
   }
 
-  async updateHidden(transaction: Transaction, reviewId: string, isHidden: boolean): Promise<void> {
+  async updateHiddenFlag(transaction: Transaction, reviewId: string, isHidden: boolean): Promise<void> {
     await transaction.query('UPDATE reviews SET hidden = $2 WHERE id = $1', [reviewId, isHidden]);
   }
 

@@ -66,7 +66,7 @@ export class ReviewsService {
       throw createNotFoundError('Review', reviewId);
     }
     await this.vets.lockVetProfile(transaction, vetId);
-    await this.repository.updateHidden(transaction, reviewId, isHidden);
+    await this.repository.updateHiddenFlag(transaction, reviewId, isHidden);
     await this.recomputeRating(transaction, vetId);
   }
 
