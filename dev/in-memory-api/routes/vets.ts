@@ -29,6 +29,7 @@ export function buildVet(overrides: Partial<VetRecord> = {}): VetRecord {
     distanceKm: 1.2,
     nextSlots: [],
     openingHours: [],
+    openRangesToday: [],
     isSaved: false,
     lastBookingAt: null,
     lastBookingPetId: null,

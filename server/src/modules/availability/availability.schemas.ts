@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { timeOfDaySchema } from '../../platform/validation/time.schemas.js';
+import { instantOutputSchema, timeOfDaySchema } from '../../platform/validation/time.schemas.js';
 
 const MAX_RULE_COUNT = 42;
 
@@ -44,6 +44,11 @@ export const slotSchema = z
   .object({ startsAt: slotBoundarySchema, endsAt: slotBoundarySchema })
   .meta({ id: 'Slot' });
 export type Slot = z.input<typeof slotSchema>;
+
+export const openRangeSchema = z
+  .object({ opensAt: instantOutputSchema, closesAt: instantOutputSchema })
+  .meta({ id: 'OpenRange' });
+export type OpenRange = z.input<typeof openRangeSchema>;
 
 const slotDaySchema = z
   .object({

@@ -2,10 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../platform/clock.js';
 import { Database, type Queryable, type Transaction } from '../../platform/database/database.js';
 import { createNotFoundError } from '../../platform/errors.js';
+import { getLocalDate } from '../../platform/local-time.js';
 import { VetsService } from '../vets/vets.service.js';
 import { assertValidRules } from './availability-rules.js';
 import { AvailabilityRepository } from './availability.repository.js';
-import type { AvailabilityRule, Slot, VetSlots } from './availability.schemas.js';
+import type { AvailabilityRule, OpenRange, Slot, VetSlots } from './availability.schemas.js';
+import { listOpenRanges } from './open-ranges.js';
 import { findSlot, generateNextSlots, generateSlotDays } from './slot-generator.js';
 import type { VetCalendar } from './vet-calendar.js';
 
@@ -52,6 +54,22 @@ export class AvailabilityService {
   /** The caller has locked the vet profile and checked its status. */
   async findOfferedSlot(transaction: Transaction, vetId: string, startsAt: Date): Promise<Slot | undefined> {
     return findSlot(await this.getCalendar(transaction, vetId), this.clock.now(), startsAt);
+  }
+
+  /** Returns what a vet's profile shows: the first `slotCount` free slots, and when the vet works today. */
+  async getAvailabilityOverview(
+    vetId: string,
+    slotCount: number,
+  ): Promise<{ nextSlots: Slot[]; openRangesToday: OpenRange[] }> {
+    const now = this.clock.now();
+    const calendar = await this.getCalendar(this.database, vetId);
+    return {
+      nextSlots: generateNextSlots(calendar, now, slotCount),
+      openRangesToday: listOpenRanges(calendar, getLocalDate(now, calendar.timeZone)).map((range) => ({
+        opensAt: new Date(range.startMs),
+        closesAt: new Date(range.endMs),
+      })),
+    };
   }
 
   /** Returns the first `slotCount` free slots of each vet, by vet id. */

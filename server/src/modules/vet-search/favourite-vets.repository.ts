@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../platform/database/database.js';
 import { type InstantCursor, PAGE_QUERY_LIMIT } from '../../platform/paging.js';
 import { VET_LISTING_COLUMNS } from './vet-search.repository.js';
-import type { FavouriteVet, WithoutSlots } from './vet-search.schemas.js';
+import type { FavouriteVet, WithoutAvailability } from './vet-search.schemas.js';
 
 /** `listedAt` is the start of the latest completed booking or, without one, the time of saving. */
-type FavouriteVetRow = WithoutSlots<FavouriteVet> & { listedAt: Date };
+type FavouriteVetRow = WithoutAvailability<FavouriteVet> & { listedAt: Date };
 
 @Injectable()
 export class FavouriteVetsRepository {

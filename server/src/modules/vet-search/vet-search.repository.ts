@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../platform/database/database.js';
 import { AVAILABILITY_RULES_JSON } from '../availability/availability.repository.js';
 import { createVetVisibilityCondition } from '../vets/vets.repository.js';
-import type { NearbyVet, Vet, VetQuery, VetSearchQuery, WithoutSlots } from './vet-search.schemas.js';
+import type { NearbyVet, Vet, VetQuery, VetSearchQuery, WithoutAvailability } from './vet-search.schemas.js';
 
 /** `chordMetres` is the straight-line distance by which the location index orders vets. */
-type NearbyVetRow = WithoutSlots<NearbyVet> & { chordMetres: number };
+type NearbyVetRow = WithoutAvailability<NearbyVet> & { chordMetres: number };
 
 /** Needs vet_profiles joined with accounts. */
 export const VET_LISTING_COLUMNS = `
@@ -63,8 +63,8 @@ export class VetSearchRepository {
     viewerId: string,
     vetId: string,
     { lat, lng }: VetQuery,
-  ): Promise<WithoutSlots<Vet> | undefined> {
-    const [vet] = await database.query<WithoutSlots<Vet>>(
+  ): Promise<WithoutAvailability<Vet> | undefined> {
+    const [vet] = await database.query<WithoutAvailability<Vet>>(
       `SELECT ${VET_LISTING_COLUMNS}, address, clinic_phone, fee_note, bio,
               round(sec_to_gc(earth_point <-> to_earth_point($3, $4))) / 1000 AS distance_km,
               ${AVAILABILITY_RULES_JSON} AS opening_hours,

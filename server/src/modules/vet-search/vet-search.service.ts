@@ -24,18 +24,18 @@ export class VetSearchService {
   }
 
   async getVet(viewerId: string, vetId: string, query: VetQuery = {}): Promise<Vet> {
-    const row = await this.repository.findVisibleVet(this.database, viewerId, vetId, query);
-    const [vet] = row ? await this.addNextSlots([row]) : [];
+    const vet = await this.repository.findVisibleVet(this.database, viewerId, vetId, query);
     if (!vet) {
       throw createNotFoundError('Vet', vetId);
     }
-    return vet;
+    const overview = await this.availability.getAvailabilityOverview(vetId, NEXT_SLOT_COUNT);
+    return { ...vet, ...overview, nextSlots: vet.isVerified ? overview.nextSlots : [] };
   }
 
-  /** An unverified vet cannot be booked, and gets no slots. */
+  /** `vets` are verified. */
   async addNextSlots<Row extends VetSummary>(vets: Row[]): Promise<(Row & { nextSlots: Slot[] })[]> {
-    const verifiedVetIds = vets.filter((vet) => vet.isVerified).map((vet) => vet.id);
-    const slotsByVetId = await this.availability.findNextSlots(verifiedVetIds, NEXT_SLOT_COUNT);
+    const vetIds = vets.map((vet) => vet.id);
+    const slotsByVetId = await this.availability.findNextSlots(vetIds, NEXT_SLOT_COUNT);
     return vets.map((vet) => ({ ...vet, nextSlots: slotsByVetId.get(vet.id) ?? [] }));
   }
 

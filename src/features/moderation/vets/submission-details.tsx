@@ -33,7 +33,7 @@ export function SubmissionDetails({ vet }: { vet: VetSubmission }): ReactElement
         />
       </Section>
       <Section title="Clinic">
-        <ClinicCard vet={{ ...vet, openingHours: [] }} />
+        <ClinicCard vet={vet} />
         <AttributeList
           attributes={[
             { label: 'Phone', value: vet.clinicPhone },

@@ -6,25 +6,20 @@ import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/core/device/adapters';
 import { PositionDot } from '@/core/device/position-dot';
 import type { Vet } from '@/core/queries/vets';
-import { useNow } from '@/core/time';
 import { AppText, Card, Column, IconButton, Row } from '@/ui';
 
 import { useClinicLinks } from '../use-clinic-links';
-import { formatOpeningStatus } from './opening-status';
 
 const MAP_HEIGHT = 112;
 
 interface ClinicCardProps {
-  vet: Pick<
-    Vet,
-    'id' | 'clinicName' | 'clinicPhone' | 'address' | 'lat' | 'lng' | 'openingHours' | 'timeZone'
-  >;
+  vet: Pick<Vet, 'id' | 'clinicName' | 'clinicPhone' | 'address' | 'lat' | 'lng'>;
+  openingStatus?: string | null;
 }
 
-export function ClinicCard({ vet }: ClinicCardProps): ReactElement {
+export function ClinicCard({ vet, openingStatus = null }: ClinicCardProps): ReactElement {
   const { MarkerMap } = useAdapters();
   const { callClinic, openDirections } = useClinicLinks(vet);
-  const openingStatus = formatOpeningStatus(vet, useNow());
   const { clinicName } = vet;
   const position = { lat: vet.lat, lng: vet.lng };
 

@@ -1,17 +1,16 @@
 import type { Vet } from '@/core/queries/vets';
-import { formatTimeOfDay, getCalendarDate, getTimeOfDay, getWeekday } from '@/core/time';
+import { formatTime } from '@/core/time';
 
-/** "Open until 17:00", "Opens at 13:30" or "Closed now". Null when the vet has set no hours. */
+/** "Open until 17:00", "Opens at 13:30", "Closed now" or "Closed today". Null when the vet has set no hours. */
 export function formatOpeningStatus(
-  { openingHours, timeZone }: Pick<Vet, 'openingHours' | 'timeZone'>,
+  { openingHours, openRangesToday, timeZone }: Vet,
   now: Date,
 ): string | null {
   if (openingHours.length === 0) return null;
-  const weekday = getWeekday(getCalendarDate(now, timeZone));
-  const timeOfDay = getTimeOfDay(now, timeZone);
-  const nextRule = openingHours.find((rule) => rule.weekday === weekday && rule.end > timeOfDay);
+  if (openRangesToday.length === 0) return 'Closed today';
 
-  if (nextRule === undefined) return 'Closed now';
-  if (nextRule.start > timeOfDay) return `Opens at ${formatTimeOfDay(nextRule.start)}`;
-  return `Open until ${formatTimeOfDay(nextRule.end)}`;
+  const nextRange = openRangesToday.find(({ closesAt }) => new Date(closesAt) > now);
+  if (nextRange === undefined) return 'Closed now';
+  if (new Date(nextRange.opensAt) > now) return `Opens at ${formatTime(nextRange.opensAt, timeZone)}`;
+  return `Open until ${formatTime(nextRange.closesAt, timeZone)}`;
 }

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { specialtyLabels } from '@/core/format';
 import type { Vet } from '@/core/queries/vets';
 import { VetAvatar } from '@/features/photos/vet-avatar';
 import { AppText, Column, Row, VerifiedMark } from '@/ui';
 
+/** With less width beside the photo, the text moves below it, so that a long surname is not broken. */
+const MIN_TEXT_WIDTH = 200;
+
 export function VetHeading({ vet }: { vet: Vet }): ReactElement {
   return (
-    <Row gap="lg">
+    <Row gap="lg" isWrapping>
       <VetAvatar vet={vet} size="xxl" />
-      <Column flex={1}>
+      <Column style={styles.text}>
         <Row gap="xs">
           <AppText variant="headingLarge" role="heading">
             {vet.name}
@@ -26,3 +30,7 @@ export function VetHeading({ vet }: { vet: Vet }): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+});

@@ -7,6 +7,7 @@ import { queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { useVet, type Vet } from '@/core/queries/vets';
 import { useAccount } from '@/core/session';
+import { useNow } from '@/core/time';
 import { VetArticlesSection } from '@/features/articles/vet-articles-section';
 import { OpeningHours } from '@/features/availability/opening-hours';
 import { ReviewsSection } from '@/features/reviews/reviews-section';
@@ -17,6 +18,7 @@ import { openBookingForm } from '../open-booking-form';
 import { SaveVetButton } from '../save-vet-button';
 import { type SearchOrigin, useSearchOrigin } from '../use-search-origin';
 import { ClinicCard } from './clinic-card';
+import { formatOpeningStatus } from './opening-status';
 import { VetHeading } from './vet-heading';
 import { VetStatistics } from './vet-statistics';
 
@@ -47,6 +49,7 @@ export function VetScreen({ vetId }: { vetId: string }): ReactElement {
 }
 
 function VetSections({ vet, origin }: { vet: Vet; origin: SearchOrigin | null }): ReactElement {
+  const now = useNow();
   return (
     <>
       <VetHeading vet={vet} />
@@ -56,7 +59,7 @@ function VetSections({ vet, origin }: { vet: Vet; origin: SearchOrigin | null })
         <Banner tone="warning" message="This profile takes no new bookings until we have verified it." />
       )}
       <AppText>{vet.bio}</AppText>
-      <ClinicCard vet={vet} />
+      <ClinicCard vet={vet} openingStatus={formatOpeningStatus(vet, now)} />
       <ReviewsSection vetId={vet.id} />
       <VetArticlesSection vetId={vet.id} />
       {vet.openingHours.length > 0 && (
