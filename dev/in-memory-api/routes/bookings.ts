@@ -55,7 +55,7 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
       lng: -2.6,
       clinicPhone: '0117 496 0142',
     },
-    pet: { id: petId, name: 'Biscuit', species: 'dog', hasAllergies: false, coverPhotoPath: null },
+    pet: { name: 'Biscuit', species: 'dog', hasAllergies: false },
     ...buildSlot(overrides.startsAt ?? '2027-01-13T10:30:00.000Z'),
     timeZone: 'Europe/London',
     reason: null,

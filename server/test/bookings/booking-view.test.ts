@@ -28,11 +28,9 @@ describe('GET /bookings/{id}', () => {
     await addTestPhoto(owner, owner.pet.id);
 
     expect((await getBooking(vet, booking.id)).pet).toEqual({
-      id: owner.pet.id,
       name: 'Biscuit',
       species: 'dog',
       hasAllergies: true,
-      coverPhotoPath: null,
     });
   });
 
@@ -42,6 +40,20 @@ describe('GET /bookings/{id}', () => {
 
     expect((await getBooking(vet, booking.id)).pet.hasAllergies).toBe(false);
   });
+});
+
+describe("a vet's booking lists", () => {
+  it.each(['/bookings', '/bookings/requests', '/bookings/agenda?date=2027-04-06'])(
+    "carry only the pet's name, species and allergy flag in %s",
+    async (path) => {
+      const { vet, owner } = await setUpRequestedBooking(server, { allergies: 'penicillin' });
+      await addTestPhoto(owner, owner.pet.id);
+
+      const response = await vet.get(path);
+
+      expect(response.body.items[0].pet).toEqual({ name: 'Biscuit', species: 'dog', hasAllergies: true });
+    },
+  );
 });
 
 describe('permissions', () => {

@@ -15,7 +15,7 @@ const OWNER_JSON = `(
 
 const PET_JSON = `(
   SELECT json_build_object(
-    'id', pets.id, 'name', name, 'species', species, 'hasAllergies', allergies IS NOT NULL,
+    'name', name, 'species', species, 'hasAllergies', allergies IS NOT NULL,
     'coverPhotoPath', ${PET_COVER_PHOTO_PATH}
   )
   FROM pets WHERE pets.id = bookings.pet_id

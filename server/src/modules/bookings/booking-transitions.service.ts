@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../platform/clock.js';
-import type { Transaction } from '../../platform/database/database.js';
+import { Database, type Transaction } from '../../platform/database/database.js';
 import type { Account } from '../accounts/accounts.schemas.js';
 import type { NewNotification } from '../notifications/notifications.schemas.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -15,11 +15,22 @@ import { assertTransitionAllowed, isRepeatedTransition } from './transition-rule
 @Injectable()
 export class BookingTransitionsService {
   constructor(
+    private readonly database: Database,
     private readonly clock: Clock,
     private readonly repository: BookingsRepository,
     private readonly notifications: NotificationsService,
     private readonly notifier: BookingNotifier,
   ) {}
+
+  requestTransition(
+    account: Account,
+    bookingId: string,
+    request: TransitionBookingRequest,
+  ): Promise<Booking> {
+    return this.database.runInTransaction((transaction) =>
+      this.transitionBooking(transaction, account, bookingId, request),
+    );
+  }
 
   /** Repeating a transition changes nothing and returns the booking. */
   async transitionBooking(

@@ -24,7 +24,7 @@ export function createBookingView(row: BookingRow, role: Account['role'], now: D
     ...booking,
     pet:
       pet && role === 'vet'
-        ? { ...pet, hasAllergies: isRecordShared && pet.hasAllergies, coverPhotoPath: null }
+        ? { name: pet.name, species: pet.species, hasAllergies: isRecordShared && pet.hasAllergies }
         : pet,
     isExpired: isExpired(booking),
     recordAccessEndsAt: isRecordShared ? booking.recordAccessEndsAt : null,

@@ -52,9 +52,7 @@ export class BookingsController {
     @IdParam() bookingId: string,
     @Body({ schema: transitionBookingSchema }) request: TransitionBookingRequest,
   ): Promise<Booking> {
-    return this.database.runInTransaction((transaction) =>
-      this.transitions.transitionBooking(transaction, account, bookingId, request),
-    );
+    return this.transitions.requestTransition(account, bookingId, request);
   }
 
   @Post(':id/reschedule')

@@ -29,11 +29,10 @@ const bookingOwnerSchema = z
 
 const bookingPetSchema = z
   .object({
-    id: z.string(),
     name: z.string(),
     species: speciesSchema,
     hasAllergies: z.boolean().describe('False for a vet who cannot read the record.'),
-    coverPhotoPath: z.string().nullable().describe('Null for the vet.'),
+    coverPhotoPath: z.string().nullable().optional().describe('Absent for the vet.'),
   })
   .meta({ id: 'BookingPet' });
 

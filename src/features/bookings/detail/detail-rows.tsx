@@ -14,7 +14,7 @@ import { AppText, ListRow, RowGroup } from '@/ui';
 import { getVetName } from '../booking-text';
 
 export function DetailRows({ booking }: { booking: Booking }): ReactElement {
-  const { vet, pet, status, recordAccessEndsAt } = booking;
+  const { vet, pet, petId, status, recordAccessEndsAt } = booking;
   if (vet === null) {
     return (
       <RowGroup>
@@ -45,7 +45,7 @@ export function DetailRows({ booking }: { booking: Booking }): ReactElement {
               ? `Until ${formatDateTime(recordAccessEndsAt)}`
               : 'Until 7 days after the visit'
           }
-          onPress={() => router.navigate(`/pets/${pet.id}`)}
+          onPress={() => router.navigate(`/pets/${petId}`)}
         />
       )}
     </RowGroup>
