@@ -6,6 +6,7 @@ import { useRefetchTriggers } from './queries/use-refetch-triggers';
 import { useRealtimeConnection } from './realtime/use-realtime-connection';
 import { createServices, ServicesContext } from './services';
 import { AccountProvider } from './session/account-context';
+import { useRevocationRetry } from './session/token-revocation';
 import { useTimeZoneSync } from './session/use-time-zone-sync';
 
 /** Provides the API client, the query cache and the session, and keeps them in step with the server. */
@@ -34,5 +35,6 @@ function ServerSynchronization(): null {
   useRefetchTriggers();
   useRealtimeConnection();
   useTimeZoneSync();
+  useRevocationRetry();
   return null;
 }

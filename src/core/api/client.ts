@@ -24,7 +24,9 @@ export function createApiClient({ apiUrl, fetch, getToken, onUnauthorized }: Api
   client.use({
     onRequest({ request }) {
       const token = getToken();
-      if (token !== null) request.headers.set('Authorization', formatAuthorization(token));
+      if (token !== null && !request.headers.has('Authorization')) {
+        request.headers.set('Authorization', formatAuthorization(token));
+      }
     },
     async onResponse({ request, response }) {
       if (response.ok) return;

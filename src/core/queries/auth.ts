@@ -1,6 +1,8 @@
 import { readData, type Schemas } from '@/core/api';
+import { useAdapters } from '@/core/device/adapters';
 import { useApi } from '@/core/services';
-import { useAuthorizationHeaders, useSession } from '@/core/session';
+import { useSession } from '@/core/session';
+import { revokeToken } from '@/core/session/token-revocation';
 
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
@@ -24,13 +26,14 @@ export function useSignIn(): ApiMutation<void, Schemas['VerifyCodeRequest']> {
   });
 }
 
-/** Signs out on the device at once, even offline. The server revokes the token if the request reaches it. */
+/** Signs out on the device at once, even offline. useRevocationRetry repeats a revocation that fails. */
 export function useSignOut(): ApiMutation<unknown> {
   const api = useApi();
-  const headers = useAuthorizationHeaders();
-  const { endSession } = useSession();
+  const { secureStore } = useAdapters();
+  const { token, endSession } = useSession();
   return useApiMutation({
-    mutationFn: () => Promise.allSettled([api.POST('/auth/sign-out', { headers }), endSession('signedOut')]),
+    mutationFn: () =>
+      Promise.allSettled([token && revokeToken(api, secureStore, token), endSession('signedOut')]),
     invalidatedKeys: [],
   });
 }

@@ -4,7 +4,9 @@ import { useForm } from 'react-hook-form';
 import { FormTextField, useFormDraft } from '@/core/forms';
 import { useSignOut } from '@/core/queries/auth';
 import { Button } from '@/ui';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildOwnerAccount, createInMemoryApi, flushRequests, readStoredText, renderApp } from '@dev/testing';
+
+import { SESSION_TOKEN_KEY } from './session';
 
 function DraftScreen() {
   const signOut = useSignOut();
@@ -85,7 +87,7 @@ describe('drafts', () => {
 
   it('does not restore a field whose type has changed', async () => {
     const { device, restartApp } = await renderDraftScreen();
-    const state = { 'draft:example': { title: ['Itchy paws'] } };
+    const state = { 'draft:example': { id: 'draft', values: { title: ['Itchy paws'] } } };
     device.keyValueStore.setItem('account-values', JSON.stringify({ state }));
 
     await restartApp('/draft');
@@ -113,6 +115,40 @@ describe('sign-out', () => {
     expect(api.auth.emailsByToken.size).toBe(0);
   });
 
+  it('revokes the token when the network returns', async () => {
+    const { api, user, setOnline } = await renderDraftScreen();
+    await setOnline(false);
+    await signOut(user);
+
+    await setOnline(true);
+
+    expect(api.auth.emailsByToken.size).toBe(0);
+  });
+
+  it('revokes the token at the next start after a server error', async () => {
+    const { api, user, restartApp } = await renderDraftScreen();
+    api.setCondition('serverError');
+    await signOut(user);
+    api.setCondition('online');
+
+    await restartApp();
+
+    expect(api.auth.emailsByToken.size).toBe(0);
+  });
+
+  it('does not revoke a later session on a retry', async () => {
+    const { api, device, user, restartApp } = await renderDraftScreen();
+    api.setCondition('serverError');
+    await signOut(user);
+    api.setCondition('online');
+    const laterToken = api.auth.createSession(api.accounts[0].email);
+    await device.secureStore.setItem(SESSION_TOKEN_KEY, laterToken);
+
+    await restartApp();
+
+    expect([...api.auth.emailsByToken.keys()]).toEqual([laterToken]);
+  });
+
   it('stays signed out after a restart when it happened offline', async () => {
     const { user, setOnline, restartApp, getPathname } = await renderDraftScreen();
     await setOnline(false);
@@ -129,7 +165,7 @@ describe('sign-out', () => {
 
     await signOut(user);
 
-    expect([...device.keyValueStore.items.values()].join()).not.toMatch(/Maya Rossi|Itchy paws/);
+    expect(await readStoredText(device)).not.toMatch(/Maya Rossi|Itchy paws/);
   });
 
   it('cancels the scheduled notifications', async () => {
