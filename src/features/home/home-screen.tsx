@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { OfflineBanner, QueryView } from '@/core/components';
 import { type Pet, usePets } from '@/core/queries/pets';
 import { queryKeys } from '@/core/queries/query-keys';
+import { useRefetchOnFocus } from '@/core/queries/use-refetch-on-focus';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { LatestArticlesSection } from '@/features/articles/latest-articles-section';
 import { NextVisitSection } from '@/features/bookings/home/next-visit-section';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
     queryKeys.articles,
     queryKeys.notifications,
   );
+  useRefetchOnFocus(queryKeys.articles);
 
   return (
     <Screen

@@ -9,10 +9,10 @@ import { OwnerSummarySection } from '@/features/visit-summaries/owner-summary-se
 import { Button, ListRow, RowGroup, Stars, useSheetState } from '@/ui';
 
 import { BookingOutcomeBanner } from '../booking-outcome-banner';
+import { isUpcoming, needsReplacement } from '../booking-phase';
 import { CancelSheet } from '../cancel-sheet';
 import { openRebookingForm } from '../open-rebooking-form';
 import { RateVisitCard } from '../rate-visit-card';
-import { isUpcoming, needsReplacement } from './booking-phase';
 import { DetailRows } from './detail-rows';
 import { ReplacementSection } from './replacement-section';
 import { StatusCard } from './status-card';

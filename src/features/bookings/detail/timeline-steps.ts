@@ -1,8 +1,8 @@
 import type { Booking } from '@/core/queries/bookings';
 import { formatRelativeDateTime } from '@/core/time';
 
+import { hasEnded } from '../booking-phase';
 import { formatSlotDuration } from '../booking-text';
-import { hasEnded } from './booking-phase';
 
 export interface TimelineStep {
   state: 'done' | 'pending' | 'future' | 'failed';

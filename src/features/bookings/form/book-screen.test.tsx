@@ -48,6 +48,14 @@ describe('choosing a pet', () => {
     expect(screen.getByRole('radio', { name: 'Miso' })).toBeChecked();
   });
 
+  it('lets an owner with a pet add another', async () => {
+    const { pressButton, getPathname } = await renderBookScreen();
+
+    await pressButton('Add pet');
+
+    expect(getPathname()).toBe('/pets/new');
+  });
+
   it('keeps the slot while the owner adds a first pet', async () => {
     const { user, pressButton } = await renderBookScreen({ pets: [] });
 
@@ -100,7 +108,7 @@ describe('choosing a slot', () => {
     await renderBookScreen({ api });
 
     expect(screen.getByRole('radio', { name: '11:30' })).toBeChecked();
-    expect(screen.getByText('Times are in Berlin time')).toBeOnTheScreen();
+    expect(screen.getByText('Shown in Berlin time')).toBeOnTheScreen();
   });
 
   it.each([

@@ -14,8 +14,9 @@ interface PetSectionProps {
 
 export function PetSection(chipProps: PetSectionProps): ReactElement {
   const query = usePets();
+  const hasPets = query.data !== undefined && query.data.length > 0;
   return (
-    <Section title="Who is it for?">
+    <Section title="Who is it for?" action={hasPets ? { label: 'Add pet', onPress: openPetForm } : undefined}>
       <QueryView query={query} variant="compact" skeleton={<ListSkeleton count={1} />}>
         {(pets) => (pets.length > 0 ? <PetChips pets={pets} {...chipProps} /> : <AddPetRow />)}
       </QueryView>
@@ -30,8 +31,12 @@ function AddPetRow(): ReactElement {
         icon={PlusIcon}
         title="Add your pet"
         subtitle="A name and a species are enough."
-        onPress={() => router.navigate('/pets/new')}
+        onPress={openPetForm}
       />
     </RowGroup>
   );
+}
+
+function openPetForm(): void {
+  router.navigate('/pets/new');
 }

@@ -28,7 +28,9 @@ export function RescheduleForm({
   const { showToast } = useToast();
 
   function openReplacement(replacement: Booking): void {
-    showToast({ message: 'Visit moved' });
+    showToast({
+      message: replacement.status === 'accepted' ? 'Your visit is moved' : 'Your new time is with the vet',
+    });
     router.dismissTo(`/bookings/${replacement.id}`);
   }
 

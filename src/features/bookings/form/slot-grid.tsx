@@ -18,7 +18,7 @@ export function SlotGrid({ slots, timeZone, value, onChange }: SlotGridProps): R
   const timeZoneLabel = slots[0] && formatTimeZoneLabel(slots[0].startsAt, timeZone);
   return (
     <Column gap="md" role="radiogroup" aria-label="Time">
-      {timeZoneLabel && <IconLabel icon={GlobeIcon} label={`Times are in ${timeZoneLabel}`} />}
+      {timeZoneLabel && <IconLabel icon={GlobeIcon} label={`Shown in ${timeZoneLabel}`} />}
       {groupSlotsByPeriod(slots, timeZone).map((group) => (
         <Column key={group.label} gap="sm">
           <AppText variant="captionBold" color="textMuted">

@@ -28,6 +28,19 @@ it('suggests finding a vet when no booking is upcoming', async () => {
   expect(screen.getByRole('button', { name: /No visit booked/ })).toBeOnTheScreen();
 });
 
+it('skips a cached booking that has ended while the phone was offline', async () => {
+  const { setOnline, restartApp } = await renderHome(
+    buildBooking({ status: 'accepted', startsAt: '2027-01-13T10:30:00.000Z' }),
+    buildBooking({ status: 'accepted', startsAt: '2027-01-15T09:00:00.000Z' }),
+  );
+  await setOnline(false);
+  jest.setSystemTime(new Date('2027-01-14T09:00:00Z'));
+
+  await restartApp();
+
+  expect(screen.getByText('Tomorrow, 09:00')).toBeOnTheScreen();
+});
+
 it('opens the review form with the tapped rating', async () => {
   const { user } = await renderHome(
     buildBooking({ status: 'completed', permissions: buildPermissions({ canReview: true }) }),

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Booking, BookingVet } from '@/core/queries/bookings';
-import { formatRelativeDateTime, useNow } from '@/core/time';
+import { formatRelativeDateTime } from '@/core/time';
 import { VetAvatar } from '@/features/photos/vet-avatar';
 import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { AppText, Column, Divider, FocusCard, IconButton, PressableScale, Row, spacing } from '@/ui';
@@ -12,8 +12,7 @@ import { AppText, Column, Divider, FocusCard, IconButton, PressableScale, Row, s
 import { BookingStatusBadge } from '../booking-status-badge';
 import { VisitHeading } from '../visit-heading';
 
-export function NextVisitCard({ booking }: { booking: Booking }): ReactElement {
-  const now = useNow();
+export function NextVisitCard({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   const openBooking = (): void => router.navigate(`/bookings/${booking.id}`);
   return (
     <FocusCard>

@@ -3,9 +3,11 @@ import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
-import { useUpcomingBookings } from '@/core/queries/bookings';
+import { type Booking, useUpcomingBookings } from '@/core/queries/bookings';
+import { useNow } from '@/core/time';
 import { ListRow, RowGroup, Section, Skeleton, SkeletonGroup } from '@/ui';
 
+import { hasEnded } from '../booking-phase';
 import { NextVisitCard } from './next-visit-card';
 
 export function NextVisitSection(): ReactElement {
@@ -16,10 +18,17 @@ export function NextVisitSection(): ReactElement {
       action={{ label: 'My bookings', onPress: () => router.navigate('/bookings') }}
     >
       <QueryView query={query} variant="compact" skeleton={<NextVisitSkeleton />}>
-        {([booking]) => (booking ? <NextVisitCard booking={booking} /> : <NoVisitRow />)}
+        {(bookings) => <NextVisit bookings={bookings} />}
       </QueryView>
     </Section>
   );
+}
+
+function NextVisit({ bookings }: { bookings: Booking[] }): ReactElement {
+  const now = useNow();
+  // A cached list can start with a booking that has ended since it was fetched.
+  const nextBooking = bookings.find((booking) => !hasEnded(booking, now));
+  return nextBooking ? <NextVisitCard booking={nextBooking} now={now} /> : <NoVisitRow />;
 }
 
 function NextVisitSkeleton(): ReactElement {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildSlot } from '@dev/in-memory-api/routes/slots';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
@@ -7,10 +8,6 @@ function openSearch(vets) {
   const api = createInMemoryApi();
   api.vets.push(...vets);
   return renderApp({ url: '/vets', api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
-}
-
-function buildSlot(startsAt) {
-  return { startsAt, endsAt: new Date(Date.parse(startsAt) + 30 * 60_000).toISOString() };
 }
 
 it('widens the radius from the empty state', async () => {
@@ -55,6 +52,18 @@ it("labels slot times when the clinic's zone differs from the phone's", async ()
 
   expect(screen.getByText('09:00')).toBeOnTheScreen();
   expect(screen.getByText('New York time')).toBeOnTheScreen();
+});
+
+it('removes a slot that was taken while another tab was open', async () => {
+  const vet = buildVet({ nextSlots: [buildSlot('2027-01-12T16:30:00Z')] });
+  const { user } = await openSearch([vet]);
+  await user.press(screen.getByRole('tab', { name: 'Home' }));
+  vet.nextSlots = [];
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  await user.press(screen.getByRole('tab', { name: 'Vets' }));
+
+  expect(await screen.findByText('No free times in the next 30 days')).toBeOnTheScreen();
 });
 
 it('marks a vet with auto-accept as "Instant confirmation"', async () => {

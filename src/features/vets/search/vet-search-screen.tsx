@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Position } from '@/core/device/types/location';
+import { queryKeys } from '@/core/queries/query-keys';
+import { useRefetchOnFocus } from '@/core/queries/use-refetch-on-focus';
 import { useNearbyVets } from '@/core/queries/vets';
 import { useDebouncedValue } from '@/core/time';
 import { EmptyState, Screen, useSheetState } from '@/ui';
@@ -41,6 +43,7 @@ function SearchResults({
   const [isMapShown, setIsMapShown] = useState(false);
   const name = useDebouncedValue(filters.name?.trim() || undefined);
   const query = useNearbyVets(position, { ...filters, name });
+  useRefetchOnFocus(queryKeys.vets);
 
   if (isMapShown) return <VetMap {...searchProps} query={query} onShowList={() => setIsMapShown(false)} />;
   return <VetList {...searchProps} query={query} onShowMap={() => setIsMapShown(true)} />;
