@@ -28,6 +28,7 @@ export function PersonalFields(props: FieldGroupProps): ReactElement {
         control={form.control}
         name="name"
         label="Name"
+        placeholder="First and last name"
         hint="As on your licence, with your title if you use one."
         autoComplete="name"
         autoCapitalize="words"
@@ -55,6 +56,7 @@ export function LicenceFields(props: FieldGroupProps): ReactElement {
         control={props.form.control}
         name="licenceNo"
         label="Licence number"
+        placeholder="As on your certificate"
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
@@ -80,6 +82,7 @@ export function ClinicFields({ form }: { form: VetProfileForm }): ReactElement {
         control={form.control}
         name="clinicName"
         label="Clinic name"
+        placeholder="As owners know it"
         autoComplete="organization"
         autoCapitalize="words"
         returnKeyType="next"

@@ -19,7 +19,7 @@ export interface ClinicPin {
 }
 
 /** The pin follows the typed address until the vet places it. After that, an edit never moves it by itself. */
-export function useClinicPin({ control, getValues }: VetProfileForm): ClinicPin {
+export function useClinicPin({ control, getValues, setValue }: VetProfileForm): ClinicPin {
   const { field, fieldState } = useController({ control, name: 'position' });
   const address = useDebouncedValue(useWatch({ control, name: 'address' }).trim());
   const [addressAtPlacement, setAddressAtPlacement] = useState(field.value ? address : null);
@@ -28,10 +28,14 @@ export function useClinicPin({ control, getValues }: VetProfileForm): ClinicPin 
   const isPlaced = addressAtPlacement !== null;
   const followedMatch = isPlaced ? null : match;
 
-  const followMatch = useEffectEvent(({ lat, lng }: Position) => field.onChange({ lat, lng }));
+  // Without a match the pin is removed: the match of "14 Bath" is not the position of "14 Bath Road".
+  const followMatch = useEffectEvent((newMatch: GeocodeMatch | null) => {
+    if (newMatch) field.onChange({ lat: newMatch.lat, lng: newMatch.lng });
+    else setValue('position', null);
+  });
   useEffect(() => {
-    if (followedMatch) followMatch(followedMatch);
-  }, [followedMatch]);
+    if (!isPlaced) followMatch(match);
+  }, [isPlaced, match]);
 
   function placePin({ lat, lng }: Position): void {
     setAddressAtPlacement(getValues('address').trim());

@@ -62,6 +62,15 @@ it('submits the position of a moved pin', async () => {
   expect(api.vetProfiles).toMatchObject([{ lat: 51.47, lng: -2.61 }]);
 });
 
+it('removes the pin of an earlier match when the address no longer matches', async () => {
+  const { user } = await openLocationStep();
+  await enterMatchingAddress(user);
+
+  await user.paste(screen.getByLabelText('Clinic address'), 'The Old Barn');
+
+  expect(await screen.findByText(/We can't place this address yet/)).toBeOnTheScreen();
+});
+
 it('uses the device position for an address without a match', async () => {
   const { api, user } = await openLocationStep();
   await user.paste(screen.getByLabelText('Clinic address'), 'The Old Barn');
