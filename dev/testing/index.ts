@@ -1,5 +1,5 @@
 export { createInMemoryApi, type InMemoryApi } from '../in-memory-api';
 export { buildOwnerAccount, buildVetAccount } from '../in-memory-api/routes/accounts';
 export { createFakeDevice, DEVICE_POSITION, PICKED_PHOTO } from './fake-device';
-export { flushRequests, renderApp } from './render-app';
+export { flushRequests, readStoredText, renderApp } from './render-app';
 export { renderAppHook } from './render-app-hook';

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -6,6 +7,7 @@ import type { Account } from '@/core/api';
 import { type Adapters, AdaptersContext } from '@/core/device/adapters';
 import type { RealtimeEventName } from '@/core/realtime/events';
 import { SESSION_TOKEN_KEY } from '@/core/session/session';
+import { WRITE_DELAY_MS } from '@/core/storage/deferred-writer';
 
 import { createInMemoryApi, type InMemoryApi } from '../in-memory-api';
 import { createFakeDevice, type FakeDevice } from './fake-device';
@@ -76,6 +78,9 @@ export async function renderApp({
     /** A cold start: only the device's storage and the API's state carry over. */
     async restartApp(initialUrl = '/') {
       view.unmount();
+      // An app leaves the foreground before it is terminated, which writes the cache.
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
       view = await startApp(initialUrl);
     },
     async setOnline(isOnline: boolean) {
@@ -95,4 +100,10 @@ export async function flushRequests() {
   for (let roundIndex = 0; roundIndex < FLUSH_ROUND_COUNT; roundIndex++) {
     await act(() => jest.advanceTimersByTimeAsync(FLUSH_ROUND_DURATION_MS));
   }
+}
+
+/** Returns everything in the device's key-value store, once the pending cache write has run. */
+export async function readStoredText(device: FakeDevice) {
+  await act(() => jest.advanceTimersByTimeAsync(WRITE_DELAY_MS));
+  return [...device.keyValueStore.items.values()].join();
 }

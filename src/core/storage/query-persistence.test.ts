@@ -4,6 +4,7 @@ import { ApiError, OfflineError } from '@/core/api';
 import { createQueryClient } from '@/core/queries/query-client';
 import { createFakeDevice } from '@dev/testing/fake-device';
 
+import { WRITE_DELAY_MS } from './deferred-writer';
 import { createQueryPersistence } from './query-persistence';
 
 const PET_QUERY = { queryKey: ['pets'], queryFn: () => 'Biscuit', meta: { isPersisted: true } };
@@ -15,6 +16,7 @@ async function failRefetch(queryClient, error) {
 async function readAfterRestart(queryClient, saveOverrides = {}) {
   const { keyValueStore } = createFakeDevice();
   await persistQueryClientSave({ ...createQueryPersistence(queryClient, keyValueStore), ...saveOverrides });
+  jest.advanceTimersByTime(WRITE_DELAY_MS);
   const restoredClient = createQueryClient();
   await persistQueryClientRestore(createQueryPersistence(restoredClient, keyValueStore));
   return restoredClient.getQueryState(PET_QUERY.queryKey);

@@ -11,6 +11,7 @@ import { isUnavailableError } from '@/core/api';
 import type { KeyValueStore } from '@/core/device/types/storage';
 
 import { appVersion } from './app-version';
+import { createDeferredWriter } from './deferred-writer';
 
 /** Bounds the size of the cache: data that no screen has fetched for this long is not written again. */
 const MAX_DATA_AGE_MS = 180 * 24 * 60 * 60 * 1000;
@@ -51,14 +52,18 @@ function createPersister(keyValueStore: KeyValueStore): Persister {
     }),
   );
 
+  // A write serializes the whole cache, so a burst of responses must cause only one.
+  const writer = createDeferredWriter((client: PersistedClient) => {
+    const hasChanged = getFingerprint(client) !== getFingerprint(store.getState().persistedClient);
+    if (hasChanged) store.setState({ persistedClient: omitErrors(client) });
+  });
   return {
     restoreClient: () => store.getState().persistedClient,
-    removeClient: () => void store.setState({ persistedClient: undefined }),
-    persistClient: (client) => {
-      // Every cache event calls this, and few of them change persisted data.
-      if (getFingerprint(client) === getFingerprint(store.getState().persistedClient)) return;
-      store.setState({ persistedClient: omitErrors(client) });
+    removeClient: () => {
+      writer.cancelWrite();
+      store.setState({ persistedClient: undefined });
     },
+    persistClient: writer.scheduleWrite,
   };
 }
 

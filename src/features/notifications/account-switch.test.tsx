@@ -4,7 +4,7 @@ import { useSignOut } from '@/core/queries/auth';
 import { Button } from '@/ui';
 import { SIGN_IN_CODE } from '@dev/in-memory-api/routes/auth';
 import { buildReminder } from '@dev/in-memory-api/routes/reminders';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildOwnerAccount, createInMemoryApi, flushRequests, readStoredText, renderApp } from '@dev/testing';
 
 function SignOutScreen() {
   const signOut = useSignOut();
@@ -36,5 +36,5 @@ it('holds no notification or reminder of the previous account when the next one 
   await setOnline(false);
 
   expect(device.notifications.scheduled.size).toBe(0);
-  expect([...device.keyValueStore.items.values()].join()).not.toContain('Worming');
+  expect(await readStoredText(device)).not.toContain('Worming');
 });

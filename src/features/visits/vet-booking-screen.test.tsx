@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPermissions } from '@dev/in-memory-api/routes/bookings';
 import { buildPrescription, buildVaccination } from '@dev/in-memory-api/routes/pet-records';
 import { buildPet } from '@dev/in-memory-api/routes/pets';
-import { flushRequests } from '@dev/testing';
+import { flushRequests, readStoredText } from '@dev/testing';
 import { renderVisitRoute } from '@dev/testing/render-visit-route';
 
 const pet = buildPet({ allergies: 'penicillin' });
@@ -37,7 +37,7 @@ describe('the record', () => {
       summary: { note: 'A mild strain' },
     });
 
-    const storedText = [...device.keyValueStore.items.values()].join();
+    const storedText = await readStoredText(device);
 
     expect(storedText).toContain('Limping');
     expect(storedText).not.toMatch(/penicillin|Rabies|Meloxicam|wound\.jpg|A mild strain/);
