@@ -1,6 +1,9 @@
 import { limitPhotoSize } from '@/core/device/photo-size';
 import { PHOTO_JPEG_QUALITY, type LocalPhoto, type PhotoAdapter } from '@/core/device/types/photos';
 
+/** An object URL is valid only in the page that created it. */
+const photoUris = new Set<string>();
+
 function chooseImageFiles(isMultiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
@@ -26,7 +29,9 @@ async function resizePhoto(file: File): Promise<LocalPhoto> {
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
-  return { uri: URL.createObjectURL(jpeg), width, height };
+  const uri = URL.createObjectURL(jpeg);
+  photoUris.add(uri);
+  return { uri, width, height };
 }
 
 async function pickPhotos(selectionLimit: number): Promise<LocalPhoto[]> {
@@ -40,6 +45,7 @@ export const browserPhotos: PhotoAdapter = {
     const [photo] = await pickPhotos(1);
     return photo ?? null;
   },
+  hasPhotoFile: (uri) => photoUris.has(uri),
   uploadPhoto: async (request, uri, onProgress) => {
     const photoResponse = await fetch(uri);
     const response = await fetch(request, { body: await photoResponse.blob() });

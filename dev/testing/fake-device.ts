@@ -26,6 +26,7 @@ export function createFakeDevice(permissionStatuses: Partial<Record<PermissionKi
     photos: {
       pickPhotos: jest.fn().mockResolvedValue([PICKED_PHOTO]),
       takePhoto: jest.fn().mockResolvedValue(PICKED_PHOTO),
+      hasPhotoFile: jest.fn().mockReturnValue(true),
       uploadPhoto: jest.fn(),
       clearImageCache: createAsyncMock(),
     },

@@ -41,6 +41,13 @@ it('rejects with OfflineError when the timeout elapses', async () => {
   expect(await outcome).toBeInstanceOf(OfflineError);
 });
 
+it('rejects with OfflineError when a JSON body is truncated', async () => {
+  const headers = { 'Content-Type': 'application/json; charset=utf-8' };
+  const client = createClient(async () => new Response('{"name":"Ma', { headers }));
+
+  await expect(client.GET('/me')).rejects.toBeInstanceOf(OfflineError);
+});
+
 it.each([
   ['an HTML body', '<h1>Bad Gateway</h1>'],
   ['an unknown code', '{"code":"added_later","message":""}'],

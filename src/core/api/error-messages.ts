@@ -1,4 +1,4 @@
-import { ApiError, EarlierVersionStoredError, OfflineError } from './errors';
+import { ApiError, EarlierVersionStoredError, MissingPhotoError, OfflineError } from './errors';
 import type { ErrorCode, Schemas } from './types';
 
 /** What the user reads for each error code: what happened, and what to do next. */
@@ -73,6 +73,9 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof OfflineError) return "You're offline. Check your connection and try again.";
   if (error instanceof EarlierVersionStoredError) {
     return "Your earlier version went through after all. It can't be edited, so these changes weren't sent.";
+  }
+  if (error instanceof MissingPhotoError) {
+    return "We can't find one of your photos any more. Remove it and add it again.";
   }
   return 'Something went wrong. Please try again.';
 }

@@ -22,6 +22,11 @@ export class EarlierVersionStoredError extends Error {
   override readonly name = 'EarlierVersionStoredError';
 }
 
+/** The file of a picked photo is no longer on the device. */
+export class MissingPhotoError extends Error {
+  override readonly name = 'MissingPhotoError';
+}
+
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.body.code === code;
 }

@@ -5,6 +5,7 @@ export {
   EarlierVersionStoredError,
   hasErrorCode,
   isUnavailableError,
+  MissingPhotoError,
   OfflineError,
 } from './errors';
 export { limits } from './limits';

@@ -19,10 +19,17 @@ export async function sendWithTimeout(request: Request, transport: Transport): P
   try {
     const response = await transport(new Request(request, { signal: controller.signal }), restartTimeout);
     const body = await response.text();
+    assertCompleteBody(response, body);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (cause) {
     throw new OfflineError(`${request.method} ${request.url} received no complete response`, { cause });
   } finally {
     clearTimeout(timeoutId);
   }
+}
+
+/** On Android, expo/fetch resolves `text()` with the bytes received so far when the connection drops. */
+function assertCompleteBody({ headers, status }: Response, body: string): void {
+  const hasJsonBody = status !== 204 && headers.get('Content-Type')?.startsWith('application/json');
+  if (hasJsonBody) JSON.parse(body);
 }

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { MissingPhotoError } from '@/core/api';
 import { buildOwnerAccount, buildVetAccount, flushRequests, PICKED_PHOTO, renderAppHook } from '@dev/testing';
 
 import { useImageSource, useUploadPhoto } from './images';
@@ -35,5 +36,15 @@ describe('useUploadPhoto', () => {
     await flushRequests();
 
     expect(api.uploads).toMatchObject([{ purpose: 'pet', path: getResult().data.path }]);
+  });
+
+  it('fails with MissingPhotoError when the picked file no longer exists', async () => {
+    const { device, getResult } = await renderAppHook(useUploadPhoto);
+    device.photos.hasPhotoFile.mockReturnValue(false);
+
+    act(() => getResult().mutate({ uri: PICKED_PHOTO.uri, purpose: 'pet' }));
+    await flushRequests();
+
+    expect(getResult().error).toBeInstanceOf(MissingPhotoError);
   });
 });

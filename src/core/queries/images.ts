@@ -1,7 +1,7 @@
 import type { ImageProps, ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 
-import { readData, type Schemas } from '@/core/api';
+import { MissingPhotoError, readData, type Schemas } from '@/core/api';
 import { sendWithTimeout } from '@/core/api/transport';
 import { useAdapters } from '@/core/device/adapters';
 import { useApi } from '@/core/services';
@@ -59,8 +59,9 @@ export function useUploadPhoto(): ApiMutation<Schemas['Upload'], PhotoUpload> {
   }
 
   return useApiMutation({
-    mutationFn: (upload) =>
-      readData(
+    mutationFn: (upload) => {
+      if (!photos.hasPhotoFile(upload.uri)) throw new MissingPhotoError(`${upload.uri} does not exist`);
+      return readData(
         api.POST('/uploads', {
           params: { query: { purpose: upload.purpose } },
           headers: { 'Content-Type': 'image/jpeg' },
@@ -68,7 +69,8 @@ export function useUploadPhoto(): ApiMutation<Schemas['Upload'], PhotoUpload> {
           body: upload.uri,
           fetch: (request) => sendPhoto(request, upload),
         }),
-      ),
+      );
+    },
     invalidatedKeys: [],
   });
 }

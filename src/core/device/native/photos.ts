@@ -44,6 +44,10 @@ async function takePhoto(): Promise<LocalPhoto | null> {
   return photo ?? null;
 }
 
+function hasPhotoFile(uri: string): boolean {
+  return new File(uri).exists;
+}
+
 async function uploadPhoto(
   request: Request,
   uri: string,
@@ -63,4 +67,10 @@ async function clearImageCache(): Promise<void> {
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
-export const nativePhotos: PhotoAdapter = { pickPhotos, takePhoto, uploadPhoto, clearImageCache };
+export const nativePhotos: PhotoAdapter = {
+  pickPhotos,
+  takePhoto,
+  hasPhotoFile,
+  uploadPhoto,
+  clearImageCache,
+};

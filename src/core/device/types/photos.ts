@@ -13,6 +13,8 @@ export interface PhotoAdapter {
   pickPhotos: (selectionLimit: number) => Promise<LocalPhoto[]>;
   /** Requires the camera permission. Resolves to null when the user cancels. */
   takePhoto: () => Promise<LocalPhoto | null>;
+  /** A picked photo is a cache file, so a draft can outlive it. On iOS, an app update also changes its path. */
+  hasPhotoFile: (uri: string) => boolean;
   /**
    * Sends the POST `request` with the file at `uri` as the body, and reports the fraction of bytes
    * sent, from 0 to 1.
