@@ -4,10 +4,9 @@ export { IconButton } from './buttons/icon-button';
 export { MoreButton } from './buttons/more-button';
 
 export { Field } from './fields/field';
-export { PickerField, type PickerFieldProps } from './fields/picker-field';
+export { PickerField } from './fields/picker-field';
 export { SearchField } from './fields/search-field';
 export { TextField, type TextFieldProps } from './fields/text-field';
-export type { SheetTextInput } from './fields/text-input-context';
 
 export { AppIcon, type IconComponent } from './images/app-icon';
 export { Artwork, Logo, SpeciesArtwork, WelcomeArtwork } from './images/artwork';
@@ -29,16 +28,15 @@ export { Column, Row } from './layout/flex';
 export { Grid } from './layout/grid';
 export { HorizontalScroll } from './layout/horizontal-scroll';
 export { Section } from './layout/section';
+export { useHasLargeText } from './layout/use-has-large-text';
 export { useScreenInsets } from './layout/use-screen-insets';
 
-export { FadeIn } from './motion/fade-in';
-export { playSelectionHaptic, playSuccessHaptic, playWarningHaptic } from './motion/haptics';
+export { playSelectionHaptic, playWarningHaptic } from './motion/haptics';
 export { PressableScale } from './motion/pressable-scale';
 
 export { FloatingTabBar } from './navigation/floating-tab-bar';
 export { goBack } from './navigation/go-back';
 export { StackHeader } from './navigation/stack-header';
-export type { TabItem } from './navigation/tab-button';
 export { TabHeader } from './navigation/tab-header';
 
 export { FormScreen } from './screens/form-screen';

@@ -54,6 +54,6 @@ describe('formatTimeOfDay', () => {
       .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
       .mockReturnValueOnce([{ uses24hourClock: false }]);
 
-    expect(formatTimeOfDay('14:30')).toMatch(/^2:30\spm$/);
+    expect(formatTimeOfDay('14:30')).toBe('2:30\u00A0pm');
   });
 });

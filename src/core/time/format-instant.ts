@@ -10,6 +10,7 @@ import { getDeviceTimeZone } from './time-zone';
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 180;
 
+const NO_BREAK_SPACE = '\u00A0';
 const TWELVE_HOUR_STYLE = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
 const LOCALE_TIME_STYLE = { timeStyle: 'short' } as const;
 
@@ -18,7 +19,7 @@ export function formatTime(instant: Instant, timeZone = getDeviceTimeZone()): st
   const { uses24hourClock } = getCalendars()[0];
   if (uses24hourClock) return format24HourTime(instant, deviceLocale, timeZone);
   const style = uses24hourClock === null ? LOCALE_TIME_STYLE : TWELVE_HOUR_STYLE;
-  return formatInstant(instant, deviceLocale, { ...style, timeZone });
+  return formatInstant(instant, deviceLocale, { ...style, timeZone }).replace(/\s/g, NO_BREAK_SPACE);
 }
 
 /** Formats an `HH:mm` time of day, such as an opening hour or a dose time. */

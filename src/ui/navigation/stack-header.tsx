@@ -10,6 +10,8 @@ import { AppText } from '../text/app-text';
 import { sizes } from '../theme';
 import { goBack } from './go-back';
 
+const MAX_TITLE_SCALE = 1.5;
+
 const BACK_BUTTONS = {
   back: { icon: CaretLeftIcon, label: 'Back' },
   close: { icon: XIcon, label: 'Close' },
@@ -45,7 +47,13 @@ export function StackHeader({
       />
       <Column flex={1}>
         {Boolean(title) && (
-          <AppText variant="subheading" role="heading" align="center" numberOfLines={2}>
+          <AppText
+            variant="subheading"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </AppText>
         )}

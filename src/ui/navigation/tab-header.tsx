@@ -6,7 +6,8 @@ import { AppText } from '../text/app-text';
 
 // `actions` move under the title when they would leave it less than this width.
 const MIN_TITLE_WIDTH = 128;
-const MAX_TITLE_SCALE = 1.5;
+// The header does not scroll, so its text grows less than the content's.
+const MAX_TEXT_SCALE = 1.25;
 
 type TabHeaderProps = {
   title: string;
@@ -26,14 +27,19 @@ export function TabHeader({ title, subtitle, leading, actions }: TabHeaderProps)
         style={{
           flexGrow: 1,
           flexShrink: 1,
-          flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TITLE_SCALE),
+          flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE),
         }}
       >
-        <AppText variant={leading ? 'titleSmall' : 'title'} role="heading" numberOfLines={2}>
+        <AppText
+          variant={leading ? 'titleSmall' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText color="textMuted" numberOfLines={2}>
+          <AppText color="textMuted" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {subtitle}
           </AppText>
         ) : (

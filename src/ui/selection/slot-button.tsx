@@ -36,7 +36,7 @@ export function SlotButton({
       label={accessibilityLabel}
       isSelected={isSelected}
       onPress={onPress}
-      padding="xs"
+      padding="none"
       style={style}
     >
       <AppText

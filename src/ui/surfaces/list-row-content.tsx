@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppIcon, type IconComponent } from '../images/app-icon';
 import { IconTile } from '../images/icon-tile';
 import { Column, Row } from '../layout/flex';
+import { useHasLargeText } from '../layout/use-has-large-text';
 import { AppText } from '../text/app-text';
 import { sizes, spacing, type ColorName, type Tone } from '../theme';
 
@@ -18,7 +19,7 @@ export type ListRowContentProps = {
   /** Text, optionally with BoldText spans. */
   subtitle?: ReactNode;
   subtitleLineCount?: number;
-  /** Shown in an IconTile at the start of the row. */
+  /** Shown in an IconTile at the start of the row, unless large text needs the width. */
   icon?: IconComponent;
   iconTone?: Tone;
   leading?: ReactNode;
@@ -43,10 +44,11 @@ export function ListRowContent({
   hasChevron = false,
 }: ListRowContentProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md" flex={1} style={styles.content}>
       {leading}
-      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={iconTone} />}
       <Row flex={1} isWrapping style={styles.body}>
         <Column style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText variant="subheading" color={titleColor} numberOfLines={titleLineCount}>

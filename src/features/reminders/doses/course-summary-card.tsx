@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { joinDetails } from '@/core/format';
 import type { DoseLog } from '@/core/queries/doses';
-import { AppText, Column, Divider, FocusCard, Row } from '@/ui';
+import { AppText, Column, Divider, FocusCard, Grid } from '@/ui';
 
 import { countPastDoses, formatCourseDates, formatCourseTitle } from './dose-format';
 
@@ -16,9 +16,9 @@ export function CourseSummaryCard({ log }: { log: DoseLog }): ReactElement {
         <AppText color="onPrimaryMuted">{joinDetails(log.petName, formatCourseDates(log))}</AppText>
       </Column>
       <Divider color="onPrimarySurface" />
-      <Row>
+      <Grid columnCount={3}>
         {countPastDoses(log).map(({ label, count }) => (
-          <Column key={label} flex={1} accessible>
+          <Column key={label} accessible>
             <AppText variant="headingLarge" color="onPrimary">
               {count}
             </AppText>
@@ -27,7 +27,7 @@ export function CourseSummaryCard({ log }: { log: DoseLog }): ReactElement {
             </AppText>
           </Column>
         ))}
-      </Row>
+      </Grid>
     </FocusCard>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Booking } from '@/core/queries/bookings';
 import { formatTime } from '@/core/time';
 import { BookingPetAvatar } from '@/features/bookings/booking-pet-avatar';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
-import { AppText, ListRow } from '@/ui';
+import { AppText, ListRow, useHasLargeText } from '@/ui';
 
 import { openBooking } from '../open-booking';
 import { ProgressBadge } from '../progress-badge';
@@ -13,6 +13,8 @@ import { ProgressBadge } from '../progress-badge';
 const TIME_COLUMN_WIDTH = 44;
 
 export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   // On a 12-hour clock, AM or PM takes a second line, so that the column keeps its width.
   const timeText = formatTime(booking.startsAt, booking.timeZone).replace(/\s/, '\n');
   const needsBadge = booking.status !== 'accepted' || new Date(booking.startsAt) <= now;
@@ -21,10 +23,10 @@ export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): Re
     <ListRow
       leading={
         <>
-          <AppText variant="label" style={styles.time}>
+          <AppText variant="label" style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
             {timeText}
           </AppText>
-          <BookingPetAvatar booking={booking} />
+          {!hasLargeText && <BookingPetAvatar booking={booking} />}
         </>
       }
       title={getPetName(booking)}
@@ -36,7 +38,3 @@ export function AgendaRow({ booking, now }: { booking: Booking; now: Date }): Re
     />
   );
 }
-
-const styles = StyleSheet.create({
-  time: { minWidth: TIME_COLUMN_WIDTH },
-});

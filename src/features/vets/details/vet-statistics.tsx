@@ -4,29 +4,31 @@ import { StyleSheet } from 'react-native';
 import { formatDistance } from '@/core/format';
 import type { Vet } from '@/core/queries/vets';
 import { formatRelativeDate, formatTime, formatTimeZoneLabel, getCalendarDate, useNow } from '@/core/time';
-import { AppText, Card, Column, Divider, RatingLabel, Row } from '@/ui';
+import { AppText, Card, Column, Divider, RatingLabel, Row, useHasLargeText } from '@/ui';
 
 import type { SearchOrigin } from '../use-search-origin';
 
 export function VetStatistics({ vet, origin }: { vet: Vet; origin: SearchOrigin | null }): ReactElement {
   const cityName = origin?.cityLabel?.split(',')[0];
+  const isStacked = useHasLargeText();
+  const Container = isStacked ? Column : Row;
   return (
     <Card variant="muted" padding="md">
-      <Row gap="sm">
+      <Container gap="sm" align="center">
         <Statistic caption={vet.ratingCount === 0 ? 'no reviews' : 'rating'}>
           <RatingLabel average={vet.ratingAvg} count={vet.ratingCount} variant="body" />
         </Statistic>
-        <Divider isVertical />
+        <Divider isVertical={!isStacked} />
         {vet.distanceKm !== null && (
           <>
             <Statistic caption={`from ${cityName ?? 'you'}`}>
               <AppText variant="subheading">{formatDistance(vet.distanceKm)}</AppText>
             </Statistic>
-            <Divider isVertical />
+            <Divider isVertical={!isStacked} />
           </>
         )}
         <NextSlotStatistic vet={vet} />
-      </Row>
+      </Container>
     </Card>
   );
 }
@@ -61,8 +63,9 @@ interface StatisticProps {
 }
 
 function Statistic({ caption, canShrink, children }: StatisticProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Column accessible align="center" style={canShrink ? styles.shrinking : styles.fixed}>
+    <Column accessible align="center" style={canShrink || hasLargeText ? styles.shrinking : styles.fixed}>
       {children}
       <AppText variant="caption" color="textMuted" align="center">
         {caption}

@@ -56,15 +56,17 @@ function NextSlots({ vet, now }: VetCardProps): ReactElement {
         <AppText variant="caption" color="textMuted" style={styles.dayLabel}>
           {formatRelativeDate(firstDate, getCalendarDate(now, timeZone), 'weekdayDay')}
         </AppText>
-        {nextSlots.map(({ startsAt }) => (
-          <SlotButton
-            key={startsAt}
-            label={formatSlot(startsAt)}
-            accessibilityLabel={`Book ${formatDateTime(startsAt, timeZone)} with ${vet.name}`}
-            onPress={() => openBookingForm({ vetId: vet.id, startsAt })}
-            style={styles.slot}
-          />
-        ))}
+        <Row gap="sm" isWrapping style={styles.slots}>
+          {nextSlots.map(({ startsAt }) => (
+            <SlotButton
+              key={startsAt}
+              label={formatSlot(startsAt)}
+              accessibilityLabel={`Book ${formatDateTime(startsAt, timeZone)} with ${vet.name}`}
+              onPress={() => openBookingForm({ vetId: vet.id, startsAt })}
+              style={styles.slot}
+            />
+          ))}
+        </Row>
       </Row>
       {timeZoneLabel !== null && (
         <AppText variant="footnote" color="textMuted" align="right">
@@ -77,5 +79,7 @@ function NextSlots({ vet, now }: VetCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   dayLabel: { minWidth: DAY_LABEL_WIDTH },
+  // 12-hour times that do not fit beside the day label move under it together.
+  slots: { flexGrow: 1, flexShrink: 1 },
   slot: { flexGrow: 1, alignSelf: 'stretch' },
 });
