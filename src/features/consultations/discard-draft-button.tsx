@@ -23,7 +23,7 @@ export function DiscardDraftButton({ hasDraft, onDiscard }: DiscardDraftButtonPr
       <ConfirmSheet
         {...sheet.props}
         title="Discard this draft?"
-        message="To finish it later, just close the screen. Your draft stays on this phone."
+        message="This clears what you wrote. To finish it later instead, just close the screen."
         confirmLabel="Discard"
         cancelLabel="Keep draft"
         isDestructive

@@ -29,7 +29,7 @@ export function DeleteAccountButton({ isBlocked }: { isBlocked: boolean }): Reac
       <ConfirmSheet
         {...confirmationSheet.props}
         title="Delete your account?"
-        message={`This deletes the account of ${email} straight away and can't be undone.`}
+        message={`Your account, ${email}, is deleted straight away. This can't be undone.`}
         confirmLabel="Delete permanently"
         cancelLabel="Keep my account"
         isDestructive

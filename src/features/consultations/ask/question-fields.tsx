@@ -42,9 +42,9 @@ export function QuestionFields({
         name="body"
         label="Details"
         placeholder="What have you noticed, and since when? Any change in eating, drinking or energy?"
-        hint="You appear by first name only."
+        hint="Shown with your first name. It can't be edited later."
         multiline
-        minLineCount={4}
+        minLineCount={3}
         characterLimit={QUESTION_LIMITS.body}
       />
       <CategoryField control={control} name="category" />

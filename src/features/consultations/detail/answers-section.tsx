@@ -22,7 +22,7 @@ export function AnswersSection({ question }: { question: Question }): ReactEleme
 }
 
 function NoAnswersState({ question }: { question: Question }): ReactElement {
-  const isAskerWaiting = question.isOwn && question.status === 'open';
+  const isAskerWaiting = question.isOwn && question.status === 'open' && !question.hidden;
   return (
     <>
       <EmptyState variant="compact" artwork="questions" {...getNoAnswersText(question)} />

@@ -14,7 +14,7 @@ export function SubmissionCard({ vet }: { vet: VetProfile }): ReactElement {
   return (
     <Card onPress={() => router.navigate(`/moderation/vets/${vet.id}`)}>
       <Row gap="md">
-        <VetAvatar vet={vet} size="lg" />
+        <VetAvatar vet={vet} />
         <Column flex={1}>
           <AppText variant="subheading">{vet.name}</AppText>
           <AppText variant="caption" color="textMuted">

@@ -14,7 +14,7 @@ export function SubmissionDetails({ vet }: { vet: VetSubmission }): ReactElement
   return (
     <>
       <Row gap="lg">
-        <VetAvatar vet={vet} size="xxl" />
+        <VetAvatar vet={vet} size="lg" />
         <Column flex={1} gap="sm" align="flex-start">
           <AppText variant="headingLarge" role="heading">
             {vet.name}
