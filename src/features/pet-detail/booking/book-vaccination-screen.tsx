@@ -67,7 +67,7 @@ function VetChoiceSections({ pet, vaccination }: { pet: Pet; vaccination: Vaccin
           <VetRows vets={favouriteVets} onSelect={bookVet} />
         </Section>
       )}
-      <NearbyVetsSection onSelect={bookVet} />
+      <NearbyVetsSection excludedVetIds={favouriteVets.map(({ id }) => id)} onSelect={bookVet} />
     </>
   );
 }

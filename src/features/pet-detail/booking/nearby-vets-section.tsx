@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import type { Position } from '@/core/device/types/location';
-import { useNearbyVets } from '@/core/queries/vets';
+import { type NearbyVet, useNearbyVets } from '@/core/queries/vets';
 import { OriginSheet } from '@/features/vets/search/origin-sheet';
 import { useSearchOrigin } from '@/features/vets/use-search-origin';
 import { EmptyState, ListSkeleton, Section, useSheetState } from '@/ui';
@@ -11,7 +11,13 @@ import { VetRows } from './vet-rows';
 
 const SEARCH_RADIUS_KM = 50;
 
-export function NearbyVetsSection({ onSelect }: { onSelect: (vetId: string) => void }): ReactElement {
+interface NearbyVetsSectionProps {
+  /** The vets that the screen already lists. */
+  excludedVetIds: string[];
+  onSelect: (vetId: string) => void;
+}
+
+export function NearbyVetsSection(props: NearbyVetsSectionProps): ReactElement {
   const originState = useSearchOrigin();
   const originSheet = useSheetState();
   const { origin, isLocating } = originState;
@@ -21,7 +27,7 @@ export function NearbyVetsSection({ onSelect }: { onSelect: (vetId: string) => v
       title={`Near ${origin?.cityLabel ?? 'you'}`}
       action={{ label: 'Change', accessibilityLabel: 'Change the search area', onPress: originSheet.open }}
     >
-      {origin && <NearbyVetRows position={origin.position} onSelect={onSelect} />}
+      {origin && <NearbyVetRows {...props} position={origin.position} />}
       {isLocating && <ListSkeleton />}
       {!origin && !isLocating && (
         <EmptyState
@@ -37,27 +43,29 @@ export function NearbyVetsSection({ onSelect }: { onSelect: (vetId: string) => v
   );
 }
 
-interface NearbyVetRowsProps {
-  position: Position;
-  onSelect: (vetId: string) => void;
-}
-
-function NearbyVetRows({ position, onSelect }: NearbyVetRowsProps): ReactElement {
+function NearbyVetRows({
+  position,
+  excludedVetIds,
+  onSelect,
+}: NearbyVetsSectionProps & { position: Position }): ReactElement {
   const query = useNearbyVets(position, { radius: SEARCH_RADIUS_KM });
+
+  function renderVets(nearbyVets: NearbyVet[]): ReactElement {
+    const vets = nearbyVets.filter(({ id }) => !excludedVetIds.includes(id));
+    if (vets.length > 0) return <VetRows vets={vets} onSelect={onSelect} />;
+    return (
+      <EmptyState
+        variant="compact"
+        artwork="search"
+        title={`${nearbyVets.length > 0 ? 'No other vets' : 'No vets'} within ${SEARCH_RADIUS_KM} km`}
+        message="Try another town or city."
+      />
+    );
+  }
+
   return (
     <QueryView query={query} variant="compact" skeleton={<ListSkeleton />}>
-      {(vets) =>
-        vets.length > 0 ? (
-          <VetRows vets={vets} onSelect={onSelect} />
-        ) : (
-          <EmptyState
-            variant="compact"
-            artwork="search"
-            title={`No vets within ${SEARCH_RADIUS_KM} km`}
-            message="Try another town or city."
-          />
-        )
-      }
+      {renderVets}
     </QueryView>
   );
 }
