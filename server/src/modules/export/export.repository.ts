@@ -40,7 +40,7 @@ const SQL_BY_SECTION_NAME = {
     FROM answers JOIN questions ON questions.id = question_id
     WHERE asker_id = $1 AND NOT answers.hidden ORDER BY answers.created_at`,
   vetProfiles: `
-    SELECT specialty, licence_no, licence_photo_path, status, rejection_reason, clinic_name, clinic_phone, address,
+    SELECT specialty, licence_no, status, rejection_reason, clinic_name, clinic_phone, address,
       lat, lng, time_zone, fee_note, bio, photo_path, is_auto_accept_enabled, rating_avg, rating_count
     FROM vet_profiles WHERE account_id = $1`,
   availabilityRules: 'SELECT * FROM availability_rules WHERE vet_id = $1 ORDER BY weekday, start_time',
@@ -70,9 +70,11 @@ export class ExportRepository {
     return sections;
   }
 
+  /** Excludes the licence photo, which only moderators may see. */
   async listAttachedImagePaths(database: Queryable, accountId: string): Promise<string[]> {
     const rows = await database.query<{ path: string }>(
-      "SELECT path FROM images WHERE uploader_id = $1 AND status = 'attached' ORDER BY created_at",
+      `SELECT path FROM images
+       WHERE uploader_id = $1 AND status = 'attached' AND purpose <> 'licence' ORDER BY created_at`,
       [accountId],
     );
     return rows.map((row) => row.path);
