@@ -9,6 +9,7 @@ import { MINUTE_MS } from './platform/clock.js';
 import { Config } from './platform/config.js';
 import { AppError } from './platform/errors.js';
 import { sendRouterError } from './platform/http/error.filter.js';
+import { ignoreEmptyBody } from './platform/http/ignore-empty-body.js';
 import { logRequest } from './platform/http/log-request.js';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
@@ -41,6 +42,7 @@ export async function createApp({ config, logger, adapters }: AppOptions): Promi
       'x-content-type-options': 'nosniff',
     });
   });
+  fastify.addHook('onRequest', ignoreEmptyBody);
   fastify.addHook('onResponse', logRequest);
   fastify.addContentTypeParser(
     IMAGE_MEDIA_TYPES,

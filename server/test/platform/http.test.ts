@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { signInAs } from '../support/accounts.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
@@ -26,4 +27,15 @@ it.each([
   const response = await fetch(`${server.url}/auth/code`, { method: 'POST', headers, body });
 
   expect(await response.json()).toMatchObject({ code });
+});
+
+it('accepts a JSON content type on a request without a body', async () => {
+  const { token } = await signInAs(server);
+
+  const response = await fetch(`${server.url}/auth/sign-out`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+  });
+
+  expect(response.status).toBe(204);
 });
