@@ -1,10 +1,19 @@
-import type { City } from '@/core/queries/cities';
+import type { CitySearchResult } from '@/core/queries/cities';
 
 import type { Router } from '../route-types';
 
-function buildCity(name: string, lat: number, lng: number): City {
+function buildCity(name: string, lat: number, lng: number): CitySearchResult {
   const label = `${name}, England`;
-  return { name, label, region: 'England', countryCode: 'GB', timeZone: 'Europe/London', lat, lng };
+  return {
+    name,
+    label,
+    area: 'England, United Kingdom',
+    region: 'England',
+    countryCode: 'GB',
+    timeZone: 'Europe/London',
+    lat,
+    lng,
+  };
 }
 
 export const BRISTOL = buildCity('Bristol', 51.4552, -2.5967);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import type { City } from '../../src/modules/geocoding/geocoding.schemas.js';
+import type { CitySearchResult } from '../../src/modules/geocoding/geocoding.schemas.js';
 import { GeocodingService } from '../../src/modules/geocoding/geocoding.service.js';
 import { signInAs } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
@@ -7,7 +7,7 @@ import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer({ hasGeodata: true });
 
-async function searchCities(query: string): Promise<City[]> {
+async function searchCities(query: string): Promise<CitySearchResult[]> {
   const client = await signInAs(server);
   const { items } = await getSuccessBody(client.get(`/cities?query=${encodeURIComponent(query)}`));
   return items;
@@ -22,6 +22,7 @@ describe('GET /cities', () => {
       region: 'England',
       countryCode: 'GB',
       label: 'Bristol, England',
+      area: 'England, United Kingdom',
       lat: 51.4552,
       lng: -2.5966,
       timeZone: 'Europe/London',
@@ -46,6 +47,15 @@ describe('GET /cities', () => {
     const [city] = await searchCities(query);
 
     expect(city?.label).toBe(expectedLabel);
+  });
+
+  it.each([
+    ['Berlin', 'Germany'],
+    ['Richmond, North Yorkshire', 'North Yorkshire, England, United Kingdom'],
+  ])('returns for %j the area %j', async (query, expectedArea) => {
+    const [city] = await searchCities(query);
+
+    expect(city?.area).toBe(expectedArea);
   });
 
   it('lists at most 10 cities', async () => {

@@ -6,8 +6,9 @@ import { useApi } from '@/core/services';
 import { queryKeys } from './query-keys';
 
 export type City = Schemas['City'];
+export type CitySearchResult = Schemas['CitySearchResult'];
 
-export function useCitySearch(query: string): UseQueryResult<City[]> {
+export function useCitySearch(query: string): UseQueryResult<CitySearchResult[]> {
   const api = useApi();
   return useQuery({
     queryKey: [...queryKeys.cities, query],

@@ -2,7 +2,6 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
-import { joinDetails } from '@/core/format';
 import { type City, useCitySearch } from '@/core/queries/cities';
 import { Column, EmptyState, ListRow, ListSkeleton } from '@/ui';
 
@@ -29,7 +28,7 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactEl
                 key={city.label}
                 icon={MapPinIcon}
                 title={city.name}
-                subtitle={joinDetails(city.region, city.countryCode)}
+                subtitle={city.area}
                 label={city.label}
                 onPress={() => onSelect(city)}
               />

@@ -18,7 +18,11 @@ export const citySchema = z
   })
   .meta({ id: 'City' });
 
-export const cityListSchema = z.object({ items: z.array(citySchema) }).meta({ id: 'CityList' });
+const citySearchResultSchema = citySchema
+  .extend({ area: z.string().describe('Tells cities of one name apart, such as "England, United Kingdom"') })
+  .meta({ id: 'CitySearchResult' });
+
+export const cityListSchema = z.object({ items: z.array(citySearchResultSchema) }).meta({ id: 'CityList' });
 
 const geocodeMatchSchema = z
   .object({
@@ -42,6 +46,7 @@ export const positionQuerySchema = z.object({
 });
 
 export type City = z.output<typeof citySchema>;
+export type CitySearchResult = z.output<typeof citySearchResultSchema>;
 export type CityList = z.output<typeof cityListSchema>;
 export type GeocodeMatch = z.output<typeof geocodeMatchSchema>;
 export type GeocodeResult = z.output<typeof geocodeResultSchema>;

@@ -3,8 +3,9 @@ import { Database } from '../../platform/database/database.js';
 import { hasDigit, listAddressPhrases, type AddressPhrase } from './address-phrases.js';
 import { rankCityCandidates, selectAddressCity, type CityCandidate } from './city-match.js';
 import { isInQueryArea, parseCityQuery, type CityQuery } from './city-query.js';
+import { getCountryName } from './country-names.js';
 import { GeocodingRepository } from './geocoding.repository.js';
-import type { City, GeocodeMatch, Position } from './geocoding.schemas.js';
+import type { City, CitySearchResult, GeocodeMatch, Position } from './geocoding.schemas.js';
 import { selectPostalCode, toPostalCodeKey, type PostalCode } from './postal-code-match.js';
 
 const MAX_CITY_COUNT = 10;
@@ -18,10 +19,10 @@ export class GeocodingService {
     private readonly repository: GeocodingRepository,
   ) {}
 
-  async searchCities(text: string): Promise<City[]> {
+  async searchCities(text: string): Promise<CitySearchResult[]> {
     for (const query of parseCityQuery(text)) {
       const cities = await this.listCitiesByPrefix(query);
-      if (cities.length > 0) return cities;
+      if (cities.length > 0) return cities.map((city) => ({ ...city, area: formatArea(city) }));
     }
     return [];
   }
@@ -100,4 +101,10 @@ export class GeocodingService {
     );
     return selectPostalCode(phrases, candidates, addressCity);
   }
+}
+
+/** Returns the part of `label` after the name, followed by the country unless it already names it. */
+function formatArea({ name, label, countryCode }: City): string {
+  const areaNames = label.slice(name.length).split(', ').filter(Boolean);
+  return [...new Set([...areaNames, getCountryName(countryCode)])].join(', ');
 }
