@@ -18,11 +18,12 @@ export class ScheduleRepository {
     now: Date,
     dayStarts: Date[],
   ): Promise<BookingCounts> {
+    // The subquery hides the value of $3 from the planner, which therefore reuses its plan.
     const rows = await database.query<BookingCounts>(
       `WITH days AS (
          SELECT width_bucket(starts_at, $3::timestamptz[]) - 1 AS day_index, count(*) AS booking_count
          FROM bookings
-         WHERE vet_id = $1 AND starts_at >= ($3::timestamptz[])[1]
+         WHERE vet_id = $1 AND starts_at >= (SELECT ($3::timestamptz[])[1])
            AND (${createActiveCondition('$2')} OR status IN ('completed', 'no_show'))
          GROUP BY day_index
        )
