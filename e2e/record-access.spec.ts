@@ -30,9 +30,11 @@ test("the booked vet reads the pet's records and photos, and cannot change them"
     'naturalWidth',
     0,
   );
+  const editButtons = page.getByRole('button', { name: /^(Add|Edit|Delete|Remove)/ });
+  await expect(editButtons).toHaveCount(0);
   await page.getByRole('button', { name: /^Rabies/ }).click();
   await expect(page.getByRole('dialog', { name: 'Rabies' })).toContainText('1 June 2026');
-  await expect(page.getByRole('button', { name: /^(Add|Edit|Delete|Remove)/ })).toHaveCount(0);
+  await expect(editButtons).toHaveCount(0);
 });
 
 test('the records are gone 8 days after completion', async ({ actors, openApp, server }) => {

@@ -25,6 +25,6 @@ async function pickValue(field: Locator, inputLabel: string, value: string): Pro
   const input = page.getByLabel(inputLabel);
   await field.click();
   await input.fill(value);
-  await page.getByRole('button', { name: 'Done', exact: true }).last().click();
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
   await input.waitFor({ state: 'hidden' });
 }
