@@ -14,7 +14,7 @@ export function AutoAcceptRow(): ReactElement {
     <SwitchRow
       icon={LightningIcon}
       title="Instant confirmation"
-      subtitle="Accept new requests automatically"
+      subtitle="Auto-accept new requests"
       isOn={update.isPending ? update.variables : profile?.isAutoAcceptEnabled === true}
       isDisabled={profile === undefined || update.isPending}
       onChange={(isEnabled) => update.mutate(isEnabled, { onError: showErrorToast })}

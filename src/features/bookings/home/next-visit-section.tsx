@@ -45,7 +45,7 @@ function NoVisitRow(): ReactElement {
       <ListRow
         icon={CalendarPlusIcon}
         title="No visit booked"
-        subtitle="Find a vet nearby. Booking is always free."
+        subtitle="Book a vet nearby, for free"
         onPress={() => router.navigate('/vets')}
       />
     </RowGroup>
