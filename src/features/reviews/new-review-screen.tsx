@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import { type Booking, useBooking } from '@/core/queries/bookings';
-import { DetailSkeleton, EmptyState, goBack, Screen, StackHeader } from '@/ui';
+import { EmptyState, goBack, Screen, StackHeader } from '@/ui';
 
 import { ReviewForm } from './review-form';
+import { ReviewFormSkeleton } from './review-form-skeleton';
 import { parseStarsParameter } from './review-schema';
 
 export function NewReviewScreen({ bookingId, stars }: { bookingId: string; stars?: string }): ReactElement {
@@ -26,7 +27,7 @@ export function NewReviewScreen({ bookingId, stars }: { bookingId: string; stars
   }
   return (
     <Screen header={header}>
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<ReviewFormSkeleton />}>
         {(loadedBooking) => <NotReviewableState booking={loadedBooking} />}
       </QueryView>
     </Screen>
