@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Matches the zone that dev/testing/mocks.ts reports for the device.
 process.env.TZ = 'Europe/London';
 
@@ -11,6 +13,7 @@ const untranspiledPackages = [
   '@shopify/flash-list',
 ];
 
+/** @type {(platform: string) => import('jest').Config} */
 function createProject(platform) {
   return {
     displayName: platform,
@@ -29,6 +32,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // Each worker uses more than 1 GB of memory.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file also pays for transpiling the screens that it renders.
   testTimeout: 120_000,
 };

@@ -16,6 +16,7 @@ import { FakeSocket } from './fake-socket';
 /** Enough for a chain of dependent requests, such as the account, then a screen's data, then a section's. */
 const FLUSH_ROUND_COUNT = 6;
 const FLUSH_ROUND_DURATION_MS = 5;
+const DEFAULT_START_TIME = '2027-01-09T14:00:00Z';
 
 interface RenderAppOptions {
   url?: string;
@@ -38,10 +39,10 @@ export async function renderApp({
   email = account?.email,
   api = createInMemoryApi(),
   device = createFakeDevice(),
-  now,
+  now = DEFAULT_START_TIME,
   routes = {},
 }: RenderAppOptions = {}) {
-  jest.useFakeTimers({ now: now === undefined ? Date.now() : new Date(now) });
+  jest.useFakeTimers({ now: new Date(now) });
   if (account !== undefined && !api.accounts.includes(account)) api.accounts.push(account);
   if (email !== undefined) await device.secureStore.setItem(SESSION_TOKEN_KEY, api.auth.createSession(email));
 

@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
 import type { PushData } from '../../src/platform/push-sender.js';
 import { type ApiClient, redirectClient } from '../support/api-client.js';
+import { CHILD_ENVIRONMENT } from '../support/child-environment.js';
 import { waitForListeners } from '../support/database-activity.js';
 import type { TestServer } from '../support/test-server.js';
 import type { JobsCommand, ServerReport } from './second-server-main.js';
@@ -10,9 +11,9 @@ import type { JobsCommand, ServerReport } from './second-server-main.js';
 export async function startSecondServer({ config }: TestServer) {
   const child = fork(new URL('second-server-main.ts', import.meta.url), {
     execArgv: ['--import', '@oxc-node/core/register'],
-    env: { DATABASE_URL: config.databaseUrl, UPLOAD_DIRECTORY: config.uploadDirectory },
+    env: { ...CHILD_ENVIRONMENT, DATABASE_URL: config.databaseUrl, UPLOAD_DIRECTORY: config.uploadDirectory },
   });
-  const exit = once(child, 'exit');
+  const exitEvent = once(child, 'exit');
   const reports = new EventEmitter();
   const pushedData: PushData[] = [];
   child.on('message', (report: ServerReport) => reports.emit(report.type, report.payload));
@@ -33,7 +34,7 @@ export async function startSecondServer({ config }: TestServer) {
     runJobsUntilFirstPush: (time: string) => sendCommand({ time, isPushStalled: true }, 'push'),
     async killProcess() {
       child.kill('SIGKILL');
-      await exit;
+      await exitEvent;
     },
   };
 }

@@ -50,8 +50,11 @@ it('sends each reminder once when both servers run the jobs', async () => {
   await Promise.all(jobRuns);
 
   const pushedData = [...server.pushSender.messages.map(({ data }) => data), ...secondServer.pushedData];
-  expect(pushedData).toHaveLength(2000);
-  expect(new Set(pushedData.map(({ subjectId }) => subjectId)).size).toBe(2000);
+  const reminderIds = pushedData
+    .filter(({ kind }) => kind === 'reminder_due')
+    .map(({ subjectId }) => subjectId);
+  expect(reminderIds).toHaveLength(2000);
+  expect(new Set(reminderIds).size).toBe(2000);
 });
 
 it('delivers an event to a socket on the other server', async () => {

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { describe, expect, it } from 'vitest';
 import { createTestModerator, createTestOwner } from '../support/accounts.js';
+import { CHILD_ENVIRONMENT } from '../support/child-environment.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
@@ -10,7 +11,7 @@ function runModeratorCommand(...commandArguments: string[]) {
     process.execPath,
     ['--import', '@oxc-node/core/register', 'src/commands/moderator.ts', ...commandArguments],
     {
-      env: { DATABASE_URL: server.config.databaseUrl },
+      env: { ...CHILD_ENVIRONMENT, DATABASE_URL: server.config.databaseUrl },
       encoding: 'utf8',
     },
   );

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { vi } from 'vitest';
+import { CHILD_ENVIRONMENT } from '../support/child-environment.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
 const RELEASE_PATHS = [
@@ -72,7 +73,7 @@ export async function createProductionBuild() {
 function startProcess(directory: string, program: string, programArguments: string[], settings: Settings) {
   const child = spawn(program, programArguments, {
     cwd: directory,
-    env: { PATH: process.env.PATH, ...settings },
+    env: { ...CHILD_ENVIRONMENT, ...settings },
   });
   const outputLines: string[] = [];
   for (const stream of [child.stdout, child.stderr]) {

@@ -9,6 +9,7 @@ import {
   runAsAdmin,
 } from '../../dev/database-admin.js';
 import { loadBundledGeodata } from '../../src/modules/geocoding/geodata-import.js';
+import { DAY_MS } from '../../src/platform/clock.js';
 import type { Queryable } from '../../src/platform/database/database.js';
 import { runMigrations } from '../../src/platform/database/run-migrations.js';
 
@@ -28,6 +29,7 @@ export const PRESERVED_TABLE_NAMES = [
 export function createTestDatabase({ hasGeodata = false } = {}) {
   const databaseName = generateDatabaseName();
   return runAsAdmin(async (admin) => {
+    await dropAbandonedDatabases(admin);
     const templateName = await createTemplateIfAbsent(admin, hasGeodata);
     await admin.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
     return getDatabaseUrl(databaseName);
@@ -57,7 +59,7 @@ export async function clearDatabase(database: Queryable) {
 }
 
 function generateDatabaseName() {
-  return `tailwell_test_${randomUUID().replaceAll('-', '')}`;
+  return `tailwell_test_${Date.now()}_${randomUUID().replaceAll('-', '')}`;
 }
 
 async function createTemplateIfAbsent(admin: pg.Client, hasGeodata: boolean) {
@@ -86,6 +88,19 @@ async function dropOldTemplates(admin: pg.Client) {
     "SELECT datname FROM pg_database WHERE starts_with(datname, 'tailwell_template_') ORDER BY oid DESC OFFSET $1",
     [RETAINED_TEMPLATE_COUNT],
   );
+  await dropDatabases(rows);
+}
+
+/** An interrupted run leaves its databases behind. Their names contain the time of their creation. */
+async function dropAbandonedDatabases(admin: pg.Client) {
+  const { rows } = await admin.query<{ datname: string }>(
+    "SELECT datname FROM pg_database WHERE substring(datname FROM '^tailwell_test_([0-9]{13})_')::bigint < $1",
+    [Date.now() - DAY_MS],
+  );
+  await dropDatabases(rows);
+}
+
+async function dropDatabases(rows: { datname: string }[]) {
   for (const { datname } of rows) {
     await dropDatabase(getDatabaseUrl(datname));
   }
