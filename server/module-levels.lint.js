@@ -24,10 +24,12 @@ const MODULE_LEVELS = [
   ],
 ];
 
+/** @type {(filePath: string) => string | undefined} */
 function getModuleName(filePath) {
   return filePath.split(`${sep}src${sep}modules${sep}`)[1]?.split(sep)[0];
 }
 
+/** @type {(moduleName: string) => number} */
 function getLevelIndex(moduleName) {
   const levelIndex = MODULE_LEVELS.findIndex((level) => level.includes(moduleName));
   if (levelIndex === -1) {
@@ -36,6 +38,7 @@ function getLevelIndex(moduleName) {
   return levelIndex;
 }
 
+/** @type {(context: { filename: string, report: (diagnostic: object) => void }) => object} */
 function createVisitor(context) {
   const importer = getModuleName(context.filename);
   return {

@@ -12,7 +12,7 @@ interface Route {
   handler: RouteHandler;
 }
 
-/** Routes match in registration order, so register `/questions/mine` before `/questions/{id}`. */
+/** Routes match in registration order, so register `/questions/open` before `/questions/{id}`. */
 export function createRouter(): {
   router: Router;
   handleRequest: (request: Request, caller: Caller) => Promise<Response>;

@@ -1,4 +1,4 @@
-export { createInMemoryApi, type InMemoryApi } from '../in-memory-api';
+export { createInMemoryApi } from '../in-memory-api';
 export { buildOwnerAccount, buildVetAccount } from '../in-memory-api/routes/accounts';
 export { createFakeDevice, DEVICE_POSITION, PICKED_PHOTO } from './fake-device';
 export { flushRequests, readStoredText, renderApp } from './render-app';

@@ -31,14 +31,14 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
     async ({ browser }, provide) => {
       const serverProcess = await startServerProcess();
       await provide(new TestServer(serverProcess.controlUrl, browser));
-      await serverProcess.stop();
+      await serverProcess.stopServer();
     },
     { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
   ],
 
   server: [
     async ({ workerServer, initialData }, provide) => {
-      await workerServer.reset(initialData);
+      await workerServer.resetState(initialData);
       await provide(workerServer);
     },
     { timeout: SERVER_START_TIMEOUT_MS },

@@ -2,15 +2,8 @@ export { expect } from '@playwright/test';
 
 export { readData } from '@/core/api/client';
 
-export { uploadPhoto, type Actor, type Actors, type Session } from './actors';
-export {
-  DEFAULT_CITY,
-  DEFAULT_POSITION,
-  DEFAULT_TIME_ZONE,
-  getPositionAtDistance,
-  START_TIME,
-} from './defaults';
+export { uploadPhoto, type Actors } from './actors';
+export { getPositionAtDistance } from './defaults';
 export { test } from './fixtures';
-export { goOffline, goOnline } from './network';
+export { goOffline } from './network';
 export { pickDate, pickPhotos, pickTime } from './pickers';
-export type { TestServer } from './test-server';

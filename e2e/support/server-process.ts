@@ -6,7 +6,7 @@ const SERVER_DIRECTORY = join(__dirname, '../../server');
 
 export interface ServerProcess {
   controlUrl: string;
-  stop: () => Promise<void>;
+  stopServer: () => Promise<void>;
 }
 
 /** Starts the server's end-to-end entry, which reports the address of its control routes over IPC. */
@@ -26,7 +26,7 @@ export async function startServerProcess(): Promise<ServerProcess> {
 
   return {
     controlUrl,
-    async stop() {
+    async stopServer() {
       if (child.connected) child.disconnect();
       await exitEvent;
     },

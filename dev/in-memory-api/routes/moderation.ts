@@ -40,7 +40,7 @@ export function buildReportedPost(overrides: Partial<ReportedPost> = {}): Report
   };
 }
 
-export function buildDecision(overrides: Partial<Decision> = {}): Decision {
+function buildDecision(overrides: Partial<Decision> = {}): Decision {
   return {
     id: 1,
     action: 'hide',

@@ -8,7 +8,7 @@ import { OTHER_CITY_VETS } from './other-city-vets.js';
 
 export const REJECTION_REASON = 'The licence photo is too blurred to read. Please send a sharper one.';
 
-export const DEMO_VETS = [...BRISTOL_AREA_VETS, ...OTHER_CITY_VETS];
+const DEMO_VETS = [...BRISTOL_AREA_VETS, ...OTHER_CITY_VETS];
 
 export async function seedVets(seeder: DemoSeeder): Promise<void> {
   for (const [index, vet] of DEMO_VETS.entries()) {

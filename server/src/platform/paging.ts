@@ -53,7 +53,7 @@ export function createCursorSchema<Key>(
 }
 
 /** The cursor of a list that is sorted by an instant and then by id. */
-export const instantCursorSchema = createCursorSchema(z.tuple([instantInputSchema, idSchema]));
+const instantCursorSchema = createCursorSchema(z.tuple([instantInputSchema, idSchema]));
 export type InstantCursor = z.output<typeof instantCursorSchema>;
 
 export const pageQuerySchema = z.object({ cursor: instantCursorSchema });

@@ -10,7 +10,7 @@ import { createQueryPersistence } from '@/core/storage/query-persistence';
 
 export const SESSION_TOKEN_KEY = 'session-token';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
 export interface Session {
   isRestored: boolean;

@@ -1,7 +1,6 @@
 export const colors = {
   primary: '#1D5A43',
   primarySoft: '#E4F0E8',
-  primaryHalo: 'rgba(29, 90, 67, 0.18)',
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#CFE5D7',
   onPrimarySurface: '#3C715D',

@@ -7,7 +7,7 @@ import {
 } from '../../platform/validation/text.schemas.js';
 import { instantOutputSchema, timeZoneSchema } from '../../platform/validation/time.schemas.js';
 
-export const roleSchema = z.enum(['owner', 'vet']).meta({ id: 'Role' });
+const roleSchema = z.enum(['owner', 'vet']).meta({ id: 'Role' });
 export const vetStatusSchema = z.enum(['pending', 'verified', 'rejected']).meta({ id: 'VetStatus' });
 export const accountNameSchema = createRequiredTextSchema(80);
 

@@ -10,7 +10,6 @@ import { calendarDateSchema, instantOutputSchema } from '../../platform/validati
 export const speciesSchema = z
   .enum(['dog', 'cat', 'bird', 'rabbit', 'fish', 'reptile', 'other'])
   .meta({ id: 'Species' });
-export type Species = z.output<typeof speciesSchema>;
 
 const sexSchema = z.enum(['male', 'female', 'unknown']).meta({ id: 'Sex' });
 

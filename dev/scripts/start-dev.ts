@@ -1,9 +1,9 @@
 // `npm run dev`: starts the server's dev entry, Metro for a phone, and the browser preview.
 import { networkInterfaces } from 'node:os';
 
-import { concurrently } from 'concurrently';
+import { type CloseEvent, concurrently } from 'concurrently';
 
-import { checkPortIsFree, checkPostgres, checkServerPackages } from './check-prerequisites.mjs';
+import { checkPortIsFree, checkPostgres, checkServerPackages } from './check-prerequisites';
 
 const VIRTUAL_INTERFACE_PATTERN = /^(br-|bridge|docker|tun|utun|veth|vEthernet|virbr|vmnet)/;
 
@@ -14,24 +14,26 @@ const LAN_ADDRESS = process.env.LAN_ADDRESS ?? findLanAddress();
 const EXPO_PUBLIC_API_URL = process.env.EXPO_PUBLIC_API_URL ?? `http://${LAN_ADDRESS}:${PORT}`;
 
 /** Returns the address at which a phone on the same network reaches this computer. */
-function findLanAddress() {
+function findLanAddress(): string {
   const lanInterface = Object.entries(networkInterfaces())
     .filter(([name]) => !VIRTUAL_INTERFACE_PATTERN.test(name))
-    .flatMap(([, addresses]) => addresses)
+    .flatMap(([, addresses]) => addresses ?? [])
     .find(({ family, internal }) => family === 'IPv4' && !internal);
   return lanInterface?.address ?? 'localhost';
 }
 
-try {
+async function checkPrerequisites(): Promise<void> {
   checkServerPackages();
   await checkPostgres(process.env.DATABASE_URL);
   await checkPortIsFree('PORT', PORT);
   await checkPortIsFree('METRO_PORT', METRO_PORT);
   await checkPortIsFree('PREVIEW_PORT', PREVIEW_PORT);
-} catch (error) {
+}
+
+await checkPrerequisites().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
-}
+});
 
 console.log(`
   Browser preview  http://localhost:${PREVIEW_PORT}
@@ -63,12 +65,10 @@ const { result } = concurrently(
   { raw: true, hide: ['preview'], killOthersOn: ['failure', 'success'] },
 );
 
-try {
-  await result;
-} catch (closeEvents) {
+await result.catch((closeEvents: CloseEvent[]) => {
   const failures = closeEvents.filter(({ killed, exitCode }) => !killed && exitCode !== 0);
   for (const { command, exitCode } of failures) {
     console.error(`"${command.command}" exited with ${exitCode}`);
     process.exitCode = 1;
   }
-}
+});

@@ -3,19 +3,23 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
-const PLATFORMS = ['ios', 'android'];
+const PLATFORMS = ['ios', 'android'] as const;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 // A source map lists each module by its path from the project root, with a leading slash.
 const ENTRY_SOURCE = '/index.ts';
 const DEV_SOURCE_PATTERN = /^\/(server\/)?dev\//;
 
-function readJson(filePath) {
+interface ExportMetadata {
+  fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }>;
+}
+
+function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-function assertProductionSources(sourceMapPath) {
-  const { sources } = readJson(sourceMapPath);
+function assertProductionSources(sourceMapPath: string): void {
+  const { sources } = readJson<{ sources: string[] }>(sourceMapPath);
   if (!sources.includes(ENTRY_SOURCE)) {
     throw new Error(`${sourceMapPath} does not list ${ENTRY_SOURCE}, so its path format is unsupported`);
   }
@@ -25,7 +29,7 @@ function assertProductionSources(sourceMapPath) {
   }
 }
 
-const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
+const { fileMetadata } = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
 
 for (const platform of PLATFORMS) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
