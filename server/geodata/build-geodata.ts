@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { z } from 'zod';
 import { getCountryName, listCountryNames } from '../src/modules/geocoding/country-names.js';
-import { toSearchKey, toUniqueSearchKeys } from '../src/modules/geocoding/search-key.js';
+import { convertToSearchKey, convertToUniqueSearchKeys } from '../src/modules/geocoding/search-key.js';
 
 const MIN_POPULATION = 1000;
 const MIN_POPULATION_FOR_ALTERNATE_NAMES = 5000;
@@ -110,7 +110,7 @@ function buildAreaKey({ district, region, regionCode, countryCode }: SourceCity)
   const regionAbbreviation = /^[A-Z]{2,}$/.test(regionCode)
     ? regionCode
     : (REGION_ABBREVIATIONS[region] ?? getInitials(region));
-  const areaKeys = toUniqueSearchKeys([
+  const areaKeys = convertToUniqueSearchKeys([
     district,
     region,
     regionAbbreviation,
@@ -124,8 +124,8 @@ function listAliasKeys({ name, asciiName, alternateNames, population }: SourceCi
     (alias) => !EXCLUDED_ALIAS_PATTERN.test(alias) || alias === getInitials(name),
   );
   // An alias of one or two letters would match a state abbreviation in an address.
-  return toUniqueSearchKeys([asciiName, ...aliases]).filter(
-    (key) => key !== toSearchKey(name) && !/^[a-z]{1,2}$/.test(key),
+  return convertToUniqueSearchKeys([asciiName, ...aliases]).filter(
+    (key) => key !== convertToSearchKey(name) && !/^[a-z]{1,2}$/.test(key),
   );
 }
 
@@ -150,7 +150,7 @@ const cities = [...assignLabels(includedCities)]
 writeTableFile(
   'cities.tsv.gz',
   cities.map((city) => [
-    toSearchKey(city.name),
+    convertToSearchKey(city.name),
     city.name,
     city.label,
     city.region,

@@ -86,7 +86,7 @@ const REQUESTS = [
 ];
 
 /** Each pet had one completed visit with the vet. */
-const VISIT_HISTORY = [
+const BOOKING_HISTORY = [
   { vet: 'amara', reason: 'Annual check', pets: ['pepper', 'mabel', 'hazel', 'murphy', 'nala', 'rufus'] },
   { vet: 'tomas', reason: 'Itchy skin', pets: ['rufus', 'juno', 'saffron', 'mabel', 'pepper', 'otis'] },
   { vet: 'amara', reason: 'Booster', pets: ['otis', 'mochi', 'juno', 'saffron', 'bartholomew', 'mabel'] },
@@ -105,7 +105,7 @@ export async function seedBookings(seeder: DemoSeeder): Promise<void> {
 }
 
 function listCompletedBookings(): DemoBooking[] {
-  return VISIT_HISTORY.flatMap(({ vet, reason, pets }, rowIndex) =>
+  return BOOKING_HISTORY.flatMap(({ vet, reason, pets }, rowIndex) =>
     pets.map((pet, petIndex) => ({
       pet,
       vet,
@@ -118,8 +118,8 @@ function listCompletedBookings(): DemoBooking[] {
 }
 
 function listAmaraBookings(): DemoBooking[] {
-  const agenda = AGENDA.flatMap((visits, dayOffset) =>
-    visits.map((visit): DemoBooking => ({ ...visit, vet: 'amara', dayOffset, status: 'completed' })),
+  const agenda = AGENDA.flatMap((bookings, dayOffset) =>
+    bookings.map((booking): DemoBooking => ({ ...booking, vet: 'amara', dayOffset, status: 'completed' })),
   );
   const requests = REQUESTS.map((request, index): DemoBooking => ({
     ...request,
@@ -127,11 +127,11 @@ function listAmaraBookings(): DemoBooking[] {
     dayOffset: index + 1,
     status: 'requested',
   }));
-  const pastVisit = { vet: 'amara', dayOffset: -2 };
+  const pastBooking = { vet: 'amara', dayOffset: -2 };
   return [
-    { ...pastVisit, pet: 'juno', time: '09:30', reason: 'Nail trim', status: 'no_show' },
+    { ...pastBooking, pet: 'juno', time: '09:30', reason: 'Nail trim', status: 'no_show' },
     {
-      ...pastVisit,
+      ...pastBooking,
       pet: 'rufus',
       time: '12:00',
       reason: 'Sore ear',

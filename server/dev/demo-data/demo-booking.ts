@@ -6,7 +6,7 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/platform/clock.js'
 import { getDemoId } from './demo-id.js';
 import { DEMO_TIME_ZONE, type DemoSeeder } from './demo-seeder.js';
 
-const VISIT_DURATION_MS = 30 * MINUTE_MS;
+const BOOKING_DURATION_MS = 30 * MINUTE_MS;
 const RESPONSE_DELAY_MS = 47 * MINUTE_MS;
 const BOOKING_LEAD_TIME_MS = DAY_MS - 72 * MINUTE_MS;
 
@@ -31,7 +31,7 @@ export async function insertDemoBooking(seeder: DemoSeeder, demo: DemoBooking): 
   const pet = await seeder.app.get(PetsService).getPet(seeder.transaction, getDemoId(demo.pet));
   const key = demo.key ?? `${demo.vet} ${demo.dayOffset} ${demo.time}`;
   const startsAt = seeder.getInstant(demo.dayOffset, demo.time);
-  const slot = { startsAt, endsAt: addMilliseconds(startsAt, VISIT_DURATION_MS) };
+  const slot = { startsAt, endsAt: addMilliseconds(startsAt, BOOKING_DURATION_MS) };
   const createdAt = demo.createdHoursAgo
     ? seeder.getInstantHoursAgo(demo.createdHoursAgo)
     : addMilliseconds(startsAt < seeder.now ? startsAt : seeder.now, -BOOKING_LEAD_TIME_MS);

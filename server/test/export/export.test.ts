@@ -10,7 +10,7 @@ import { openPetRecord } from '../support/record-access.js';
 import { setUpReview } from '../support/reviews.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { createVerifiedVet } from '../support/vets.js';
-import { setUpSummarisedBooking } from '../support/visit-summaries.js';
+import { setUpBookingWithSummary } from '../support/visit-summaries.js';
 
 const server = await useTestServer();
 
@@ -97,7 +97,7 @@ it("leaves another owner's pet out", async () => {
 });
 
 it("leaves the owner and the pet's record out of a vet's export", async () => {
-  const { vet, owner } = await setUpSummarisedBooking(server);
+  const { vet, owner } = await setUpBookingWithSummary(server);
 
   const json = JSON.stringify(await downloadData(vet));
 

@@ -54,9 +54,9 @@ it('sends no email when emailEnabled is false', async () => {
   expect(server.mailer.mails).toEqual([]);
 });
 
-it('sends no email for a visit reminder, which the phone schedules itself', async () => {
+it('sends no email for a booking reminder, which the phone schedules itself', async () => {
   const owner = await createTestOwner(server);
-  await createTestNotification(server, owner.id, { kind: 'visit_reminder' });
+  await createTestNotification(server, owner.id, { kind: 'booking_reminder' });
 
   await runJobsAfterMinutes(5);
 

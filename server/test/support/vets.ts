@@ -5,21 +5,21 @@ import type { TestServer } from './test-server.js';
 
 const KILOMETRES_PER_DEGREE_OF_LATITUDE = 111.32;
 
-export const BERLIN_CENTRE = { lat: 52.52, lng: 13.405 };
+export const BERLIN_CENTER = { lat: 52.52, lng: 13.405 };
 
 export const VET_PROFILE_FIELDS = {
   specialty: 'small_animals',
   licenceNo: 'RCVS 7012345',
   clinicName: 'Elm Street Vets',
   address: '14 Elm Street, Berlin',
-  ...BERLIN_CENTRE,
+  ...BERLIN_CENTER,
   timeZone: 'Europe/Berlin',
   bio: 'Twelve years with dogs, cats and rabbits.',
 };
 
-/** Returns the position that is `distanceKm` north of BERLIN_CENTRE. */
+/** Returns the position that is `distanceKm` north of BERLIN_CENTER. */
 export function getPositionAtDistance(distanceKm: number) {
-  return { ...BERLIN_CENTRE, lat: BERLIN_CENTRE.lat + distanceKm / KILOMETRES_PER_DEGREE_OF_LATITUDE };
+  return { ...BERLIN_CENTER, lat: BERLIN_CENTER.lat + distanceKm / KILOMETRES_PER_DEGREE_OF_LATITUDE };
 }
 
 export function createVetWithoutProfile(server: TestServer) {

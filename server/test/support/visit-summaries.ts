@@ -22,7 +22,7 @@ export async function getSummary(client: ApiClient, bookingId: string) {
   return summary;
 }
 
-export async function setUpSummarisedBooking(server: TestServer) {
+export async function setUpBookingWithSummary(server: TestServer) {
   const scenario = await setUpEndedBooking(server);
   await getSuccessBody(postSummary(scenario.vet, scenario.booking.id));
   return scenario;

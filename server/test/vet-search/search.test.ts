@@ -4,7 +4,7 @@ import { createTestOwner } from '../support/accounts.js';
 import { createBookableVet, createDailyRules, setAvailability } from '../support/availability.js';
 import { useTestServer } from '../support/use-test-server.js';
 import {
-  BERLIN_CENTRE,
+  BERLIN_CENTER,
   changeVetProfile,
   createPendingVet,
   createVerifiedVet,
@@ -16,8 +16,8 @@ const server = await useTestServer();
 async function searchVets(parameters: Record<string, string> = {}) {
   const owner = await createTestOwner(server);
   const query = new URLSearchParams({
-    lat: `${BERLIN_CENTRE.lat}`,
-    lng: `${BERLIN_CENTRE.lng}`,
+    lat: `${BERLIN_CENTER.lat}`,
+    lng: `${BERLIN_CENTER.lng}`,
     radius: '10',
     ...parameters,
   });

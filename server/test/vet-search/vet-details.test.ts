@@ -5,7 +5,7 @@ import { createAcceptedBooking } from '../support/bookings.js';
 import { createOwnerWithPet } from '../support/pets.js';
 import { useTestServer } from '../support/use-test-server.js';
 import {
-  BERLIN_CENTRE,
+  BERLIN_CENTER,
   changeVetProfile,
   createPendingVet,
   createVerifiedVet,
@@ -25,7 +25,7 @@ describe('GET /vets/{id}', () => {
   });
 
   it.each([
-    [`?lat=${BERLIN_CENTRE.lat}&lng=${BERLIN_CENTRE.lng}`, 2],
+    [`?lat=${BERLIN_CENTER.lat}&lng=${BERLIN_CENTER.lng}`, 2],
     ['', null],
   ])('for the query "%s" returns distanceKm %s', async (query, expectedDistanceKm) => {
     const vet = await createVerifiedVet(server, getPositionAtDistance(2));

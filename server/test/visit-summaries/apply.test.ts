@@ -4,13 +4,13 @@ import { setUpEndedBooking } from '../support/bookings.js';
 import { addTestVaccination, getPetRecord } from '../support/health-records.js';
 import { listReminders } from '../support/reminders.js';
 import { useTestServer } from '../support/use-test-server.js';
-import { applySummary, setUpSummarisedBooking } from '../support/visit-summaries.js';
+import { applySummary, setUpBookingWithSummary } from '../support/visit-summaries.js';
 
 const server = await useTestServer();
 
 describe('POST /bookings/{id}/summary/apply', () => {
   it("adds each entry with the visit's date and the vet's name", async () => {
-    const { vet, owner, booking } = await setUpSummarisedBooking(server);
+    const { vet, owner, booking } = await setUpBookingWithSummary(server);
     server.clock.setTime('2027-05-01T08:00:00Z');
 
     await applySummary(owner, booking.id);
@@ -23,7 +23,7 @@ describe('POST /bookings/{id}/summary/apply', () => {
   });
 
   it("replaces the earlier dose's reminder with one for the next due date", async () => {
-    const { owner, booking } = await setUpSummarisedBooking(server);
+    const { owner, booking } = await setUpBookingWithSummary(server);
     await addTestVaccination(owner, owner.pet.id, { nextDueOn: '2027-04-10', reminderRepeat: 'yearly' });
 
     await applySummary(owner, booking.id);
@@ -35,7 +35,7 @@ describe('POST /bookings/{id}/summary/apply', () => {
   });
 
   it('adds the entries once for concurrent requests', async () => {
-    const { owner, booking } = await setUpSummarisedBooking(server);
+    const { owner, booking } = await setUpBookingWithSummary(server);
 
     const responses = await Promise.all([applySummary(owner, booking.id), applySummary(owner, booking.id)]);
 
@@ -44,7 +44,7 @@ describe('POST /bookings/{id}/summary/apply', () => {
   });
 
   it("uses the owner's date when the clinic's zone is a day ahead", async () => {
-    const { owner, booking } = await setUpSummarisedBooking(server);
+    const { owner, booking } = await setUpBookingWithSummary(server);
     await owner.patch('/me', { timeZone: 'Pacific/Honolulu' });
 
     await applySummary(owner, booking.id);
@@ -61,13 +61,13 @@ describe('POST /bookings/{id}/summary/apply', () => {
   });
 
   it('returns 404 to another owner', async () => {
-    const { booking } = await setUpSummarisedBooking(server);
+    const { booking } = await setUpBookingWithSummary(server);
 
     expect(await applySummary(await createTestOwner(server), booking.id)).toMatchObject({ status: 404 });
   });
 
   it('returns 403 to the vet', async () => {
-    const { vet, booking } = await setUpSummarisedBooking(server);
+    const { vet, booking } = await setUpBookingWithSummary(server);
 
     expect(await applySummary(vet, booking.id)).toMatchObject({ status: 403 });
   });

@@ -16,7 +16,7 @@ import { createVerifiedVet } from '../support/vets.js';
 import {
   getSummary,
   postSummary,
-  setUpSummarisedBooking,
+  setUpBookingWithSummary,
   SUMMARY_FIELDS,
 } from '../support/visit-summaries.js';
 
@@ -24,13 +24,13 @@ const server = await useTestServer();
 
 describe('POST /bookings/{id}/summary', () => {
   it('completes the booking', async () => {
-    const { owner, booking } = await setUpSummarisedBooking(server);
+    const { owner, booking } = await setUpBookingWithSummary(server);
 
     expect(await getBooking(owner, booking.id)).toMatchObject({ status: 'completed' });
   });
 
   it('sends the owner one notification', async () => {
-    const { owner, booking } = await setUpSummarisedBooking(server);
+    const { owner, booking } = await setUpBookingWithSummary(server);
 
     expect(await listBookingNotifications(owner)).toMatchObject([
       { kind: 'visit_summary', subjectId: booking.id },
@@ -38,7 +38,7 @@ describe('POST /bookings/{id}/summary', () => {
   });
 
   it("leaves the pet's record unchanged", async () => {
-    const { owner } = await setUpSummarisedBooking(server);
+    const { owner } = await setUpBookingWithSummary(server);
 
     expect(await getPetRecord(owner, owner.pet.id)).toMatchObject({
       weights: [],
@@ -137,13 +137,13 @@ describe('POST /bookings/{id}/summary, 2 days after a completion without a summa
 
 describe('GET /bookings/{id}/summary', () => {
   it('returns the summary to the owner', async () => {
-    const { owner, booking } = await setUpSummarisedBooking(server);
+    const { owner, booking } = await setUpBookingWithSummary(server);
 
     expect(await getSummary(owner, booking.id)).toMatchObject({ ...SUMMARY_FIELDS, appliedAt: null });
   });
 
   it('returns no summary after the pet is deleted', async () => {
-    const { vet, owner, booking } = await setUpSummarisedBooking(server);
+    const { vet, owner, booking } = await setUpBookingWithSummary(server);
 
     await owner.delete(`/pets/${owner.pet.id}`);
 
@@ -151,7 +151,7 @@ describe('GET /bookings/{id}/summary', () => {
   });
 
   it('returns 404 to another owner', async () => {
-    const { booking } = await setUpSummarisedBooking(server);
+    const { booking } = await setUpBookingWithSummary(server);
     const otherOwner = await createTestOwner(server);
 
     const response = await otherOwner.get(`/bookings/${booking.id}/summary`);

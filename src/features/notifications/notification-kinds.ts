@@ -30,7 +30,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindProperties> = {
   booking_rescheduled: { destination: 'booking', icon: ArrowsClockwiseIcon, tone: 'warning' },
   booking_completed: { destination: 'booking', icon: CalendarCheckIcon },
   booking_no_show: { destination: 'booking', icon: CalendarXIcon, tone: 'neutral' },
-  visit_reminder: { destination: 'booking', icon: ClockIcon },
+  booking_reminder: { destination: 'booking', icon: ClockIcon },
   visit_summary: { destination: 'booking', icon: ClipboardTextIcon },
   review_hidden: { destination: 'booking', icon: EyeSlashIcon, tone: 'danger' },
   review_restored: { destination: 'booking', icon: EyeIcon },

@@ -40,13 +40,13 @@ export function findSlot(calendar: VetCalendar, now: Date, startsAt: Date): Slot
 }
 
 /** Returns the slots of `date` that no blocked period overlaps, including past and booked ones. */
-export function generateWorkingRanges(calendar: VetCalendar, date: string): TimeRange[] {
+export function generateOpenSlotRanges(calendar: VetCalendar, date: string): TimeRange[] {
   return excludeOverlaps(splitOpeningRanges(getOpeningRanges(calendar, date)), getBlockedRanges(calendar));
 }
 
 function generateSlotDay(calendar: VetCalendar, date: string, now: Date): SlotDay {
   const earliestStartMs = now.getTime() + MIN_LEAD_TIME_MS;
-  const upcomingRanges = generateWorkingRanges(calendar, date).filter(
+  const upcomingRanges = generateOpenSlotRanges(calendar, date).filter(
     (range) => range.startMs >= earliestStartMs,
   );
   const slots = excludeOverlaps(upcomingRanges, calendar.bookedRanges).map((range) => ({

@@ -45,7 +45,7 @@ export function getBlockedRanges({ blockedPeriods, timeZone }: VetCalendar): Tim
   return blockedPeriods.map((period) => convertToTimeRange(period, timeZone));
 }
 
-export function isWithinWorkingTime(calendar: VetCalendar, range: TimeRange): boolean {
+export function isWithinOpenRange(calendar: VetCalendar, range: TimeRange): boolean {
   const openingRanges = getOpeningRanges(calendar, getLocalDate(new Date(range.startMs), calendar.timeZone));
   return (
     openingRanges.some((openingRange) => containsRange(openingRange, range)) &&

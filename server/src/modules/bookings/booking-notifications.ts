@@ -14,19 +14,19 @@ type MessageParts = Record<'ownerName' | 'vetName' | 'petName' | 'time', string>
 
 /** Tells the vet about a new or rescheduled booking. */
 export function composeCreationNotification(booking: BookingRow): NewNotification | undefined {
-  return addressMessage(booking, 'vet', composeCreationMessage(booking));
+  return composeNotification(booking, 'vet', composeCreationMessage(booking));
 }
 
 /** Tells the party that did not make the latest transition. */
 export function composeTransitionNotification(booking: BookingRow): NewNotification | undefined {
-  return addressMessage(booking, getTransitionRecipient(booking), composeTransitionMessage(booking));
+  return composeNotification(booking, getTransitionRecipient(booking), composeTransitionMessage(booking));
 }
 
 /** Names nobody, so that it outlives the deleted account. */
 export function composeDeletionNotification(booking: BookingRow): NewNotification | undefined {
   const recipient = getTransitionRecipient(booking);
   const deletedParty = recipient === 'vet' ? 'owner' : 'vet';
-  const notification = addressMessage(booking, recipient, {
+  const notification = composeNotification(booking, recipient, {
     kind: booking.status === 'declined' ? 'booking_declined' : 'booking_cancelled',
     title: 'Booking cancelled',
     body: `The visit on ${getMessageParts(booking).time} won't take place: the ${deletedParty} has left Tailwell.`,
@@ -34,11 +34,11 @@ export function composeDeletionNotification(booking: BookingRow): NewNotificatio
   return notification && { ...notification, mentionedAccountId: null };
 }
 
-export function composeVisitReminder(booking: BookingRow, fireAt: Date): ScheduledNotification {
+export function composeBookingReminder(booking: BookingRow, fireAt: Date): ScheduledNotification {
   const { vetName, petName, time } = getMessageParts(booking);
   return {
     id: getOccurrenceId(booking.id, fireAt),
-    kind: 'visit_reminder',
+    kind: 'booking_reminder',
     subjectId: booking.id,
     title: `${petName}'s visit is coming up`,
     body: `${time} with ${vetName}.`,
@@ -144,7 +144,7 @@ function getTransitionRecipient(booking: BookingRow): 'owner' | 'vet' {
 }
 
 /** Returns undefined when the recipient's account has been deleted. */
-function addressMessage(
+function composeNotification(
   { id, ownerId, vetId }: BookingRow,
   recipient: 'owner' | 'vet',
   message: Message,

@@ -1,7 +1,7 @@
 import { addMilliseconds, DAY_MS } from '../../platform/clock.js';
 import type { Slot } from '../availability/availability.schemas.js';
 import type { BookingActor, BookingRow, TransitionBookingRequest } from './bookings.schemas.js';
-import { getNextReminderTime } from './visit-reminder-times.js';
+import { getNextReminderTime } from './booking-reminder-times.js';
 
 const REQUEST_TIMEOUT_MS = DAY_MS;
 const RECORD_ACCESS_DURATION_MS = 7 * DAY_MS;

@@ -16,7 +16,7 @@ import { BookingTransitionsService } from './booking-transitions.service.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { BookingsService } from './bookings.service.js';
-import { VisitRemindersService } from './visit-reminders.service.js';
+import { BookingRemindersService } from './booking-reminders.service.js';
 
 @Module({
   imports: [AccountsModule, AvailabilityModule, NotificationsModule, PetsModule, RealtimeModule, VetsModule],
@@ -31,14 +31,14 @@ import { VisitRemindersService } from './visit-reminders.service.js';
     BookingsRepository,
     BookingsService,
     BookingTransitionsService,
-    VisitRemindersService,
+    BookingRemindersService,
   ],
   exports: [
     BookingCancellationService,
     BookingExpiryService,
     BookingsService,
     BookingTransitionsService,
-    VisitRemindersService,
+    BookingRemindersService,
   ],
 })
 export class BookingsModule {}

@@ -83,7 +83,7 @@ export class QuestionsService {
   }
 
   /** For account deletion: the questions stay, without pet or photos. The caller deletes the image files. */
-  anonymiseQuestions(transaction: Transaction, askerId: string): Promise<void> {
+  anonymizeQuestions(transaction: Transaction, askerId: string): Promise<void> {
     return this.repository.clearPetsAndPhotos(transaction, askerId);
   }
 

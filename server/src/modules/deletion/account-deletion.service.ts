@@ -34,7 +34,7 @@ export class AccountDeletionService {
       await this.repository.lockBookings(transaction, accountId);
       await this.assertNoFutureAcceptedBooking(transaction, accountId);
       await this.bookingCancellation.endDeletedAccountBookings(transaction, account);
-      await this.questions.anonymiseQuestions(transaction, accountId);
+      await this.questions.anonymizeQuestions(transaction, accountId);
       await this.images.deleteImagesByUploader(transaction, accountId);
       await this.auth.deleteCredentials(transaction, account);
       await this.accounts.deleteAccount(transaction, accountId);

@@ -1,4 +1,4 @@
-import { toSearchKey } from './search-key.js';
+import { convertToSearchKey } from './search-key.js';
 
 const MAX_PHRASE_WORD_COUNT = 6;
 
@@ -14,7 +14,7 @@ export interface AddressPhrase {
 export function listAddressPhrases(address: string): AddressPhrase[] {
   const segments = address
     .split(/[,;\n，、،]/)
-    .map(toSearchKey)
+    .map(convertToSearchKey)
     .filter((key) => key !== '')
     .map((key) => key.split(' '));
 

@@ -1,5 +1,5 @@
 import type { CityCandidate } from './city-match.js';
-import { toSearchKey } from './search-key.js';
+import { convertToSearchKey } from './search-key.js';
 
 const MAX_AREA_WORD_COUNT_WITHOUT_COMMA = 3;
 
@@ -28,7 +28,7 @@ export function isInQueryArea({ areaWords }: CityCandidate, { areaPrefixes }: Ci
 }
 
 function splitIntoWords(text: string): string[] {
-  return toSearchKey(text)
+  return convertToSearchKey(text)
     .split(' ')
     .filter((word) => word !== '');
 }

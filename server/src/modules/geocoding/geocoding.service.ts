@@ -6,7 +6,7 @@ import { isInQueryArea, parseCityQuery, type CityQuery } from './city-query.js';
 import { getCountryName } from './country-names.js';
 import { GeocodingRepository } from './geocoding.repository.js';
 import type { City, CitySearchResult, GeocodeMatch, Position } from './geocoding.schemas.js';
-import { selectPostalCode, toPostalCodeKey, type PostalCode } from './postal-code-match.js';
+import { selectPostalCode, convertToPostalCodeKey, type PostalCode } from './postal-code-match.js';
 
 const MAX_CITY_COUNT = 10;
 /** Keeps Lognes, which has the alias "Lon", from being listed before London. */
@@ -93,7 +93,7 @@ export class GeocodingService {
     const codeKeys = phrases
       .map(({ searchKey }) => searchKey)
       .filter(hasDigit)
-      .map(toPostalCodeKey);
+      .map(convertToPostalCodeKey);
     const candidates = await this.repository.listPostalCodeCandidates(
       this.database,
       codeKeys,

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Client } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import { parsePostalCodeLines } from './postal-code-file.js';
-import { toPostalCodeKey, type PostalCode } from './postal-code-match.js';
+import { convertToPostalCodeKey, type PostalCode } from './postal-code-match.js';
 
 /**
  * Inserts or updates the postal codes of a GeoNames file and returns their count.
@@ -36,7 +36,7 @@ export async function importPostalCodes(
 
 async function* formatCsvRows(postalCodes: AsyncIterable<PostalCode>): AsyncGenerator<string> {
   for await (const { code, countryCode, locality, region, regionCode, lat, lng } of postalCodes) {
-    const values = [toPostalCodeKey(code), code, countryCode, locality, region, regionCode, lat, lng];
+    const values = [convertToPostalCodeKey(code), code, countryCode, locality, region, regionCode, lat, lng];
     yield `${values.map(formatCsvValue).join(',')}\n`;
   }
 }

@@ -1,7 +1,7 @@
 import { hasDigit, isFollowedOnlyBy, type AddressPhrase } from './address-phrases.js';
 import type { CityCandidate } from './city-match.js';
 import { listCountryNames } from './country-names.js';
-import { toSearchKey, toUniqueSearchKeys } from './search-key.js';
+import { convertToSearchKey, convertToUniqueSearchKeys } from './search-key.js';
 
 const MAX_DISTANCE_FROM_CITY_KM = 50;
 
@@ -20,8 +20,8 @@ export interface PostalCodeCandidate extends PostalCode {
   distanceFromCityKm: number | null;
 }
 
-export function toPostalCodeKey(code: string): string {
-  return toSearchKey(code).replaceAll(' ', '');
+export function convertToPostalCodeKey(code: string): string {
+  return convertToSearchKey(code).replaceAll(' ', '');
 }
 
 /**
@@ -34,10 +34,10 @@ export function selectPostalCode(
   addressCity: CityCandidate | null,
 ): PostalCode | null {
   const confirmedCandidate = candidates.find((candidate) => {
-    const codeKey = toPostalCodeKey(candidate.code);
+    const codeKey = convertToPostalCodeKey(candidate.code);
     return phrases.some(
       (phrase) =>
-        toPostalCodeKey(phrase.searchKey) === codeKey && isConfirmed(phrase, candidate, addressCity),
+        convertToPostalCodeKey(phrase.searchKey) === codeKey && isConfirmed(phrase, candidate, addressCity),
     );
   });
   return confirmedCandidate ?? null;
@@ -49,7 +49,7 @@ function isConfirmed(
   addressCity: CityCandidate | null,
 ): boolean {
   const { locality, region, regionCode, countryCode, distanceFromCityKm } = candidate;
-  const areaKeys = toUniqueSearchKeys([
+  const areaKeys = convertToUniqueSearchKeys([
     locality,
     region ?? '',
     regionCode ?? '',

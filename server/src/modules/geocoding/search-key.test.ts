@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { toSearchKey } from './search-key.js';
+import { convertToSearchKey } from './search-key.js';
 
-describe('toSearchKey', () => {
+describe('convertToSearchKey', () => {
   it.each([
     ['  MÜNCHEN ', 'munchen'],
     ['Łódź', 'lodz'],
@@ -15,6 +15,6 @@ describe('toSearchKey', () => {
     ['Москва', 'москва'],
     ['%_\\', ''],
   ])('converts %j to %j', (text, expectedKey) => {
-    expect(toSearchKey(text)).toBe(expectedKey);
+    expect(convertToSearchKey(text)).toBe(expectedKey);
   });
 });

@@ -17,7 +17,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
  * Removes case, accents and punctuation: "Saint-Étienne" and "st. etienne" both give "st etienne".
  * The files in geodata/ contain keys from this function, so rebuild them after changing it.
  */
-export function toSearchKey(text: string): string {
+export function convertToSearchKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -29,6 +29,6 @@ export function toSearchKey(text: string): string {
     .replace(/\bsaint /g, 'st ');
 }
 
-export function toUniqueSearchKeys(names: string[]): string[] {
-  return [...new Set(names.map(toSearchKey))].filter((key) => key !== '');
+export function convertToUniqueSearchKeys(names: string[]): string[] {
+  return [...new Set(names.map(convertToSearchKey))].filter((key) => key !== '');
 }

@@ -1,7 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { AuthService } from '../auth/auth.service.js';
 import { BookingExpiryService } from '../bookings/booking-expiry.service.js';
-import { VisitRemindersService } from '../bookings/visit-reminders.service.js';
+import { BookingRemindersService } from '../bookings/booking-reminders.service.js';
 import { ImagesService } from '../images/images.service.js';
 import { NotificationDispatcher } from '../notifications/notification-dispatcher.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -20,13 +20,13 @@ export class JobsService {
     private readonly notifications: NotificationsService,
     private readonly reminderDelivery: ReminderDeliveryService,
     private readonly sessions: SessionsService,
-    private readonly visitReminders: VisitRemindersService,
+    private readonly bookingReminders: BookingRemindersService,
   ) {}
 
   /** Every job is safe to run in several processes at once. A failed job does not stop the later ones. */
   async runJobs(): Promise<void> {
     await this.runJob('expireRequests', () => this.bookingExpiry.expireRequests());
-    await this.runJob('enqueueVisitReminders', () => this.visitReminders.enqueueDueReminders());
+    await this.runJob('enqueueBookingReminders', () => this.bookingReminders.enqueueDueReminders());
     await this.runJob('enqueueDueReminders', () => this.reminderDelivery.enqueueDueReminders());
     await this.runJob('dispatchPushMessages', () => this.dispatcher.dispatchDueMessages('push'));
     await this.runJob('dispatchEmails', () => this.dispatcher.dispatchDueMessages('email'));

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Account } from '../accounts/accounts.schemas.js';
-import { VisitRemindersService } from '../bookings/visit-reminders.service.js';
+import { BookingRemindersService } from '../bookings/booking-reminders.service.js';
 import type { ScheduledNotification } from '../notifications/notifications.schemas.js';
 import { ReminderDeliveryService } from '../reminders/reminder-delivery.service.js';
 import { mergeSchedules } from './merge-schedules.js';
@@ -12,7 +12,7 @@ const MAX_SCHEDULED_COUNT = 60;
 export class NotificationScheduleService {
   constructor(
     private readonly reminderDelivery: ReminderDeliveryService,
-    private readonly visitReminders: VisitRemindersService,
+    private readonly bookingReminders: BookingRemindersService,
   ) {}
 
   /** Lists what the phone schedules itself, so that it is notified while the app is closed or offline. */
@@ -24,7 +24,7 @@ export class NotificationScheduleService {
       account.id,
       MAX_SCHEDULED_COUNT,
     );
-    const visitSchedules = await this.visitReminders.listFutureNotifications(account);
-    return mergeSchedules([...reminderSchedules, ...visitSchedules], MAX_SCHEDULED_COUNT);
+    const bookingSchedules = await this.bookingReminders.listFutureNotifications(account);
+    return mergeSchedules([...reminderSchedules, ...bookingSchedules], MAX_SCHEDULED_COUNT);
   }
 }

@@ -13,7 +13,7 @@ const notificationKindSchema = z
     'booking_rescheduled',
     'booking_completed',
     'booking_no_show',
-    'visit_reminder',
+    'booking_reminder',
     'visit_summary',
     'review_hidden',
     'review_restored',

@@ -3,9 +3,9 @@ import { Clock } from '../../platform/clock.js';
 import { Database } from '../../platform/database/database.js';
 import { convertToInstant } from '../../platform/local-time.js';
 import { AvailabilityService } from '../availability/availability.service.js';
-import { generateWorkingRanges } from '../availability/slot-generator.js';
+import { generateOpenSlotRanges } from '../availability/slot-generator.js';
 import { getEnclosingRange } from '../availability/time-range.js';
-import { generateBookableDates, isWithinWorkingTime } from '../availability/vet-calendar.js';
+import { generateBookableDates, isWithinOpenRange } from '../availability/vet-calendar.js';
 import type { Booking } from '../bookings/bookings.schemas.js';
 import { BookingsService } from '../bookings/bookings.service.js';
 import { ScheduleRepository } from './schedule.repository.js';
@@ -39,7 +39,7 @@ export class ScheduleService {
       days: dates.map((date, dayIndex) => ({
         date,
         bookingCount: countsByDayIndex[dayIndex] ?? 0,
-        isClosed: generateWorkingRanges(calendar, date).length === 0,
+        isClosed: generateOpenSlotRanges(calendar, date).length === 0,
       })),
     };
   }
@@ -47,7 +47,7 @@ export class ScheduleService {
   /** Lists the upcoming active bookings that lie outside the weekly hours or in a blocked period. */
   async listConflictingBookings(vetId: string): Promise<Booking[]> {
     const calendar = await this.availability.getCalendar(this.database, vetId);
-    const ranges = calendar.bookedRanges.filter((range) => !isWithinWorkingTime(calendar, range));
+    const ranges = calendar.bookedRanges.filter((range) => !isWithinOpenRange(calendar, range));
     if (ranges.length === 0) {
       return [];
     }

@@ -15,9 +15,9 @@ const THREE_HOURS_BEFORE = '2027-04-06T05:00:00.000Z';
 
 const server = await useTestServer();
 
-async function listVisitReminders(owner: ApiClient) {
+async function listBookingReminders(owner: ApiClient) {
   const notifications: { kind: string }[] = await listNotifications(owner);
-  return notifications.filter(({ kind }) => kind === 'visit_reminder');
+  return notifications.filter(({ kind }) => kind === 'booking_reminder');
 }
 
 describe('the visit reminder job', () => {
@@ -27,7 +27,7 @@ describe('the visit reminder job', () => {
     await runJobsAt(server, ONE_DAY_BEFORE);
     await runJobsAt(server, THREE_HOURS_BEFORE);
 
-    expect(await listVisitReminders(owner)).toMatchObject([
+    expect(await listBookingReminders(owner)).toMatchObject([
       { createdAt: THREE_HOURS_BEFORE, body: 'Tue 6 Apr, 10:00 with Dr Amara Okafor.' },
       { createdAt: ONE_DAY_BEFORE, title: "Biscuit's visit is coming up" },
     ]);
@@ -42,7 +42,7 @@ describe('the visit reminder job', () => {
 
     await runJobsAt(server, firstRunAt);
 
-    expect(await listVisitReminders(owner)).toHaveLength(expectedCount);
+    expect(await listBookingReminders(owner)).toHaveLength(expectedCount);
   });
 
   it('skips a reminder time that had passed when the vet accepted', async () => {
@@ -52,7 +52,7 @@ describe('the visit reminder job', () => {
 
     await server.runJobs();
 
-    expect(await listVisitReminders(owner)).toEqual([]);
+    expect(await listBookingReminders(owner)).toEqual([]);
   });
 
   it('sends nothing for a cancelled booking', async () => {
@@ -61,7 +61,7 @@ describe('the visit reminder job', () => {
 
     await runJobsAt(server, ONE_DAY_BEFORE);
 
-    expect(await listVisitReminders(owner)).toEqual([]);
+    expect(await listBookingReminders(owner)).toEqual([]);
   });
 
   it('uses the id that the phone has scheduled', async () => {
@@ -70,7 +70,7 @@ describe('the visit reminder job', () => {
 
     await runJobsAt(server, '2027-04-05T08:00:40Z');
 
-    expect(await listVisitReminders(owner)).toMatchObject([{ id }]);
+    expect(await listBookingReminders(owner)).toMatchObject([{ id }]);
   });
 });
 
@@ -79,8 +79,8 @@ describe('GET /notifications/schedule', () => {
     const { owner } = await setUpAcceptedBooking(server);
 
     expect(await listScheduledNotifications(owner)).toMatchObject([
-      { kind: 'visit_reminder', fireAt: ONE_DAY_BEFORE },
-      { kind: 'visit_reminder', fireAt: THREE_HOURS_BEFORE },
+      { kind: 'booking_reminder', fireAt: ONE_DAY_BEFORE },
+      { kind: 'booking_reminder', fireAt: THREE_HOURS_BEFORE },
     ]);
   });
 

@@ -5,16 +5,16 @@ import type { Account } from '../accounts/accounts.schemas.js';
 import type { NewNotification, ScheduledNotification } from '../notifications/notifications.schemas.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { BookingListsRepository } from './booking-lists.repository.js';
-import { composeVisitReminder } from './booking-notifications.js';
+import { composeBookingReminder } from './booking-notifications.js';
 import { BookingsRepository } from './bookings.repository.js';
 import type { BookingRow } from './bookings.schemas.js';
-import { findDueReminderTime, getNextReminderTime, listReminderTimes } from './visit-reminder-times.js';
+import { findDueReminderTime, getNextReminderTime, listReminderTimes } from './booking-reminder-times.js';
 
 const BATCH_SIZE = 500;
 
 /** Reminds owners of their accepted bookings. */
 @Injectable()
-export class VisitRemindersService {
+export class BookingRemindersService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -35,7 +35,7 @@ export class VisitRemindersService {
       .map((booking) =>
         listReminderTimes(booking.startsAt)
           .filter((fireAt) => fireAt > now)
-          .map((fireAt) => composeVisitReminder(booking, fireAt)),
+          .map((fireAt) => composeBookingReminder(booking, fireAt)),
       );
   }
 
@@ -67,7 +67,7 @@ function findDueReminder(booking: BookingRow, now: Date): NewNotification | unde
     return undefined;
   }
   return {
-    ...composeVisitReminder(booking, fireAt),
+    ...composeBookingReminder(booking, fireAt),
     accountId: booking.ownerId,
     mentionedAccountId: booking.vetId,
   };
