@@ -8,11 +8,11 @@ const FEATURE_LEVELS = [
   ['pets', 'articles', 'reviews'],
   ['vets', 'visit-summaries', 'record-sharing'],
   ['bookings', 'consultations'],
-  ['home', 'profile', 'pet-detail', 'schedule', 'moderation', 'visits'],
+  ['home', 'profile', 'pet-detail', 'schedule', 'moderation', 'vet-bookings'],
   ['account'],
 ];
 
-const TEST_FILES = ['**/*.test.*', 'dev/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.*', 'dev/{in-memory-api,testing}/**', 'e2e/**'];
 
 const layerZones = [
   { target: './src/ui', from: ['./src/core', './src/features'] },

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { Point } from './projection';
 
 interface MapOverlayProps {
-  centre: Point;
+  center: Point;
   zIndex?: number;
   children: ReactNode;
 }
 
 /** The outer view has no size, so the inner view overflows it equally on every side. */
-export function MapOverlay({ centre, zIndex, children }: MapOverlayProps): ReactElement {
+export function MapOverlay({ center, zIndex, children }: MapOverlayProps): ReactElement {
   return (
-    <View style={[styles.overlay, { left: centre.x, top: centre.y, zIndex }]}>
+    <View style={[styles.overlay, { left: center.x, top: center.y, zIndex }]}>
       <View>{children}</View>
     </View>
   );

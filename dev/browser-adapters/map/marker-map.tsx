@@ -37,7 +37,7 @@ export function BrowserMarkerMap({
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
       {projection && userPosition && (
-        <MapOverlay centre={projection.toPoint(userPosition)}>
+        <MapOverlay center={projection.convertToPoint(userPosition)}>
           <PositionDot />
         </MapOverlay>
       )}
@@ -45,7 +45,7 @@ export function BrowserMarkerMap({
         markers.map((marker) => (
           <MapOverlay
             key={marker.id}
-            centre={projection.toPoint(marker.position)}
+            center={projection.convertToPoint(marker.position)}
             zIndex={marker.isSelected ? 2 : 1}
           >
             <Pressable

@@ -24,19 +24,19 @@ export function BrowserPinMap({
   style,
 }: PinMapProps): ReactElement {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const [mapCentre, setMapCentre] = useState(position);
+  const [mapCenter, setMapCenter] = useState(position);
   const [dragPoint, setDragPoint] = useState<Point | null>(null);
-  const projection = createProjection(getStreetLevelRegion(mapCentre), { ...size, x: 0, y: 0 });
-  const positionPoint = projection.toPoint(position);
+  const projection = createProjection(getStreetLevelRegion(mapCenter), { ...size, x: 0, y: 0 });
+  const positionPoint = projection.convertToPoint(position);
   const pinTip = dragPoint ?? positionPoint;
 
   if (isOutside(positionPoint, size)) {
-    setMapCentre(position);
+    setMapCenter(position);
   }
 
-  function dropPin(event: GestureResponderEvent): void {
+  function endDrag(event: GestureResponderEvent): void {
     setDragPoint(null);
-    onPositionChange(projection.toPosition(getEventPoint(event)));
+    onPositionChange(projection.convertToPosition(getEventPoint(event)));
   }
 
   return (
@@ -46,10 +46,10 @@ export function BrowserPinMap({
       onLayout={(event) => setSize(event.nativeEvent.layout)}
       onStartShouldSetResponder={() => true}
       onResponderMove={(event) => setDragPoint(getEventPoint(event))}
-      onResponderRelease={dropPin}
+      onResponderRelease={endDrag}
       onResponderTerminate={() => setDragPoint(null)}
     >
-      <MapOverlay centre={{ x: pinTip.x, y: pinTip.y - MAP_PIN_SIZE / 2 }}>
+      <MapOverlay center={{ x: pinTip.x, y: pinTip.y - MAP_PIN_SIZE / 2 }}>
         <View role="img" aria-label="Map pin">
           <MapPin />
         </View>

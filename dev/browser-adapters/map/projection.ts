@@ -12,8 +12,8 @@ export interface Size {
 }
 
 export interface Projection {
-  toPoint: (position: Position) => Point;
-  toPosition: (point: Point) => Position;
+  convertToPoint: (position: Position) => Point;
+  convertToPosition: (point: Point) => Position;
 }
 
 /** Creates the equirectangular projection that centres `region` in `frame` at the largest scale that fits. */
@@ -24,16 +24,16 @@ export function createProjection(region: MapRegion, frame: Point & Size): Projec
     frame.width / (region.longitudeDelta * longitudeRatio),
   );
   const longitudeScale = latitudeScale * longitudeRatio;
-  const centre = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
+  const center = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
 
   return {
-    toPoint: ({ lat, lng }) => ({
-      x: centre.x + (lng - region.longitude) * longitudeScale,
-      y: centre.y - (lat - region.latitude) * latitudeScale,
+    convertToPoint: ({ lat, lng }) => ({
+      x: center.x + (lng - region.longitude) * longitudeScale,
+      y: center.y - (lat - region.latitude) * latitudeScale,
     }),
-    toPosition: ({ x, y }) => ({
-      lat: region.latitude - (y - centre.y) / latitudeScale,
-      lng: region.longitude + (x - centre.x) / longitudeScale,
+    convertToPosition: ({ x, y }) => ({
+      lat: region.latitude - (y - center.y) / latitudeScale,
+      lng: region.longitude + (x - center.x) / longitudeScale,
     }),
   };
 }

@@ -16,10 +16,10 @@ export interface MapRegion {
   longitudeDelta: number;
 }
 
-function getRange(values: number[]): { centre: number; span: number } {
+function getRange(values: number[]): { center: number; span: number } {
   const minimum = Math.min(...values);
   const maximum = Math.max(...values);
-  return { centre: (minimum + maximum) / 2, span: Math.max(maximum - minimum, MIN_SPAN_DEGREES) };
+  return { center: (minimum + maximum) / 2, span: Math.max(maximum - minimum, MIN_SPAN_DEGREES) };
 }
 
 /** Returns the smallest region that contains `markers` and `userPosition`, or undefined when there are none. */
@@ -34,8 +34,8 @@ export function getEnclosingRegion(
   const latitudeRange = getRange(positions.map((position) => position.lat));
   const longitudeRange = getRange(positions.map((position) => position.lng));
   return {
-    latitude: latitudeRange.centre,
-    longitude: longitudeRange.centre,
+    latitude: latitudeRange.center,
+    longitude: longitudeRange.center,
     latitudeDelta: latitudeRange.span,
     longitudeDelta: longitudeRange.span,
   };

@@ -19,7 +19,7 @@ export const queryKeys = {
   /** Derived from reminders and bookings. It is invalidated with the reminders. */
   notificationSchedule: ['reminders', 'notificationSchedule'],
   /** A vet's view of a booked pet's record. Never persisted. */
-  patientRecords: ['patientRecords'],
+  sharedPetRecords: ['sharedPetRecords'],
   permissions: ['permissions'],
   pets: ['pets'],
   questions: ['questions'],
@@ -38,7 +38,7 @@ export const BOOKING_DEPENDENT_KEYS = [
   queryKeys.bookings,
   queryKeys.notifications,
   queryKeys.notificationSchedule,
-  queryKeys.patientRecords,
+  queryKeys.sharedPetRecords,
   queryKeys.recordAccess,
   queryKeys.slots,
   queryKeys.vets,

@@ -12,7 +12,7 @@ export type RecordReader = Schemas['RecordReader'];
 export function useSharedPetRecord(bookingId: string, isEnabled: boolean): UseQueryResult<SharedPetRecord> {
   const api = useApi();
   return useQuery({
-    queryKey: [...queryKeys.patientRecords, bookingId],
+    queryKey: [...queryKeys.sharedPetRecords, bookingId],
     queryFn: () => readData(api.GET('/bookings/{id}/pet-record', { params: { path: { id: bookingId } } })),
     enabled: isEnabled,
     gcTime: 0,

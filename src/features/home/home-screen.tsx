@@ -7,8 +7,8 @@ import { queryKeys } from '@/core/queries/query-keys';
 import { useRefetchOnFocus } from '@/core/queries/use-refetch-on-focus';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { LatestArticlesSection } from '@/features/articles/latest-articles-section';
-import { NextVisitSection } from '@/features/bookings/home/next-visit-section';
-import { RateVisitSection } from '@/features/bookings/home/rate-visit-section';
+import { NextBookingSection } from '@/features/bookings/home/next-booking-section';
+import { RateBookingSection } from '@/features/bookings/home/rate-booking-section';
 import { PetChips } from '@/features/photos/pet-chips';
 import { DueRemindersSection } from '@/features/reminders/due-reminders-section';
 import { TodaysDosesSection } from '@/features/reminders/todays-doses-section';
@@ -47,10 +47,10 @@ function OverviewSections({ pets }: { pets: Pet[] }): ReactElement {
   return (
     <>
       <PetChips pets={pets} onSelect={(petId) => router.navigate(`/pets/${petId}`)} />
-      <NextVisitSection />
+      <NextBookingSection />
       <TodaysDosesSection />
       <DueRemindersSection />
-      <RateVisitSection />
+      <RateBookingSection />
       <LatestArticlesSection />
     </>
   );

@@ -16,7 +16,7 @@ const ARTWORK_WIDTH = 168;
 export function LocationFields({ form }: { form: VetProfileForm }): ReactElement {
   const pin = useClinicPin(form);
   const citySheet = useSheetState();
-  const { suggestedMatch, placePin } = pin;
+  const { suggestedMatch, setPinPosition } = pin;
 
   return (
     <>
@@ -33,17 +33,20 @@ export function LocationFields({ form }: { form: VetProfileForm }): ReactElement
         <Banner
           tone="info"
           message="The address has changed. Is the pin still in the right place?"
-          action={{ label: `Move it to ${suggestedMatch.label}`, onPress: () => placePin(suggestedMatch) }}
+          action={{
+            label: `Move it to ${suggestedMatch.label}`,
+            onPress: () => setPinPosition(suggestedMatch),
+          }}
         />
       )}
       <Field label="Map pin" hint={getPinHint(pin)} error={pin.error}>
         <PinPreview pin={pin} />
       </Field>
       <ButtonRow>
-        <DevicePositionButton onLocate={placePin} />
+        <DevicePositionButton onLocate={setPinPosition} />
         <Button label="Choose a city" variant="soft" size="small" onPress={citySheet.open} />
       </ButtonRow>
-      <CitySheet {...citySheet.props} onSelect={placePin} />
+      <CitySheet {...citySheet.props} onSelect={setPinPosition} />
     </>
   );
 }
@@ -56,7 +59,7 @@ function PinPreview({ pin }: { pin: ClinicPin }): ReactElement {
         <PinMap
           accessibilityLabel="Clinic position"
           position={pin.position}
-          onPositionChange={pin.placePin}
+          onPositionChange={pin.setPinPosition}
           style={styles.map}
         />
       </Card>

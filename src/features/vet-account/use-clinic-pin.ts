@@ -15,7 +15,7 @@ export interface ClinicPin {
   /** The address's match, when the address was edited after the vet placed the pin. */
   suggestedMatch: GeocodeMatch | null;
   isAddressUnmatched: boolean;
-  placePin: (position: Position) => void;
+  setPinPosition: (position: Position) => void;
 }
 
 /** The pin follows the typed address until the vet places it. After that, an edit never moves it by itself. */
@@ -25,8 +25,8 @@ export function useClinicPin({ control, getValues, setValue }: VetProfileForm): 
   const [addressAtPlacement, setAddressAtPlacement] = useState(field.value ? address : null);
   const { data: match = null, isPending } = useGeocodeMatch(address);
 
-  const isPlaced = addressAtPlacement !== null;
-  const followedMatch = isPlaced ? null : match;
+  const isPositionManual = addressAtPlacement !== null;
+  const followedMatch = isPositionManual ? null : match;
 
   // Without a match the pin is removed: the match of "14 Bath" is not the position of "14 Bath Road".
   const followMatch = useEffectEvent((newMatch: GeocodeMatch | null) => {
@@ -34,10 +34,10 @@ export function useClinicPin({ control, getValues, setValue }: VetProfileForm): 
     else setValue('position', null);
   });
   useEffect(() => {
-    if (!isPlaced) followMatch(match);
-  }, [isPlaced, match]);
+    if (!isPositionManual) followMatch(match);
+  }, [isPositionManual, match]);
 
-  function placePin({ lat, lng }: Position): void {
+  function setPinPosition({ lat, lng }: Position): void {
     setAddressAtPlacement(getValues('address').trim());
     field.onChange({ lat, lng });
   }
@@ -46,8 +46,8 @@ export function useClinicPin({ control, getValues, setValue }: VetProfileForm): 
     position: field.value,
     error: fieldState.error?.message,
     followedMatch,
-    suggestedMatch: isPlaced && address !== addressAtPlacement ? match : null,
+    suggestedMatch: isPositionManual && address !== addressAtPlacement ? match : null,
     isAddressUnmatched: address !== '' && !isPending && match === null,
-    placePin,
+    setPinPosition,
   };
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CompletionScreen } from '@/features/visits/completion/completion-screen';
+import { CompletionScreen } from '@/features/vet-bookings/completion/completion-screen';
 
 export default function CompletionRoute(): ReactElement {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();

@@ -11,6 +11,6 @@ export const BASE_MAP_PROPS: MapViewProps = {
   moveOnMarkerPress: false,
 };
 
-export function toCoordinate({ lat, lng }: Position): LatLng {
+export function convertToCoordinate({ lat, lng }: Position): LatLng {
   return { latitude: lat, longitude: lng };
 }

@@ -5,9 +5,9 @@ import MapView, { Marker, type LatLng } from 'react-native-maps';
 import { getEnclosingRegion, MARKER_MARGIN, NO_EDGE_PADDING, type MapRegion } from '../map-region';
 import { PositionDot } from '../position-dot';
 import type { MarkerMapProps } from '../types/map';
-import { BASE_MAP_PROPS, toCoordinate } from './map-options';
+import { BASE_MAP_PROPS, convertToCoordinate } from './map-options';
 
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const FIT_PADDING = { top: MARKER_MARGIN, right: MARKER_MARGIN, bottom: MARKER_MARGIN, left: MARKER_MARGIN };
 
 function getRegionCorners({ latitude, longitude, latitudeDelta, longitudeDelta }: MapRegion): LatLng[] {
@@ -61,7 +61,7 @@ export function NativeMarkerMap({
         onMapReady={() => setIsMapReady(true)}
       >
         {userPosition && (
-          <Marker coordinate={toCoordinate(userPosition)} anchor={CENTRE_ANCHOR}>
+          <Marker coordinate={convertToCoordinate(userPosition)} anchor={CENTER_ANCHOR}>
             <PositionDot />
           </Marker>
         )}
@@ -70,8 +70,8 @@ export function NativeMarkerMap({
             // Android draws a bitmap of the content and refreshes it only after a layout change or a remount.
             key={`${marker.id}:${marker.isSelected}`}
             accessibilityLabel={marker.accessibilityLabel}
-            coordinate={toCoordinate(marker.position)}
-            anchor={CENTRE_ANCHOR}
+            coordinate={convertToCoordinate(marker.position)}
+            anchor={CENTER_ANCHOR}
             zIndex={marker.isSelected ? 2 : 1}
             onPress={marker.onPress}
           >

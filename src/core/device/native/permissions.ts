@@ -25,12 +25,12 @@ const PERMISSION_APIS: Record<PermissionKind, PermissionApi> = {
 };
 
 // `granted` is not used: on Android it can be true while notifications are disabled in the system settings.
-function toPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+function convertToPermissionStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
   return status === 'denied' && !canAskAgain ? 'blocked' : status;
 }
 
 export const nativePermissions: PermissionAdapter = {
-  getStatus: async (kind) => toPermissionStatus(await PERMISSION_APIS[kind].get()),
-  requestPermission: async (kind) => toPermissionStatus(await PERMISSION_APIS[kind].request()),
+  getStatus: async (kind) => convertToPermissionStatus(await PERMISSION_APIS[kind].get()),
+  requestPermission: async (kind) => convertToPermissionStatus(await PERMISSION_APIS[kind].request()),
   openSettings: () => Linking.openSettings(),
 };

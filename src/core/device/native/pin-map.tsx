@@ -5,7 +5,7 @@ import MapView, { Marker, type MapPressEvent, type MarkerDragStartEndEvent } fro
 import { MAP_PIN_SIZE, MapPin } from '../map-pin';
 import { getStreetLevelRegion } from '../map-region';
 import type { PinMapProps } from '../types/map';
-import { BASE_MAP_PROPS, toCoordinate } from './map-options';
+import { BASE_MAP_PROPS, convertToCoordinate } from './map-options';
 
 // Apple Maps centres a marker's view on its coordinate; Google Maps anchors the bottom edge by default.
 const APPLE_MAPS_PIN_OFFSET = { x: 0, y: -MAP_PIN_SIZE / 2 };
@@ -22,7 +22,7 @@ export function NativePinMap({
 
   useEffect(() => {
     if (isMapReady) {
-      mapRef.current?.animateCamera({ center: toCoordinate({ lat, lng }) });
+      mapRef.current?.animateCamera({ center: convertToCoordinate({ lat, lng }) });
     }
   }, [isMapReady, lat, lng]);
 
@@ -44,7 +44,7 @@ export function NativePinMap({
           draggable
           stopPropagation
           accessibilityLabel="Map pin"
-          coordinate={toCoordinate(position)}
+          coordinate={convertToCoordinate(position)}
           centerOffset={APPLE_MAPS_PIN_OFFSET}
           onDragEnd={movePin}
         >

@@ -12,7 +12,7 @@ import { BookingOutcomeBanner } from '../booking-outcome-banner';
 import { isUpcoming, needsReplacement } from '../booking-phase';
 import { CancelSheet } from '../cancel-sheet';
 import { openRebookingForm } from '../open-rebooking-form';
-import { RateVisitCard } from '../rate-visit-card';
+import { RateBookingCard } from '../rate-booking-card';
 import { DetailRows } from './detail-rows';
 import { ReplacementSection } from './replacement-section';
 import { StatusCard } from './status-card';
@@ -37,7 +37,7 @@ export function BookingSections({ booking }: { booking: Booking }): ReactElement
         <ReplacementSection booking={booking} vetId={vet.id} />
       )}
       {status === 'completed' && <OwnerSummarySection bookingId={booking.id} />}
-      {permissions.canReview && <RateVisitCard booking={booking} />}
+      {permissions.canReview && <RateBookingCard booking={booking} />}
       {reviewStars !== null && (
         <RowGroup>
           <ListRow title="Your rating" badge={<Stars value={reviewStars} />} />

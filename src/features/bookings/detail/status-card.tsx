@@ -7,7 +7,7 @@ import { Column, FocusCard, IconLabel, Row } from '@/ui';
 
 import { BookingPetAvatar } from '../booking-pet-avatar';
 import { BookingStatusBadge } from '../booking-status-badge';
-import { VisitHeading } from '../visit-heading';
+import { BookingHeading } from '../booking-heading';
 
 export function StatusCard({ booking }: { booking: Booking }): ReactElement {
   const { startsAt, timeZone, rescheduledFromStartsAt } = booking;
@@ -16,7 +16,7 @@ export function StatusCard({ booking }: { booking: Booking }): ReactElement {
       <BookingStatusBadge booking={booking} />
       <Row gap="sm" align="flex-start">
         <Column flex={1}>
-          <VisitHeading booking={booking} title={formatDateTime(startsAt, timeZone)} />
+          <BookingHeading booking={booking} title={formatDateTime(startsAt, timeZone)} />
         </Column>
         <BookingPetAvatar booking={booking} size="lg" />
       </Row>

@@ -8,7 +8,7 @@ import { Column } from '@/ui';
 import { createTextOptions, OptionChips } from '../forms/option-chips';
 import { COMMON_FREQUENCIES, listEndDateOptions } from './prescription-form';
 
-export function MedicineFields(): ReactElement {
+export function DrugFields(): ReactElement {
   const { control, setFocus } = useFormContext<{ drug: string; dose: string; frequency: string }>();
   return (
     <>

@@ -12,7 +12,7 @@ import { usePhotoMutation } from '@/features/photos/use-photo-mutation';
 import { PetRecordLoader } from '../forms/pet-record-loader';
 import { RecordFormScreen } from '../forms/record-form-screen';
 import { DoseTimesField } from './dose-times-field';
-import { EndDateField, MedicineFields } from './prescription-fields';
+import { EndDateField, DrugFields } from './prescription-fields';
 import {
   getPrescriptionFormDefaults,
   type PrescriptionFormOutput,
@@ -81,7 +81,7 @@ function PrescriptionForm({ title, petId, prescription }: PrescriptionFormProps)
       successMessage="Prescription saved"
       onSaved={handleSaved}
     >
-      <MedicineFields />
+      <DrugFields />
       <FormDateField control={control} name="startOn" label="First day" />
       <EndDateField startOn={startOn} />
       <DoseTimesField control={control} />

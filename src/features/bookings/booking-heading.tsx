@@ -6,7 +6,7 @@ import { AppText, Column, Row } from '@/ui';
 
 import { formatPetAndReason } from './booking-text';
 
-interface VisitHeadingProps {
+interface BookingHeadingProps {
   booking: Booking;
   title: string;
   badge?: ReactNode;
@@ -14,7 +14,12 @@ interface VisitHeadingProps {
 }
 
 /** The time, pet and reason of a visit, for a FocusCard. */
-export function VisitHeading({ booking, title, badge, reasonLineCount }: VisitHeadingProps): ReactElement {
+export function BookingHeading({
+  booking,
+  title,
+  badge,
+  reasonLineCount,
+}: BookingHeadingProps): ReactElement {
   const timeZoneLabel = formatTimeZoneLabel(booking.startsAt, booking.timeZone);
   return (
     <Column>

@@ -8,7 +8,7 @@ import { AppText, Card, Column, StarInput } from '@/ui';
 
 import { getVetName } from './booking-text';
 
-export function RateVisitCard({ booking }: { booking: Booking }): ReactElement {
+export function RateBookingCard({ booking }: { booking: Booking }): ReactElement {
   const date = formatDate(getCalendarDate(booking.startsAt, booking.timeZone), 'weekdayMedium');
   return (
     <Card>

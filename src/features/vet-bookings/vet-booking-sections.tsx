@@ -14,7 +14,7 @@ import { Banner, EmptyState, ListSkeleton } from '@/ui';
 import { BookingRows } from './booking-rows';
 import { CancellationCutoffBanner } from './cancellation-cutoff-banner';
 import { openCompletionForm } from './open-completion-form';
-import { PatientHeading } from './patient-heading';
+import { BookedPetHeading } from './booked-pet-heading';
 import { describeClosedRecord, hasRecordAccess } from './record-access';
 import { SharedRecordSections } from './shared-record-sections';
 
@@ -28,7 +28,7 @@ export function VetBookingSections({ booking }: { booking: Booking }): ReactElem
 
   return (
     <>
-      <PatientHeading booking={booking} record={record} today={today} />
+      <BookedPetHeading booking={booking} record={record} today={today} />
       {record && <AllergyBanner allergies={record.pet.allergies} />}
       {isRecordShared && recordQuery.isLoadingError && booking.pet?.hasAllergies && (
         <Banner tone="danger" lead="Has allergies." message="Load the record to see which." />

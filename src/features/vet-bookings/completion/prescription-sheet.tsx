@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { SummaryPrescription } from '@/core/queries/visit-summaries';
 import type { CalendarDate } from '@/core/time';
 import { AllergyBanner } from '@/features/pets/allergy-banner';
-import { EndDateField, MedicineFields } from '@/features/pets/prescriptions/prescription-fields';
+import { EndDateField, DrugFields } from '@/features/pets/prescriptions/prescription-fields';
 import { prescriptionFormSchema } from '@/features/pets/prescriptions/prescription-form';
 
 import { EntryFormSheet, type EntrySheetProps } from './entry-form-sheet';
@@ -41,7 +41,7 @@ export function PrescriptionSheet({
   return (
     <EntryFormSheet title="Prescription" form={form} entry={entry} onSave={onSave} onClose={onClose}>
       <AllergyBanner allergies={allergies} />
-      <MedicineFields />
+      <DrugFields />
       <EndDateField startOn={visitedOn} />
     </EntryFormSheet>
   );

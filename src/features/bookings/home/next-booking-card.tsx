@@ -10,14 +10,14 @@ import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { AppText, Column, Divider, FocusCard, IconButton, PressableScale, Row, spacing } from '@/ui';
 
 import { BookingStatusBadge } from '../booking-status-badge';
-import { VisitHeading } from '../visit-heading';
+import { BookingHeading } from '../booking-heading';
 
-export function NextVisitCard({ booking, now }: { booking: Booking; now: Date }): ReactElement {
+export function NextBookingCard({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   const openBooking = (): void => router.navigate(`/bookings/${booking.id}`);
   return (
     <FocusCard>
       <PressableScale label={null} onPress={openBooking}>
-        <VisitHeading
+        <BookingHeading
           booking={booking}
           title={formatRelativeDateTime(booking.startsAt, now, booking.timeZone)}
           badge={<BookingStatusBadge booking={booking} isCompact />}

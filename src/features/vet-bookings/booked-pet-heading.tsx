@@ -13,14 +13,14 @@ import { AppText, Column, Row, spacing } from '@/ui';
 
 const LONG_NAME_LENGTH = 14;
 
-interface PatientHeadingProps {
+interface BookedPetHeadingProps {
   booking: Booking;
   /** Undefined while the record is loading or closed. */
   record: SharedPetRecord | undefined;
   today: CalendarDate;
 }
 
-export function PatientHeading({ booking, record, today }: PatientHeadingProps): ReactElement {
+export function BookedPetHeading({ booking, record, today }: BookedPetHeadingProps): ReactElement {
   const { pet } = booking;
   const petName = getPetName(booking);
   return (

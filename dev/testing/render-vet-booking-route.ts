@@ -9,14 +9,14 @@ import { buildSharedRecord } from '../in-memory-api/routes/record-access';
 import { buildVisitSummary } from '../in-memory-api/routes/visit-summaries';
 import { renderApp } from './render-app';
 
-interface VisitRouteOptions {
+interface VetBookingRouteOptions {
   booking?: Partial<Booking>;
   record?: Partial<SharedPetRecord>;
   summary?: Partial<VisitSummary>;
 }
 
 /** Opens `/visits/{id}` plus `pathSuffix` for a vet, at the end of an accepted booking on 13 January 2027. */
-export function renderVisitRoute(pathSuffix: string, options: VisitRouteOptions = {}) {
+export function renderVetBookingRoute(pathSuffix: string, options: VetBookingRouteOptions = {}) {
   const api = createInMemoryApi();
   const record = buildSharedRecord(options.record);
   const booking = buildBooking({

@@ -4,7 +4,7 @@ import { buildPermissions } from '@dev/in-memory-api/routes/bookings';
 import { buildPrescription, buildVaccination } from '@dev/in-memory-api/routes/pet-records';
 import { buildPet } from '@dev/in-memory-api/routes/pets';
 import { flushRequests, readStoredText } from '@dev/testing';
-import { renderVisitRoute } from '@dev/testing/render-visit-route';
+import { renderVetBookingRoute } from '@dev/testing/render-vet-booking-route';
 
 const pet = buildPet({ allergies: 'penicillin' });
 const record = {
@@ -16,13 +16,13 @@ const record = {
 
 describe('the record', () => {
   it("shows the pet's allergies", async () => {
-    await renderVisitRoute('', { record });
+    await renderVetBookingRoute('', { record });
 
     expect(screen.getByText(/penicillin/)).toBeOnTheScreen();
   });
 
   it('opens a vaccination without Edit and Delete', async () => {
-    const { user } = await renderVisitRoute('', { record });
+    const { user } = await renderVetBookingRoute('', { record });
 
     await user.press(screen.getByText('Rabies'));
 
@@ -31,7 +31,7 @@ describe('the record', () => {
   });
 
   it('is not written to the device, unlike the booking', async () => {
-    const { device } = await renderVisitRoute('', {
+    const { device } = await renderVetBookingRoute('', {
       record,
       booking: { status: 'completed', reason: 'Limping' },
       summary: { note: 'A mild strain' },
@@ -45,7 +45,7 @@ describe('the record', () => {
 
   it('is replaced by an allergy warning after a restart without a connection', async () => {
     const booking = { pet: { ...pet, hasAllergies: true } };
-    const { setOnline, restartApp, getPathname } = await renderVisitRoute('', { record, booking });
+    const { setOnline, restartApp, getPathname } = await renderVetBookingRoute('', { record, booking });
     await setOnline(false);
 
     await restartApp(getPathname());
@@ -54,7 +54,7 @@ describe('the record', () => {
   });
 
   it('closes when the access window ends while the phone is offline', async () => {
-    const { setOnline } = await renderVisitRoute('', {
+    const { setOnline } = await renderVetBookingRoute('', {
       record,
       booking: { recordAccessEndsAt: '2027-01-13T11:00:20.000Z' },
     });
@@ -70,7 +70,7 @@ describe('the record', () => {
 describe('the booking', () => {
   it('is confirmed by Accept', async () => {
     const permissions = buildPermissions({ canAccept: true, canDecline: true });
-    const { user } = await renderVisitRoute('', { booking: { status: 'requested', permissions } });
+    const { user } = await renderVetBookingRoute('', { booking: { status: 'requested', permissions } });
 
     await user.press(screen.getByRole('button', { name: 'Accept' }));
     await flushRequests();
@@ -80,7 +80,7 @@ describe('the booking', () => {
 
   it('is declined with a reason', async () => {
     const permissions = buildPermissions({ canDecline: true });
-    const { user, api } = await renderVisitRoute('', { booking: { status: 'requested', permissions } });
+    const { user, api } = await renderVetBookingRoute('', { booking: { status: 'requested', permissions } });
 
     await user.press(screen.getByRole('button', { name: 'Decline' }));
     await user.paste(screen.getByLabelText('Reason'), 'In surgery');
@@ -91,7 +91,7 @@ describe('the booking', () => {
   });
 
   it('is cancelled from the menu', async () => {
-    const { user, api } = await renderVisitRoute('', {
+    const { user, api } = await renderVetBookingRoute('', {
       booking: { permissions: buildPermissions({ canCancel: true }) },
     });
 
@@ -104,7 +104,9 @@ describe('the booking', () => {
   });
 
   it('offers a call to the owner after the cancellation cutoff', async () => {
-    const { user, device } = await renderVisitRoute('', { booking: { permissions: buildPermissions() } });
+    const { user, device } = await renderVetBookingRoute('', {
+      booking: { permissions: buildPermissions() },
+    });
 
     await user.press(screen.getByRole('button', { name: 'Call' }));
 
@@ -112,7 +114,7 @@ describe('the booking', () => {
   });
 
   it('closes the record after a confirmed no-show', async () => {
-    const { user } = await renderVisitRoute('', { record });
+    const { user } = await renderVetBookingRoute('', { record });
 
     await user.press(screen.getByRole('button', { name: 'No-show' }));
     await user.press(screen.getByRole('button', { name: 'Mark as no-show' }));
@@ -122,7 +124,7 @@ describe('the booking', () => {
   });
 
   it('is completed without the summary form when the record is closed', async () => {
-    const { user, api } = await renderVisitRoute('', { booking: { recordAccessEndsAt: null } });
+    const { user, api } = await renderVetBookingRoute('', { booking: { recordAccessEndsAt: null } });
 
     await user.press(screen.getByRole('button', { name: 'Mark completed' }));
     expect(screen.getByText('Complete this visit?')).toBeOnTheScreen();
@@ -133,7 +135,7 @@ describe('the booking', () => {
   });
 
   it('shows the time that the owner moved it from', async () => {
-    await renderVisitRoute('', { booking: { rescheduledFromStartsAt: '2027-01-12T09:00:00.000Z' } });
+    await renderVetBookingRoute('', { booking: { rescheduledFromStartsAt: '2027-01-12T09:00:00.000Z' } });
 
     expect(screen.getByText('Was Tue 12 Jan, 09:00')).toBeOnTheScreen();
   });

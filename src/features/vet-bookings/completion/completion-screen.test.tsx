@@ -2,7 +2,7 @@ import { screen, type userEvent } from '@testing-library/react-native';
 
 import { buildPet } from '@dev/in-memory-api/routes/pets';
 import { flushRequests } from '@dev/testing';
-import { renderVisitRoute } from '@dev/testing/render-visit-route';
+import { renderVetBookingRoute } from '@dev/testing/render-vet-booking-route';
 
 type User = ReturnType<typeof userEvent.setup>;
 
@@ -18,7 +18,7 @@ async function addVaccination(user: User, name: string) {
 }
 
 it('completes the booking without a summary when the form is blank', async () => {
-  const { user, api } = await renderVisitRoute('/complete');
+  const { user, api } = await renderVetBookingRoute('/complete');
 
   await pressButton(user, 'Complete visit');
 
@@ -27,7 +27,7 @@ it('completes the booking without a summary when the form is blank', async () =>
 });
 
 it('sends a weight that was typed with a decimal comma', async () => {
-  const { user, api } = await renderVisitRoute('/complete');
+  const { user, api } = await renderVetBookingRoute('/complete');
 
   await user.paste(screen.getByLabelText('Weight (optional)'), '12,4');
   await pressButton(user, 'Complete visit');
@@ -36,7 +36,7 @@ it('sends a weight that was typed with a decimal comma', async () => {
 });
 
 it('replaces a vaccination that is edited', async () => {
-  const { user, api } = await renderVisitRoute('/complete');
+  const { user, api } = await renderVetBookingRoute('/complete');
   await addVaccination(user, 'Rabies');
 
   await user.press(screen.getByText('Rabies'));
@@ -48,7 +48,7 @@ it('replaces a vaccination that is edited', async () => {
 });
 
 it('omits a vaccination that is removed', async () => {
-  const { user, api } = await renderVisitRoute('/complete');
+  const { user, api } = await renderVetBookingRoute('/complete');
   await addVaccination(user, 'Rabies');
   await addVaccination(user, 'DHP');
 
@@ -59,7 +59,7 @@ it('omits a vaccination that is removed', async () => {
 });
 
 it("shows the pet's allergies while the vet writes a prescription", async () => {
-  const { user } = await renderVisitRoute('/complete', {
+  const { user } = await renderVetBookingRoute('/complete', {
     record: { pet: buildPet({ allergies: 'penicillin' }) },
   });
 
@@ -69,7 +69,7 @@ it("shows the pet's allergies while the vet writes a prescription", async () => 
 });
 
 it('refuses a prescription without a dose', async () => {
-  const { user } = await renderVisitRoute('/complete');
+  const { user } = await renderVetBookingRoute('/complete');
   await pressButton(user, 'Add a prescription');
 
   await pressButton(user, 'Add to summary');
@@ -78,7 +78,7 @@ it('refuses a prescription without a dose', async () => {
 });
 
 it('keeps the note when completing fails offline', async () => {
-  const { user, setOnline } = await renderVisitRoute('/complete');
+  const { user, setOnline } = await renderVetBookingRoute('/complete');
   await setOnline(false);
 
   await user.paste(screen.getByLabelText('Note for the owner (optional)'), 'A mild strain');
@@ -89,7 +89,7 @@ it('keeps the note when completing fails offline', async () => {
 });
 
 it('refuses a blank summary for a booking that is already completed', async () => {
-  const { user } = await renderVisitRoute('/complete', { booking: { status: 'completed' } });
+  const { user } = await renderVetBookingRoute('/complete', { booking: { status: 'completed' } });
 
   await pressButton(user, 'Send summary');
 

@@ -8,30 +8,30 @@ import { useNow } from '@/core/time';
 import { ListRow, RowGroup, Section, Skeleton, SkeletonGroup } from '@/ui';
 
 import { hasEnded } from '../booking-phase';
-import { NextVisitCard } from './next-visit-card';
+import { NextBookingCard } from './next-booking-card';
 
-export function NextVisitSection(): ReactElement {
+export function NextBookingSection(): ReactElement {
   const query = useUpcomingBookings();
   return (
     <Section
       title="Next visit"
       action={{ label: 'My bookings', onPress: () => router.navigate('/bookings') }}
     >
-      <QueryView query={query} variant="compact" skeleton={<NextVisitSkeleton />}>
-        {(bookings) => <NextVisit bookings={bookings} />}
+      <QueryView query={query} variant="compact" skeleton={<NextBookingSkeleton />}>
+        {(bookings) => <NextBooking bookings={bookings} />}
       </QueryView>
     </Section>
   );
 }
 
-function NextVisit({ bookings }: { bookings: Booking[] }): ReactElement {
+function NextBooking({ bookings }: { bookings: Booking[] }): ReactElement {
   const now = useNow();
   // A cached list can start with a booking that has ended since it was fetched.
   const nextBooking = bookings.find((booking) => !hasEnded(booking, now));
-  return nextBooking ? <NextVisitCard booking={nextBooking} now={now} /> : <NoVisitRow />;
+  return nextBooking ? <NextBookingCard booking={nextBooking} now={now} /> : <NoBookingRow />;
 }
 
-function NextVisitSkeleton(): ReactElement {
+function NextBookingSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <Skeleton height={160} radius="focusCard" />
@@ -39,7 +39,7 @@ function NextVisitSkeleton(): ReactElement {
   );
 }
 
-function NoVisitRow(): ReactElement {
+function NoBookingRow(): ReactElement {
   return (
     <RowGroup>
       <ListRow
