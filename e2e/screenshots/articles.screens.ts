@@ -7,7 +7,7 @@ captureScreen('articles', { actor: 'owner', url: '/articles' });
 captureState('articles-search', {
   actor: 'owner',
   url: '/articles',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('button', { name: 'Search' }).click();
     await page.getByRole('searchbox').fill('painkill');
     await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
@@ -26,17 +26,17 @@ captureScreen('editor', {
 captureState('editor-preview', {
   actor: 'vet',
   url: `${ARTICLE_URL}/edit`,
-  prepare: (page) => page.getByRole('button', { name: 'Preview' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Preview' }).click(),
 });
 captureState('editor-validation', {
   actor: 'pendingVet',
   url: '/articles/new',
-  prepare: (page) => page.getByRole('button', { name: 'Save draft' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Save draft' }).click(),
 });
 captureState('own-article-menu', {
   actor: 'vet',
   url: ARTICLE_URL,
-  prepare: (page) => page.getByRole('button', { name: 'Options for' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Options for' }).click(),
 });
 captureState('reader-hidden', {
   url: ARTICLE_URL,

@@ -11,20 +11,20 @@ const ownerSetup = { ...roleChoice, url: '/setup/owner' };
 captureScreen('welcome', { ...welcome, states: ['content', 'small'] });
 captureState('welcome-validation', {
   ...welcome,
-  prepare: (page) => page.getByRole('button', { name: 'Email me a code' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Email me a code' }).click(),
 });
 
 captureScreen('code', {
   ...welcome,
   states: ['content', 'small'],
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await requestCode(page, EMAIL);
     await enterCode(page, '481');
   },
 });
 captureState('code-incorrect', {
   ...welcome,
-  prepare: async (page, { server }) => {
+  preparePage: async (page, { server }) => {
     await requestCode(page, EMAIL);
     const sentCode = await server.getSignInCode(EMAIL);
     await enterCode(page, sentCode === '000000' ? '111111' : '000000');
@@ -37,11 +37,11 @@ captureScreen('role-choice', { ...roleChoice, states: ['content', 'small'] });
 captureScreen('owner-setup', { ...ownerSetup, states: ['content', 'small'] });
 captureState('owner-setup-validation', {
   ...ownerSetup,
-  prepare: (page) => page.getByRole('button', { name: 'Get started' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Get started' }).click(),
 });
 captureState('owner-setup-offline', {
   ...ownerSetup,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name' }).fill('Maya Rossi');
     await searchCities(page, 'bristol');
     await page.getByRole('button', { name: 'Bristol, England' }).click();
@@ -50,17 +50,17 @@ captureState('owner-setup-offline', {
   },
 });
 
-captureState('city-search-prompt', { ...ownerSetup, prepare: (page) => searchCities(page, '') });
+captureState('city-search-prompt', { ...ownerSetup, preparePage: (page) => searchCities(page, '') });
 captureState('city-search-results', {
   ...ownerSetup,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await searchCities(page, 'bris');
     await page.getByRole('button', { name: 'Bristol, England' }).waitFor();
   },
 });
 captureState('city-search-empty', {
   ...ownerSetup,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await searchCities(page, 'zzzzzz');
     await page.getByRole('heading', { name: 'No matching city' }).waitFor();
   },

@@ -29,7 +29,7 @@ captureState('book-no-pet', { actor: ({ actors }) => actors.createOwner(), url: 
 captureState('book-day-off', {
   actor: 'owner',
   url: PREFILLED_BOOK_URL,
-  prepare: (page) => page.getByRole('radio', { name: 'Sun 11, Off' }).click(),
+  preparePage: (page) => page.getByRole('radio', { name: 'Sun 11, Off' }).click(),
 });
 captureState('book-within-2-hours', {
   actor: 'owner',
@@ -38,7 +38,7 @@ captureState('book-within-2-hours', {
 captureState('book-slot-taken', {
   actor: 'owner',
   url: PREFILLED_BOOK_URL,
-  async prepare(page, { actors }) {
+  async preparePage(page, { actors }) {
     await page.getByRole('button', { name: /^Request/ }).waitFor();
     await bookAmara(actors, 'zoe@tailwell.test', 'hazel');
     await pressButton(page, /^Request/);
@@ -57,7 +57,7 @@ captureScreen('bookings-past', {
   actor: 'owner',
   url: '/bookings',
   states: ['content', 'small'],
-  prepare: (page) => page.getByRole('radio', { name: 'Past' }).click(),
+  preparePage: (page) => page.getByRole('radio', { name: 'Past' }).click(),
 });
 captureState('bookings-empty', { actor: ({ actors }) => actors.createOwner(), url: '/bookings' });
 
@@ -86,19 +86,19 @@ captureScreen('booking-cancel', {
   actor: 'owner',
   url: getBookingUrl('biscuit-confirmed'),
   states: ['content', 'small'],
-  prepare: (page) => pressButton(page, 'Cancel booking'),
+  preparePage: (page) => pressButton(page, 'Cancel booking'),
 });
 
 captureScreen('reschedule', {
   actor: 'owner',
   url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,
   states: ['content', 'small'],
-  prepare: (page) => page.getByRole('radio', { name: '14:30' }).click(),
+  preparePage: (page) => page.getByRole('radio', { name: '14:30' }).click(),
 });
 captureState('booking-moved', {
   actor: 'owner',
   url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,
-  async prepare(page) {
+  async preparePage(page) {
     await page.getByRole('radio', { name: '14:30' }).click();
     await pressButton(page, /^Move to/);
     await page.getByText(/^Moved from/).waitFor();

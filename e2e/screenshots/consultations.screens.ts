@@ -15,7 +15,7 @@ captureScreen('feed', { actor: 'owner', url: '/consult' });
 captureState('feed-no-matches', {
   actor: 'owner',
   url: '/consult',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('searchbox').fill('axolotl');
     await page.getByText('No questions found').waitFor();
   },
@@ -28,7 +28,7 @@ captureState('question-open', { actor: 'owner', url: getQuestionUrl('left-alone'
 captureState('question-close-sheet', {
   actor: 'owner',
   url: getQuestionUrl('left-alone'),
-  prepare: (page) => page.getByRole('button', { name: 'Close this question' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Close this question' }).click(),
 });
 captureState('question-hidden', {
   url: getQuestionUrl('left-alone'),
@@ -53,12 +53,12 @@ captureScreen('ask', {
 captureState('ask-validation', {
   actor: 'owner',
   url: '/questions/new',
-  prepare: (page) => page.getByRole('button', { name: 'Post question' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Post question' }).click(),
 });
 captureState('ask-discard-sheet', {
   actor: 'owner',
   url: '/questions/new',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await fillQuestionForm(page);
     await page.getByRole('button', { name: 'Discard draft' }).click();
   },
@@ -71,7 +71,7 @@ captureState('ask-limit', {
     return owner;
   },
   url: '/questions/new',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await fillQuestionForm(page);
     await page.getByRole('button', { name: 'Post question' }).click();
     await page.getByText('Your draft is saved').waitFor();

@@ -16,8 +16,8 @@ function openHistory(page: Page) {
 }
 
 captureScreen('pending-vets', MODERATION_TAB);
-captureScreen('reports', { ...MODERATION_TAB, prepare: openReports, isScrollable: true });
-captureScreen('history', { ...MODERATION_TAB, prepare: openHistory, isScrollable: true });
+captureScreen('reports', { ...MODERATION_TAB, preparePage: openReports, isScrollable: true });
+captureScreen('history', { ...MODERATION_TAB, preparePage: openHistory, isScrollable: true });
 captureState('pending-vets-empty', {
   url: '/moderation',
   actor: async ({ actors }) => {
@@ -31,7 +31,7 @@ captureState('pending-vets-empty', {
 });
 captureState('hide-sheet', {
   ...MODERATION_TAB,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await openReports(page);
     await page.getByRole('button', { name: 'Hide' }).first().click();
   },
@@ -42,17 +42,17 @@ captureState('submission-verified', VERIFIED_VET);
 captureState('submission-rejected', { actor: 'moderator', url: `/moderation/vets/${getDemoId('victor')}` });
 captureState('reject-sheet', {
   ...PENDING_VET,
-  prepare: (page) => page.getByRole('button', { name: 'Reject' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Reject' }).click(),
 });
 captureState('revoke-sheet', {
   ...VERIFIED_VET,
-  prepare: (page) => page.getByRole('button', { name: 'Revoke verification' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Revoke verification' }).click(),
 });
 
 captureState('vet-search-prompt', VET_SEARCH);
 captureState('vet-search-results', {
   ...VET_SEARCH,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('searchbox').fill('vets');
     await page.getByRole('button', { name: 'Dr Amara Okafor' }).waitFor();
   },

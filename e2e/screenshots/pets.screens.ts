@@ -32,13 +32,13 @@ captureScreen('pet-vaccinations', {
   actor: 'owner',
   url: BISCUIT_URL,
   states: ['small'],
-  prepare: (page) => page.getByRole('button', { name: /^Book Leptospirosis/ }).scrollIntoViewIfNeeded(),
+  preparePage: (page) => page.getByRole('button', { name: /^Book Leptospirosis/ }).scrollIntoViewIfNeeded(),
 });
-captureState('pet-delete', { actor: 'owner', url: MISO_URL, prepare: openDeleteSheet });
+captureState('pet-delete', { actor: 'owner', url: MISO_URL, preparePage: openDeleteSheet });
 captureState('pet-delete-refused', {
   actor: 'owner',
   url: BISCUIT_URL,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await openDeleteSheet(page);
     await pressButton(page, 'Delete pet');
     await page.getByRole('button', { name: 'Open my bookings' }).waitFor();
@@ -49,7 +49,7 @@ captureScreen('add-pet', { actor: 'owner', url: '/pets/new', states: ['content',
 captureState('edit-pet-validation', {
   actor: 'owner',
   url: `${BISCUIT_URL}/edit`,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await pickDate(page.getByRole('button', { name: /^Birth date/ }), '2027-04-06');
     await pressButton(page, 'Save');
   },
@@ -57,7 +57,7 @@ captureState('edit-pet-validation', {
 captureState('edit-pet-offline', {
   actor: 'owner',
   url: `${BISCUIT_URL}/edit`,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name' }).waitFor();
     await goOffline(page);
     await pressButton(page, 'Save');
@@ -67,12 +67,12 @@ captureState('edit-pet-offline', {
 captureState('photo-viewer', {
   actor: 'owner',
   url: BISCUIT_URL,
-  prepare: (page) => pressButton(page, 'Photo 2'),
+  preparePage: (page) => pressButton(page, 'Photo 2'),
 });
 captureState('photo-upload-offline', {
   actor: 'owner',
   url: MISO_URL,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await pressButton(page, 'Add photo');
     await goOffline(page);
     await pickPhotos(page.getByRole('menuitem', { name: 'Choose from library' }), 2);
@@ -83,7 +83,7 @@ captureState('photo-upload-offline', {
 captureState('vaccination', {
   actor: 'owner',
   url: BISCUIT_URL,
-  prepare: (page) => pressButton(page, /^Leptospirosis Due/),
+  preparePage: (page) => pressButton(page, /^Leptospirosis Due/),
 });
 captureScreen('vaccination-book', {
   actor: 'owner',
@@ -93,13 +93,13 @@ captureScreen('vaccination-form', {
   actor: 'owner',
   url: `${BISCUIT_URL}/vaccinations/new?name=Rabies`,
   states: ['content', 'small'],
-  prepare: (page) => page.getByRole('radio', { name: '1 year' }).click(),
+  preparePage: (page) => page.getByRole('radio', { name: '1 year' }).click(),
 });
 
 captureState('prescription', {
   actor: 'owner',
   url: BISCUIT_URL,
-  prepare: (page) => pressButton(page, /^Meloxicam.*Day 3/),
+  preparePage: (page) => pressButton(page, /^Meloxicam.*Day 3/),
 });
 captureScreen('prescription-form', {
   actor: 'owner',

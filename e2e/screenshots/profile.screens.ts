@@ -7,5 +7,5 @@ captureState('vet-profile-pending', { actor: 'pendingVet', url: '/profile' });
 captureState('sign-out', {
   actor: 'owner',
   url: '/profile',
-  prepare: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
 });

@@ -17,7 +17,7 @@ captureScreen('reminder', { actor: 'owner', url: REMINDER_URL });
 captureState('delete-reminder', {
   actor: 'owner',
   url: REMINDER_URL,
-  prepare: (page) => page.getByRole('button', { name: 'Delete reminder' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Delete reminder' }).click(),
 });
 captureState('edit-reminder', { actor: 'owner', url: `${REMINDER_URL}/edit` });
 
@@ -26,7 +26,7 @@ captureState('add-reminder-validation', {
   actor: 'owner',
   url: '/reminders/new',
   permissions: { notifications: 'undetermined' },
-  prepare: (page) => page.getByRole('button', { name: 'Save' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Save' }).click(),
 });
 
 captureScreen('dose-log', { actor: 'owner', url: DOSE_LOG_URL });
@@ -37,12 +37,12 @@ captureState('dose-log-missed', {
 captureState('dose-sheet', {
   actor: 'owner',
   url: DOSE_LOG_URL,
-  prepare: (page) => page.getByRole('button', { name: 'Yesterday, 20:00 Given' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Yesterday, 20:00 Given' }).click(),
 });
 captureState('todays-doses-outdated', {
   actor: 'owner',
   url: '/',
-  prepare: async (page, { server }) => {
+  preparePage: async (page, { server }) => {
     await page.getByRole('heading', { name: "Today's doses" }).waitFor();
     await goOffline(page);
     await server.advanceClock({ days: 1 });

@@ -19,7 +19,7 @@ captureState('reviews-empty', { actor: 'owner', url: `/vets/${getDemoId('priya')
 captureState('reviews-section', {
   actor: 'owner',
   url: `/vets/${getDemoId('amara')}`,
-  prepare: (page) => page.getByRole('button', { name: 'Rate your visit' }).scrollIntoViewIfNeeded(),
+  preparePage: (page) => page.getByRole('button', { name: 'Rate your visit' }).scrollIntoViewIfNeeded(),
 });
 
 captureScreen('rate', {
@@ -30,20 +30,20 @@ captureScreen('rate', {
 captureState('rate-validation', {
   actor: 'owner',
   url: REVIEW_FORM_URL,
-  prepare: (page) => page.getByRole('button', { name: 'Post review' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Post review' }).click(),
 });
 captureState('rate-already-rated', {
   actor: 'owner',
   url: `/bookings/${getDemoId('clover-completed')}/review`,
 });
 
-captureState('post-menu', { ...REVIEW_LIST, prepare: openPostMenu });
+captureState('post-menu', { ...REVIEW_LIST, preparePage: openPostMenu });
 captureScreen('report-sheet', {
   ...REVIEW_LIST,
   states: ['content', 'small'],
-  prepare: (page) => selectMenuItem(page, 'Report review'),
+  preparePage: (page) => selectMenuItem(page, 'Report review'),
 });
-captureState('block-toast', { ...REVIEW_LIST, prepare: (page) => selectMenuItem(page, 'Block') });
+captureState('block-toast', { ...REVIEW_LIST, preparePage: (page) => selectMenuItem(page, 'Block') });
 
 captureScreen('blocks', {
   url: '/settings/blocks',

@@ -17,7 +17,7 @@ captureState('schedule-empty', { actor: ({ actors }) => actors.createVerifiedVet
 captureState('schedule-day-off', {
   actor: 'vet',
   url: '/schedule',
-  prepare: (page) => page.getByRole('radio', { name: 'Mon 26' }).click(),
+  preparePage: (page) => page.getByRole('radio', { name: 'Mon 26' }).click(),
 });
 
 captureScreen('requests', { actor: 'vet', url: '/requests' });
@@ -25,7 +25,7 @@ captureState('requests-empty', { actor: 'pendingVet', url: '/requests' });
 captureState('requests-decline', {
   actor: 'vet',
   url: '/schedule',
-  prepare: (page) => pressButton(page, 'Decline'),
+  preparePage: (page) => pressButton(page, 'Decline'),
 });
 
 captureScreen('past-visits', { actor: 'vet', url: '/past-visits' });
@@ -36,18 +36,18 @@ captureState('hours-empty', { actor: 'pendingVet', url: '/hours' });
 captureState('hours-conflicts', {
   actor: 'vet',
   url: '/hours',
-  prepare: (page) => page.getByRole('switch', { name: 'Open on Thursday' }).click(),
+  preparePage: (page) => page.getByRole('switch', { name: 'Open on Thursday' }).click(),
 });
 captureScreen('hours-day', {
   actor: 'vet',
   url: '/hours',
   states: ['content', 'small'],
-  prepare: (page) => pressButton(page, /^Monday/),
+  preparePage: (page) => pressButton(page, /^Monday/),
 });
 captureState('hours-day-validation', {
   actor: 'vet',
   url: '/hours',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await pressButton(page, /^Monday/);
     await pickTime(page.getByRole('button', { name: 'Start time, 13:30' }), '12:00');
     await pressButton(page, 'Copy to other days');
@@ -62,12 +62,12 @@ captureScreen('add-time-off', {
   url: '/time-off/new',
   states: ['content', 'small'],
   isScrollable: true,
-  prepare: pickToday,
+  preparePage: pickToday,
 });
 captureState('add-time-off-message', {
   actor: 'vet',
   url: '/time-off/new',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await pickToday(page);
     await pressButton(page, 'Continue');
   },
@@ -75,7 +75,7 @@ captureState('add-time-off-message', {
 captureState('add-time-off-validation', {
   actor: 'vet',
   url: '/time-off/new',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('radio', { name: 'Part of a day' }).click();
     await pressButton(page, 'Save');
   },

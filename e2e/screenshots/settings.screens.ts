@@ -23,7 +23,7 @@ captureScreen('delete-vet', { actor: 'vet', url: '/settings/delete-account', sta
 captureState('delete-confirmation', {
   actor: 'pendingVet',
   url: '/settings/delete-account',
-  prepare: (page) => page.getByRole('button', { name: 'Delete my account' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Delete my account' }).click(),
 });
 
 captureState('privacy-notice', { actor: null, url: '/privacy' });

@@ -16,19 +16,19 @@ function signInAsRejectedVet({ actors }: { actors: Actors }) {
 captureScreen('setup-personal', { ...SETUP, states: ['content', 'small'] });
 captureState('setup-validation', {
   ...SETUP,
-  prepare: (page) => page.getByRole('button', { name: 'Continue' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Continue' }).click(),
 });
-captureState('setup-licence', { ...SETUP, prepare: completePersonalStep });
+captureState('setup-licence', { ...SETUP, preparePage: completePersonalStep });
 captureState('setup-clinic', {
   ...SETUP,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await completePersonalStep(page);
     await completeLicenceStep(page);
   },
 });
 captureState('setup-unmatched-address', {
   ...SETUP,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await completePersonalStep(page);
     await completeLicenceStep(page);
     await completeClinicStep(page);
@@ -39,7 +39,7 @@ captureState('setup-unmatched-address', {
 captureScreen('setup-location', {
   ...SETUP,
   states: ['content', 'small'],
-  prepare: (page) => fillVetSetup(page),
+  preparePage: (page) => fillVetSetup(page),
 });
 
 captureScreen('edit-profile', {
@@ -51,7 +51,7 @@ captureScreen('edit-profile', {
 captureState('edit-profile-warning', {
   actor: 'vet',
   url: '/vet-profile/edit',
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Dr Amara Lind');
     await page.getByRole('button', { name: 'Save' }).click();
   },

@@ -15,30 +15,30 @@ function showMap(page: Page) {
 }
 
 captureScreen('search', SEARCH);
-captureScreen('map', { ...SEARCH, states: ['content', 'small'], prepare: showMap });
-captureState('search-empty', { ...SEARCH, prepare: chooseWells });
+captureScreen('map', { ...SEARCH, states: ['content', 'small'], preparePage: showMap });
+captureState('search-empty', { ...SEARCH, preparePage: chooseWells });
 captureState('map-empty', {
   ...SEARCH,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await chooseWells(page);
     await showMap(page);
   },
 });
 captureState('search-sort', {
   ...SEARCH,
-  prepare: (page) => page.getByRole('button', { name: 'Nearest first' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Nearest first' }).click(),
 });
 captureState('search-specialty', {
   ...SEARCH,
-  prepare: (page) => page.getByRole('button', { name: 'Specialty' }).click(),
+  preparePage: (page) => page.getByRole('button', { name: 'Specialty' }).click(),
 });
 captureState('search-area', {
   ...SEARCH,
-  prepare: (page) => page.getByRole('button', { name: /^Search area/ }).click(),
+  preparePage: (page) => page.getByRole('button', { name: /^Search area/ }).click(),
 });
 captureState('search-end-of-day', {
   ...SEARCH,
-  prepare: async (page, { server }) => {
+  preparePage: async (page, { server }) => {
     await server.setTime('2027-04-05T14:20:00Z');
     await page.reload();
   },

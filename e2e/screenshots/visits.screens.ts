@@ -22,12 +22,12 @@ captureScreen('visit-to-close', { actor: 'vet', url: UNCLOSED_URL, states: ['con
 captureState('visit-no-show', {
   actor: 'vet',
   url: UNCLOSED_URL,
-  prepare: (page) => pressButton(page, 'No-show'),
+  preparePage: (page) => pressButton(page, 'No-show'),
 });
 captureState('visit-starting-soon', {
   actor: 'vet',
   url: CONFIRMED_URL,
-  prepare: async (page, { server }) => {
+  preparePage: async (page, { server }) => {
     await server.advanceClock({ days: 1, hours: 1 });
     await page.reload();
     await page.getByText('Starts within 2 hours.').waitFor();
@@ -37,17 +37,17 @@ captureState('visit-completed', { actor: 'vet', url: `/visits/${COMPLETED_BOOKIN
 captureState('visit-without-summary', {
   actor: 'vet',
   url: '/past-visits',
-  prepare: (page) => page.getByRole('button', { name: /^Pepper/ }).click(),
+  preparePage: (page) => page.getByRole('button', { name: /^Pepper/ }).click(),
 });
 captureState('visit-missed', {
   actor: 'vet',
   url: '/past-visits',
-  prepare: (page) => page.getByRole('button', { name: /No-show/ }).click(),
+  preparePage: (page) => page.getByRole('button', { name: /No-show/ }).click(),
 });
 captureState('visit-record-closed', {
   actor: 'vet',
   url: UNCLOSED_URL,
-  prepare: async (page, { server }) => {
+  preparePage: async (page, { server }) => {
     await server.advanceClock({ days: 8 });
     await page.reload();
     await page.getByText('The health record is closed').waitFor();
@@ -58,7 +58,7 @@ captureScreen('completion', {
   actor: 'vet',
   url: `${UNCLOSED_URL}/complete`,
   states: ['content', 'small'],
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await fillVaccination(page);
     await pressButton(page, 'Add to summary');
   },
@@ -66,12 +66,12 @@ captureScreen('completion', {
 captureState('completion-vaccination', {
   actor: 'vet',
   url: `${UNCLOSED_URL}/complete`,
-  prepare: fillVaccination,
+  preparePage: fillVaccination,
 });
 captureState('completion-prescription', {
   actor: 'vet',
   url: `${CONFIRMED_URL}/complete`,
-  prepare: (page) => pressButton(page, 'Add a prescription'),
+  preparePage: (page) => pressButton(page, 'Add a prescription'),
 });
 
 captureScreen('owner-summary', {
@@ -82,7 +82,7 @@ captureScreen('owner-summary', {
 captureState('owner-summary-applied', {
   actor: 'owner',
   url: `/bookings/${COMPLETED_BOOKING_ID}`,
-  prepare: async (page) => {
+  preparePage: async (page) => {
     await pressButton(page, 'Add to health record');
     await page.getByText('In the record').waitFor();
   },
@@ -90,5 +90,5 @@ captureState('owner-summary-applied', {
 captureState('record-readers', {
   actor: 'owner',
   url: `/pets/${getDemoId('biscuit')}`,
-  prepare: (page) => page.getByRole('button', { name: /Last opened/ }).scrollIntoViewIfNeeded(),
+  preparePage: (page) => page.getByRole('button', { name: /Last opened/ }).scrollIntoViewIfNeeded(),
 });

@@ -35,7 +35,7 @@ interface Scenario extends DeviceOptions {
   actor: keyof typeof DEMO_EMAILS | ((fixtures: Fixtures) => Promise<Session>) | null;
   url: string;
   /** Runs after the screen has opened, for example to open a sheet or to submit an invalid form. */
-  prepare?: (page: Page, fixtures: Fixtures) => Promise<unknown>;
+  preparePage?: (page: Page, fixtures: Fixtures) => Promise<unknown>;
 }
 
 type StateOpener = (scenario: Scenario, fixtures: Fixtures) => Promise<Page>;
@@ -110,7 +110,7 @@ function declareScreenshot(name: string, scenario: Scenario, openState: StateOpe
 }
 
 async function openScreen(
-  { actor, url, prepare, ...deviceOptions }: Scenario,
+  { actor, url, preparePage, ...deviceOptions }: Scenario,
   fixtures: Fixtures,
   beforeLoad?: OpenAppOptions['beforeLoad'],
 ): Promise<Page> {
@@ -118,7 +118,7 @@ async function openScreen(
     ...deviceOptions,
     beforeLoad,
   });
-  await prepare?.(page, fixtures);
+  await preparePage?.(page, fixtures);
   return page;
 }
 
