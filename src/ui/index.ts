@@ -58,6 +58,7 @@ export { ActionSheet, type SheetAction } from './sheets/action-sheet';
 export { ConfirmSheet } from './sheets/confirm-sheet';
 export { OptionSheet } from './sheets/option-sheet';
 export { Sheet, type SheetStateProps } from './sheets/sheet';
+export { closeAllSheets } from './sheets/sheet-stack';
 export { useSheetState } from './sheets/use-sheet-state';
 
 export { EmptyState } from './states/empty-state';

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildNotification } from '@dev/in-memory-api/routes/notifications';
 import { buildOwnerAccount, buildVetAccount, createFakeDevice, flushRequests, renderApp } from '@dev/testing';
@@ -33,4 +33,17 @@ it.each([
   const { getPathname } = await renderApp({ account: ACCOUNT_BUILDERS[role](), device });
 
   expect(getPathname()).toBe(expectedPathname);
+});
+
+it('closes a sheet that would cover the subject', async () => {
+  const { device, user } = await renderApp({ url: '/profile', account: buildOwnerAccount() });
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  const sheetTitle = screen.getByText('Sign out?');
+
+  act(() =>
+    device.notifications.tapNotification(buildNotification({ kind: 'booking_cancelled', subjectId: '42' })),
+  );
+  await flushRequests();
+
+  expect(sheetTitle).not.toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '@/core/device/adapters';
 import { useMarkNotificationsRead } from '@/core/queries/notifications';
 import { useAccount } from '@/core/session';
+import { closeAllSheets } from '@/ui';
 
 import { openSubject } from './open-subject';
 import { notificationDataSchema } from './push-message';
@@ -19,6 +20,7 @@ export function useNotificationTaps(): void {
         const { data: notification } = notificationDataSchema.safeParse(payload);
         if (!notification) return;
         markRead({ subjectId: notification.subjectId });
+        closeAllSheets();
         openSubject(notification, role);
       }),
     [markRead, notifications, role],

@@ -32,7 +32,7 @@ function PresentedSheet({
   isContentDraggable = true,
   ...contentProps
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
-  const sheetId = useSheetStackEntry();
+  const sheetId = useSheetStackEntry(contentProps.onClose);
   const modalRef = useSheetPresentation(contentProps.onClose);
   const insets = useScreenInsets();
 

@@ -51,7 +51,7 @@ it('keeps a toast with an action beyond 4 seconds', () => {
 });
 
 it('shows the toast at the top while a sheet is open', () => {
-  renderHook(useSheetStackEntry);
+  renderHook(() => useSheetStackEntry(jest.fn()));
 
   showToast({ message: 'Pet saved' });
 
