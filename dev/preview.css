@@ -14,6 +14,17 @@ textarea {
   outline: none;
 }
 
+/* A double tap on a phone selects no text. */
+body {
+  user-select: none;
+}
+
+/* A covered screen keeps its layout on a phone. With `display: none`, FlashList measures its rows as 0 px and drops them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A browser scrolls an `overflow: hidden` container when a field gets the focus while its sheet slides in. */
 div[style*='overflow']:has([role='dialog']) {
   overflow: clip !important;
