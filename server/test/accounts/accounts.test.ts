@@ -17,6 +17,14 @@ describe('POST /me', () => {
     });
   });
 
+  it('collapses whitespace inside the name', async () => {
+    const client = await signInAs(server);
+
+    const response = await client.post('/me', { ...OWNER_FIELDS, name: 'Maya \t Rossi' });
+
+    expect(response).toMatchObject({ status: 201, body: { name: 'Maya Rossi' } });
+  });
+
   it('returns the stored account when the request is repeated', async () => {
     const owner = await createTestOwner(server);
 

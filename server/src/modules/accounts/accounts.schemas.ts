@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../../platform/validation/number.schemas.js';
 import {
+  createNameSchema,
   createOptionalTextSchema,
-  createRequiredTextSchema,
   optionalPhoneSchema,
 } from '../../platform/validation/text.schemas.js';
 import { instantOutputSchema, timeZoneSchema } from '../../platform/validation/time.schemas.js';
 
 const roleSchema = z.enum(['owner', 'vet']).meta({ id: 'Role' });
 export const vetStatusSchema = z.enum(['pending', 'verified', 'rejected']).meta({ id: 'VetStatus' });
-export const accountNameSchema = createRequiredTextSchema(80);
+export const accountNameSchema = createNameSchema(80);
 
 const cityLocationSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 

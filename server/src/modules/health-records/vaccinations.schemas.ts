@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
+  createNameSchema,
   createOptionalTextSchema,
-  createRequiredTextSchema,
   idSchema,
 } from '../../platform/validation/text.schemas.js';
 import { calendarDateSchema } from '../../platform/validation/time.schemas.js';
@@ -28,7 +28,7 @@ export type Vaccination = z.input<typeof vaccinationSchema>;
 
 export const updateVaccinationSchema = z
   .object({
-    name: createRequiredTextSchema(80),
+    name: createNameSchema(80),
     givenOn: calendarDateSchema,
     nextDueOn: calendarDateSchema.nullish(),
     batchNo: createOptionalTextSchema(40),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../platform/paging.js';
 import {
+  createNameSchema,
   createOptionalTextSchema,
-  createRequiredTextSchema,
   idSchema,
 } from '../../platform/validation/text.schemas.js';
 import { calendarDateSchema, instantOutputSchema } from '../../platform/validation/time.schemas.js';
@@ -42,7 +42,7 @@ export type Pet = z.input<typeof petSchema>;
 export const petPageSchema = createPageSchema(petSchema).meta({ id: 'PetPage' });
 
 const petDetailsSchema = z.object({
-  name: createRequiredTextSchema(60),
+  name: createNameSchema(60),
   species: speciesSchema,
   breed: createOptionalTextSchema(60),
   sex: sexSchema.optional(),

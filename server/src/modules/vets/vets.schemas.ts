@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../../platform/validation/number.schemas.js';
 import {
+  createNameSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
   optionalPhoneSchema,
@@ -57,7 +58,7 @@ export const saveVetProfileSchema = z
     specialty: specialtySchema,
     licenceNo: createRequiredTextSchema(40),
     licencePhotoPath: imagePathSchema,
-    clinicName: createRequiredTextSchema(100),
+    clinicName: createNameSchema(100),
     clinicPhone: optionalPhoneSchema,
     address: createRequiredTextSchema(300),
     lat: latitudeSchema,

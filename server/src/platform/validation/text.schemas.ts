@@ -22,6 +22,11 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTrimmedTextSchema(maxLength).min(1, 'must not be empty');
 }
 
+/** Required text in which each run of whitespace becomes one space. */
+export function createNameSchema(maxLength: number): z.ZodString {
+  return createRequiredTextSchema(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
 /** Blank text becomes null. An absent field stays undefined, so a PATCH leaves it unchanged. */
 export function createOptionalTextSchema(
   maxLength: number,
