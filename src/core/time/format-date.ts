@@ -14,8 +14,6 @@ const DATE_STYLES = {
   weekdayLong: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Wed 13 Jan */
   weekdayMedium: { weekday: 'short', day: 'numeric', month: 'short' },
-  /** Wed 13 */
-  weekdayDay: { weekday: 'short', day: 'numeric' },
   /** Wednesday */
   weekday: { weekday: 'long' },
   /** Wed */
@@ -30,13 +28,15 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES | 'weekdayDay';
 
 const DAY_NAMES_BY_OFFSET: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const REFERENCE_MONDAY = '2024-01-01';
 
 /** For an instant, pass `getCalendarDate(instant, timeZone)`. */
 export function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
+  // "Wed 13". Intl's own pattern for these two fields gives "13 Wed" in en-US.
+  if (style === 'weekdayDay') return `${formatDate(date, 'weekdayShort')} ${formatDate(date, 'day')}`;
   // A date-only string parses as midnight UTC, so any other zone could shift the day.
   return formatInstant(date, deviceLocale, { ...DATE_STYLES[style], timeZone: 'UTC' });
 }

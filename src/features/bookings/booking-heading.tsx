@@ -22,17 +22,20 @@ export function BookingHeading({
 }: BookingHeadingProps): ReactElement {
   const timeZoneLabel = formatTimeZoneLabel(booking.startsAt, booking.timeZone);
   return (
-    <Column>
+    <Column gap="xxs">
       <Row gap="xs" justify="space-between" isWrapping>
         <AppText variant="titleSmall" color="onPrimary">
           {title}
         </AppText>
-        {badge}
+        {!timeZoneLabel && badge}
       </Row>
       {timeZoneLabel && (
-        <AppText variant="captionBold" color="onPrimary">
-          {timeZoneLabel}
-        </AppText>
+        <Row gap="xs" justify="space-between" isWrapping>
+          <AppText variant="captionBold" color="onPrimary">
+            {timeZoneLabel}
+          </AppText>
+          {badge}
+        </Row>
       )}
       <AppText color="onPrimaryMuted" numberOfLines={reasonLineCount}>
         {formatPetAndReason(booking)}

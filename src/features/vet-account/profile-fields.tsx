@@ -104,7 +104,7 @@ export function ClinicFields({ form }: { form: VetProfileForm }): ReactElement {
         control={form.control}
         name="feeNote"
         label="Visit fee note (optional)"
-        placeholder="For example, visit from £42"
+        placeholder="For example, the price of a check-up"
         hint="Booking is free. Owners pay you at the clinic."
         characterLimit={PROFILE_LIMITS.feeNote}
         returnKeyType="done"

@@ -29,7 +29,9 @@ function listStatusSteps(booking: Booking, now: Date): TimelineStep[] {
   const closingTime = booking.closedAt ? formatRelativeDateTime(booking.closedAt, now) : '';
   switch (booking.status) {
     case 'requested': {
-      const deadline = formatRelativeDateTime(booking.expiresAt, now).toLowerCase();
+      const deadline = formatRelativeDateTime(booking.expiresAt, now).replace(/Today|Tomorrow/, (dayName) =>
+        dayName.toLowerCase(),
+      );
       return [{ state: 'pending', label: 'Vet confirms', detail: `by ${deadline}` }, visit];
     }
     case 'accepted':

@@ -15,17 +15,14 @@ import { openRebookingForm } from '../open-rebooking-form';
 
 export function BookingCard({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   const { id, startsAt, timeZone, vet, reviewStars } = booking;
+  const timeZoneLabel = formatTimeZoneLabel(startsAt, timeZone);
   return (
     <Card>
       <PressableScale label={null} onPress={() => router.navigate(`/bookings/${id}`)} style={styles.link}>
         <BookingPetAvatar booking={booking} size="lg" />
         <Column flex={1} gap="xxs">
-          <AppText variant="subheading">
-            {joinDetails(
-              formatRelativeDateTime(startsAt, now, timeZone),
-              formatTimeZoneLabel(startsAt, timeZone),
-            )}
-          </AppText>
+          <AppText variant="subheading">{formatRelativeDateTime(startsAt, now, timeZone)}</AppText>
+          {timeZoneLabel && <AppText variant="captionBold">{timeZoneLabel}</AppText>}
           <AppText variant="bodySmall" numberOfLines={2}>
             {formatPetAndReason(booking)}
           </AppText>
