@@ -1,36 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { useErrorToast } from '@/core/components';
-import { type Booking, useTransitionBooking } from '@/core/queries/bookings';
-import { Button, useToast } from '@/ui';
+import type { Booking } from '@/core/queries/bookings';
+import { Button } from '@/ui';
 
-import { getPetName } from './booking-text';
+import type { RequestAcceptance } from './use-request-acceptance';
 
-export function AcceptButton({
-  booking,
-  size,
-}: {
+interface AcceptButtonProps {
   booking: Booking;
+  acceptance: RequestAcceptance;
   size?: 'regular' | 'small';
-}): ReactElement {
-  const { showToast } = useToast();
-  const showErrorToast = useErrorToast();
-  const transition = useTransitionBooking();
+}
 
-  function acceptRequest(): void {
-    // The booking:updated event can unmount the button first, which would drop the callbacks of `mutate`.
-    transition
-      .mutateAsync({ id: booking.id, status: 'accepted' })
-      .then(() => showToast({ message: `${getPetName(booking)}'s visit is confirmed` }), showErrorToast);
-  }
-
+export function AcceptButton({ booking, acceptance, size }: AcceptButtonProps): ReactElement {
   return (
     <Button
       label="Accept"
       size={size}
-      isLoading={transition.isPending && transition.variables.id === booking.id}
+      isLoading={acceptance.pendingId === booking.id}
       disabledReason={booking.permissions.canAccept ? null : 'Once you are verified'}
-      onPress={acceptRequest}
+      onPress={() => acceptance.acceptRequest(booking)}
     />
   );
 }

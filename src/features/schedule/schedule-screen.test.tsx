@@ -51,6 +51,18 @@ describe('requests', () => {
     expect(request.status).toBe('accepted');
   });
 
+  it('ignores the second tap of a double tap on Accept', async () => {
+    const requests = [buildRequest(), buildRequest()];
+    const { user } = await renderSchedule({ bookings: requests });
+
+    await user.press(screen.getByRole('button', { name: 'Accept' }));
+    await flushRequests();
+    await user.press(screen.getByRole('button', { name: 'Accept', disabled: false }));
+    await flushRequests();
+
+    expect(requests.map(({ status }) => status).sort()).toEqual(['accepted', 'requested']);
+  });
+
   it('declines a request with a reason', async () => {
     const request = buildRequest();
     const { user } = await renderSchedule({ bookings: [request] });

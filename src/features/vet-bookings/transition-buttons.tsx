@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { AcceptButton } from '@/features/bookings/accept-button';
+import { useRequestAcceptance } from '@/features/bookings/use-request-acceptance';
 import { Button, ButtonRow } from '@/ui';
 
 import type { FinalStatus } from './final-status-sheet';
@@ -14,6 +15,8 @@ interface TransitionButtonsProps {
 }
 
 export function TransitionButtons({ booking, onSelect }: TransitionButtonsProps): ReactElement {
+  const acceptance = useRequestAcceptance();
+
   function startCompletion(): void {
     if (booking.recordAccessEndsAt === null) {
       onSelect('completed');
@@ -26,7 +29,7 @@ export function TransitionButtons({ booking, onSelect }: TransitionButtonsProps)
     return (
       <ButtonRow>
         <Button label="Decline" variant="outline" onPress={() => onSelect('declined')} />
-        <AcceptButton booking={booking} />
+        <AcceptButton booking={booking} acceptance={acceptance} />
       </ButtonRow>
     );
   }

@@ -7,6 +7,7 @@ import { formatRelativeDate, formatTime, getCalendarDate } from '@/core/time';
 import { AcceptButton } from '@/features/bookings/accept-button';
 import { BookingPetAvatar } from '@/features/bookings/booking-pet-avatar';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
+import type { RequestAcceptance } from '@/features/bookings/use-request-acceptance';
 import { AppText, Badge, Button, ButtonRow, Card, Column, PressableScale, Row } from '@/ui';
 
 import { openBooking } from '../open-booking';
@@ -15,10 +16,11 @@ import { formatExpiry } from './expiry';
 interface RequestCardProps {
   booking: Booking;
   now: Date;
+  acceptance: RequestAcceptance;
   onDecline: (booking: Booking) => void;
 }
 
-export function RequestCard({ booking, now, onDecline }: RequestCardProps): ReactElement {
+export function RequestCard({ booking, now, acceptance, onDecline }: RequestCardProps): ReactElement {
   return (
     <Card>
       <RequestSummary booking={booking} now={now} />
@@ -29,13 +31,13 @@ export function RequestCard({ booking, now, onDecline }: RequestCardProps): Reac
       </Row>
       <ButtonRow>
         <Button label="Decline" variant="outline" size="small" onPress={() => onDecline(booking)} />
-        <AcceptButton booking={booking} size="small" />
+        <AcceptButton booking={booking} acceptance={acceptance} size="small" />
       </ButtonRow>
     </Card>
   );
 }
 
-function RequestSummary({ booking, now }: Omit<RequestCardProps, 'onDecline'>): ReactElement {
+function RequestSummary({ booking, now }: Pick<RequestCardProps, 'booking' | 'now'>): ReactElement {
   const { startsAt, timeZone } = booking;
   const dateText = formatRelativeDate(
     getCalendarDate(startsAt, timeZone),

@@ -4,12 +4,14 @@ import { PagedListScreen } from '@/core/components';
 import { type Booking, useBookingRequests } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
 import { DeclineSheet } from '@/features/bookings/decline-sheet';
+import { useRequestAcceptance } from '@/features/bookings/use-request-acceptance';
 import { EmptyState, goBack, StackHeader } from '@/ui';
 
 import { RequestCard } from './request-card';
 
 export function RequestsScreen(): ReactElement {
   const requestsQuery = useBookingRequests();
+  const acceptance = useRequestAcceptance();
   const now = useNow();
   const [bookingToDecline, setBookingToDecline] = useState<Booking | null>(null);
 
@@ -18,7 +20,9 @@ export function RequestsScreen(): ReactElement {
       <PagedListScreen
         query={requestsQuery}
         header={<StackHeader title="Requests" fallbackHref="/schedule" />}
-        renderItem={(booking) => <RequestCard booking={booking} now={now} onDecline={setBookingToDecline} />}
+        renderItem={(booking) => (
+          <RequestCard booking={booking} now={now} acceptance={acceptance} onDecline={setBookingToDecline} />
+        )}
         getItemKey={(booking) => booking.id}
         empty={
           <EmptyState

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { QueryView } from '@/core/components';
 import { type Booking, useBookingRequests } from '@/core/queries/bookings';
 import { DeclineSheet } from '@/features/bookings/decline-sheet';
+import { useRequestAcceptance } from '@/features/bookings/use-request-acceptance';
 import { CardSkeleton, Section } from '@/ui';
 
 import { RequestCard } from './request-card';
@@ -11,6 +12,7 @@ import { RequestCard } from './request-card';
 /** Shows the request that expires first. */
 export function RequestsSection({ requestCount, now }: { requestCount: number; now: Date }): ReactElement {
   const requestsQuery = useBookingRequests();
+  const acceptance = useRequestAcceptance();
   const [bookingToDecline, setBookingToDecline] = useState<Booking | null>(null);
   const seeAllAction = { label: `See all ${requestCount}`, onPress: () => router.navigate('/requests') };
 
@@ -18,7 +20,14 @@ export function RequestsSection({ requestCount, now }: { requestCount: number; n
     <Section title="Requests" action={requestCount > 1 ? seeAllAction : undefined}>
       <QueryView query={requestsQuery} variant="compact" skeleton={<CardSkeleton count={1} />}>
         {([booking]) =>
-          booking && <RequestCard booking={booking} now={now} onDecline={setBookingToDecline} />
+          booking && (
+            <RequestCard
+              booking={booking}
+              now={now}
+              acceptance={acceptance}
+              onDecline={setBookingToDecline}
+            />
+          )
         }
       </QueryView>
       {bookingToDecline && (
