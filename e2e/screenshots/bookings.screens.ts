@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import type { Actors } from '../support';
-import { captureScreen, captureState, getDemoId } from './support';
+import { captureScreen, captureState, getDemoId, pressButton } from './support';
 
 const FREE_SLOT = '2027-04-10T10:00:00.000Z';
 const BOOK_URL = `/book/${getDemoId('amara')}`;
@@ -9,10 +7,6 @@ const PREFILLED_BOOK_URL = `${BOOK_URL}?petId=${getDemoId('biscuit')}&startsAt=$
 
 function getBookingUrl(key: string) {
   return `/bookings/${getDemoId(key)}`;
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
 }
 
 async function bookAmara(actors: Actors, email: string, petKey: string) {

@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { goOffline, pickDate, pickPhotos } from '../support';
-import { captureScreen, captureState, getDemoId } from './support';
+import { captureScreen, captureState, getDemoId, pressButton } from './support';
 
 const BISCUIT_URL = `/pets/${getDemoId('biscuit')}`;
 const MISO_URL = `/pets/${getDemoId('miso')}`;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openDeleteSheet(page: Page) {
   await pressButton(page, 'More options');

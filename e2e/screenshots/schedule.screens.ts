@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { pickDate, pickTime } from '../support';
-import { captureScreen, captureState } from './support';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
+import { captureScreen, captureState, pressButton } from './support';
 
 function pickToday(page: Page) {
   return pickDate(page.getByRole('button', { name: /^First day/ }), '2027-04-05');

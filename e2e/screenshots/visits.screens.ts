@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, captureState, getDemoId } from './support';
+import { captureScreen, captureState, getDemoId, pressButton } from './support';
 
 const CONFIRMED_URL = `/visits/${getDemoId('biscuit-confirmed')}`;
 const UNCLOSED_URL = `/visits/${getDemoId('rufus-unclosed')}`;
 const COMPLETED_BOOKING_ID = getDemoId('biscuit-completed');
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function fillVaccination(page: Page) {
   await pressButton(page, 'Add a vaccination');

@@ -1,2 +1,3 @@
 export { getDemoId } from '../../../server/dev/demo-data/demo-id';
+export { pressButton } from './press-button';
 export { captureScreen, captureState } from './scenarios';

@@ -6,11 +6,11 @@ import {
   createRequestedBooking,
   getBooking,
   requestBooking,
+  setUpParties,
   TUESDAY_10_AM,
   TUESDAY_2_PM,
 } from '../support/bookings.js';
 import { listNotifications } from '../support/notifications.js';
-import { createOwnerWithPet } from '../support/pets.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
@@ -19,16 +19,12 @@ const PERIOD = { startDate: TUESDAY, start: '00:00', endDate: TUESDAY, end: '24:
 const REASON = 'I am unwell';
 const AFTER_CANCELLATION_CUTOFF = '2027-04-06T08:30+02:00';
 
-async function createParties() {
-  return { vet: await createBookableVet(server), owner: await createOwnerWithPet(server) };
-}
-
 describe('GET /me/schedule/affected-bookings', () => {
   const getPath = (period: Record<string, string>) =>
     `/me/schedule/affected-bookings?${new URLSearchParams(period).toString()}`;
 
   it('lists only the bookings that overlap the period', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
     const afternoonBooking = await createAcceptedBooking(owner, vet, TUESDAY_2_PM);
 
@@ -38,7 +34,7 @@ describe('GET /me/schedule/affected-bookings', () => {
   });
 
   it("lists an accepted booking within 2 hours separately, with the owner's phone", async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     await owner.patch('/me', { phone: '07700 900123' });
     await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
     server.clock.setTime(AFTER_CANCELLATION_CUTOFF);
@@ -49,7 +45,7 @@ describe('GET /me/schedule/affected-bookings', () => {
   });
 
   it('omits a booking that has ended', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
 
     server.clock.setTime(booking.endsAt);
@@ -79,7 +75,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('cancels an accepted booking with the reason', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
 
     await vet.post('/me/blocked-periods', { ...PERIOD, bookingIds: [booking.id], reason: REASON });
@@ -92,7 +88,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('declines a request with the reason', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createRequestedBooking(owner, vet, TUESDAY_10_AM);
 
     await vet.post('/me/blocked-periods', { ...PERIOD, bookingIds: [booking.id], reason: REASON });
@@ -101,7 +97,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('sends the reason to the owner', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
 
     await vet.post('/me/blocked-periods', { ...PERIOD, bookingIds: [booking.id], reason: REASON });
@@ -112,7 +108,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('keeps an accepted booking within 2 hours', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
     server.clock.setTime(AFTER_CANCELLATION_CUTOFF);
 
@@ -127,7 +123,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('returns 409 and stores nothing when bookingIds lacks an affected booking', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     await createRequestedBooking(owner, vet, TUESDAY_10_AM);
 
     const response = await vet.post('/me/blocked-periods', { ...PERIOD, reason: REASON });
@@ -137,7 +133,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('returns 400 when it would end a booking without a reason', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createRequestedBooking(owner, vet, TUESDAY_10_AM);
 
     const response = await vet.post('/me/blocked-periods', { ...PERIOD, bookingIds: [booking.id] });
@@ -146,7 +142,7 @@ describe('POST /me/blocked-periods', () => {
   });
 
   it('admits either the period or a concurrent booking in it', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
 
     const responses = await Promise.all([
       vet.post('/me/blocked-periods', PERIOD),

@@ -4,6 +4,7 @@ import {
   createAcceptedBooking,
   createCompletedBooking,
   createRequestedBooking,
+  setUpParties,
   TUESDAY_10_AM,
   TUESDAY_2_PM,
 } from '../support/bookings.js';
@@ -12,10 +13,6 @@ import { useTestServer } from '../support/use-test-server.js';
 import { createPendingVet } from '../support/vets.js';
 
 const server = await useTestServer();
-
-async function createParties() {
-  return { vet: await createBookableVet(server), owner: await createOwnerWithPet(server) };
-}
 
 describe('GET /me/schedule', () => {
   it('reports that a new vet has no rules', async () => {
@@ -37,7 +34,7 @@ describe('GET /me/schedule', () => {
   });
 
   it('counts a booking that was completed today', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
 
     await createCompletedBooking(server, owner, vet);
 
@@ -45,7 +42,7 @@ describe('GET /me/schedule', () => {
   });
 
   it('counts only unanswered bookings as requests', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     await createRequestedBooking(owner, vet, TUESDAY_10_AM);
     await createAcceptedBooking(owner, vet, TUESDAY_2_PM);
 
@@ -53,7 +50,7 @@ describe('GET /me/schedule', () => {
   });
 
   it('does not count an expired request', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createRequestedBooking(owner, vet);
 
     server.clock.setTime(booking.expiresAt);
@@ -62,7 +59,7 @@ describe('GET /me/schedule', () => {
   });
 
   it('counts an accepted booking as unclosed once it has ended', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
     await createAcceptedBooking(owner, vet, TUESDAY_2_PM);
 
@@ -90,7 +87,7 @@ describe('GET /me/schedule', () => {
 
 describe('GET /me/schedule/conflicts', () => {
   it('lists a booking outside the new hours, which stays accepted', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
     const afternoonBooking = await createAcceptedBooking(owner, vet, TUESDAY_2_PM);
 
@@ -102,7 +99,7 @@ describe('GET /me/schedule/conflicts', () => {
   });
 
   it('lists a request on a blocked date, which stays requested', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     const booking = await createRequestedBooking(owner, vet, TUESDAY_10_AM);
 
     await vet.put('/me/blocked-dates/2027-04-06');
@@ -113,7 +110,7 @@ describe('GET /me/schedule/conflicts', () => {
   });
 
   it('lists nothing when only the slot length changes', async () => {
-    const { vet, owner } = await createParties();
+    const { vet, owner } = await setUpParties(server);
     await createAcceptedBooking(owner, vet);
 
     await setAvailability(vet, createDailyRules({ slotMinutes: 20 }));

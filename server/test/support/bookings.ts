@@ -54,17 +54,19 @@ export async function createCompletedBooking(server: TestServer, owner: OwnerWit
   return getSuccessBody(transitionBooking(vet, booking.id, 'completed'));
 }
 
+export async function setUpParties(server: TestServer, petFields: object = {}) {
+  return { vet: await createBookableVet(server), owner: await createOwnerWithPet(server, petFields) };
+}
+
 /** Creates a vet, an owner with a pet, and their requested booking for TUESDAY_10_AM. */
 export async function setUpRequestedBooking(server: TestServer, petFields: object = {}) {
-  const vet = await createBookableVet(server);
-  const owner = await createOwnerWithPet(server, petFields);
+  const { vet, owner } = await setUpParties(server, petFields);
   return { vet, owner, booking: await createRequestedBooking(owner, vet) };
 }
 
 /** Creates a vet, an owner with a pet, and their accepted booking for TUESDAY_10_AM. */
 export async function setUpAcceptedBooking(server: TestServer) {
-  const vet = await createBookableVet(server);
-  const owner = await createOwnerWithPet(server);
+  const { vet, owner } = await setUpParties(server);
   return { vet, owner, booking: await createAcceptedBooking(owner, vet) };
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBooking } from '@dev/in-memory-api/routes/bookings';
-import { buildVetAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildVetAccount, createInMemoryApi, flushRequests, pressButton, renderApp } from '@dev/testing';
 
 const MONDAY_RULE = { weekday: 1, start: '09:00', end: '12:30', slotMinutes: 30 };
 
@@ -10,21 +10,16 @@ async function renderHours(rules = [MONDAY_RULE]) {
   api.availability.rules = rules;
   const app = await renderApp({ url: '/hours', api, account: buildVetAccount() });
 
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushRequests();
-  }
-
   async function pickTime(fieldName, time) {
     await pressButton(fieldName);
     await app.user.paste(screen.getByLabelText('Selected time'), time);
   }
 
-  return { ...app, pressButton, pickTime };
+  return { ...app, pickTime };
 }
 
 it('saves the standard week with one press', async () => {
-  const { api, pressButton } = await renderHours([]);
+  const { api } = await renderHours([]);
 
   await pressButton('Use standard hours');
 
@@ -32,7 +27,7 @@ it('saves the standard week with one press', async () => {
 });
 
 it('saves a second range for a day', async () => {
-  const { api, pressButton } = await renderHours();
+  const { api } = await renderHours();
   await pressButton(/^Monday/);
 
   await pressButton('Add hours');
@@ -42,7 +37,7 @@ it('saves a second range for a day', async () => {
 });
 
 it('saves an end of 00:00 as 24:00', async () => {
-  const { api, pressButton, pickTime } = await renderHours();
+  const { api, pickTime } = await renderHours();
   await pressButton(/^Monday/);
 
   await pickTime('End time, 12:30', '00:00');
@@ -52,7 +47,7 @@ it('saves an end of 00:00 as 24:00', async () => {
 });
 
 it('copies a day to the chosen weekdays', async () => {
-  const { api, user, pressButton } = await renderHours();
+  const { api, user } = await renderHours();
   await pressButton(/^Monday/);
 
   await pressButton('Copy to other days');
@@ -63,10 +58,7 @@ it('copies a day to the chosen weekdays', async () => {
 });
 
 it('disables Save while two ranges overlap', async () => {
-  const { pressButton, pickTime } = await renderHours([
-    MONDAY_RULE,
-    { ...MONDAY_RULE, start: '13:30', end: '17:00' },
-  ]);
+  const { pickTime } = await renderHours([MONDAY_RULE, { ...MONDAY_RULE, start: '13:30', end: '17:00' }]);
   await pressButton(/^Monday/);
 
   await pickTime('Start time, 13:30', '12:00');
@@ -76,7 +68,7 @@ it('disables Save while two ranges overlap', async () => {
 });
 
 it('keeps the edited day when saving fails offline', async () => {
-  const { api, user, pressButton } = await renderHours();
+  const { api, user } = await renderHours();
   await pressButton(/^Monday/);
   await user.press(screen.getByRole('radio', { name: '20 min' }));
   api.setCondition('offline');
@@ -88,7 +80,7 @@ it('keeps the edited day when saving fails offline', async () => {
 });
 
 it('restores the hours of a closed day on Undo', async () => {
-  const { api, user, pressButton } = await renderHours();
+  const { api, user } = await renderHours();
   await user.press(screen.getByRole('switch', { name: 'Open on Monday' }));
   await flushRequests();
 

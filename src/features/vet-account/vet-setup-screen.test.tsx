@@ -1,32 +1,34 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BRISTOL } from '@dev/in-memory-api/routes/cities';
-import { buildVetAccount, createFakeDevice, DEVICE_POSITION, flushRequests, renderApp } from '@dev/testing';
+import {
+  buildVetAccount,
+  createFakeDevice,
+  DEVICE_POSITION,
+  flushRequests,
+  pressButton,
+  renderApp,
+} from '@dev/testing';
 
 function openSetup(device = createFakeDevice()) {
   return renderApp({ url: '/setup/vet', email: 'priya@example.com', device });
-}
-
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await flushRequests();
 }
 
 async function openLocationStep(device) {
   const app = await openSetup(device);
   const { user } = app;
   await user.paste(screen.getByLabelText('Name'), 'Dr Priya Nair');
-  await pressButton(user, /^Specialty/);
+  await pressButton(/^Specialty/);
   await user.press(screen.getByRole('radio', { name: 'Exotics' }));
   await user.paste(screen.getByLabelText('Bio'), 'Tortoises and lizards.');
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
   await user.paste(screen.getByLabelText('Licence number'), 'VR 1');
-  await pressButton(user, 'Add licence photo');
+  await pressButton('Add licence photo');
   await user.press(screen.getByRole('menuitem', { name: 'Choose from library' }));
   await flushRequests();
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
   await user.paste(screen.getByLabelText('Clinic name'), 'Redland Animal Care');
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
   return app;
 }
 
@@ -39,7 +41,7 @@ it('submits the profile with the geocoded pin and its zone', async () => {
   const { api, user, getPathname } = await openLocationStep();
   await enterMatchingAddress(user);
 
-  await pressButton(user, 'Send for review');
+  await pressButton('Send for review');
 
   expect(api.vetProfiles).toMatchObject([
     {
@@ -57,7 +59,7 @@ it('submits the position of a moved pin', async () => {
   const { api, user } = await openLocationStep();
   fireEvent(await enterMatchingAddress(user), 'positionChange', { lat: 51.47, lng: -2.61 });
 
-  await pressButton(user, 'Send for review');
+  await pressButton('Send for review');
 
   expect(api.vetProfiles).toMatchObject([{ lat: 51.47, lng: -2.61 }]);
 });
@@ -74,17 +76,17 @@ it('removes the pin of an earlier match when the address no longer matches', asy
 it('uses the device position for an address without a match', async () => {
   const { api, user } = await openLocationStep();
   await user.paste(screen.getByLabelText('Clinic address'), 'The Old Barn');
-  await pressButton(user, 'Use my location');
+  await pressButton('Use my location');
 
-  await pressButton(user, 'Send for review');
+  await pressButton('Send for review');
 
   expect(api.vetProfiles).toMatchObject([DEVICE_POSITION]);
 });
 
 it('links to the system settings while the location permission is blocked', async () => {
-  const { user } = await openLocationStep(createFakeDevice({ location: 'blocked' }));
+  await openLocationStep(createFakeDevice({ location: 'blocked' }));
 
-  await pressButton(user, 'Use my location');
+  await pressButton('Use my location');
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
@@ -93,26 +95,26 @@ it('submits the kept input on a retry after an offline failure', async () => {
   const { api, user, setOnline } = await openLocationStep();
   await enterMatchingAddress(user);
   await setOnline(false);
-  await pressButton(user, 'Send for review');
+  await pressButton('Send for review');
   await setOnline(true);
 
-  await pressButton(user, 'Send for review');
+  await pressButton('Send for review');
 
   expect(api.vetProfiles).toMatchObject([{ clinicName: 'Redland Animal Care' }]);
 });
 
 it('returns to the previous step on Back', async () => {
-  const { user } = await openLocationStep();
+  await openLocationStep();
 
-  await pressButton(user, 'Back');
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Clinic name')).toHaveDisplayValue('Redland Animal Care');
 });
 
 it('names each missing field of the current step', async () => {
-  const { user } = await openSetup();
+  await openSetup();
 
-  await pressButton(user, 'Continue');
+  await pressButton('Continue');
 
   expect(screen.getByText('Enter your name.')).toBeOnTheScreen();
   expect(screen.getByText('Choose your specialty.')).toBeOnTheScreen();

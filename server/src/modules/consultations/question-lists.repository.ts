@@ -10,7 +10,7 @@ export type ListedQuestion = QuestionSummary & { sortTime: Date };
 const EXCERPT_LENGTH = 200;
 const RECENT_QUESTION_COUNT = 1500;
 
-// In every statement, $1 to $4 are the result of getListValues.
+// In every statement, $1 to $4 are the result of getPageValues.
 // Each (SELECT ...) hides a value from the planner, which therefore reuses its plan. Planning takes a millisecond.
 const CURSOR = "((SELECT coalesce($3, 'infinity'::timestamptz)), $4::uuid)";
 const IS_IN_CATEGORY = '((SELECT $2::text IS NULL) OR category = (SELECT $2))';
@@ -43,7 +43,7 @@ const CATEGORY_SEARCH_STATEMENTS = createSearchStatements(`${ANSWERED_QUESTIONS}
 @Injectable()
 export class QuestionListsRepository {
   listAnswered(database: Queryable, viewerId: string, query: QuestionSearchQuery): Promise<ListedQuestion[]> {
-    const values = getListValues(viewerId, query);
+    const values = getPageValues(viewerId, query);
     if (query.search) {
       const statements = query.category ? CATEGORY_SEARCH_STATEMENTS : SEARCH_STATEMENTS;
       return runTextSearch(database, statements, [...values, query.search]);
@@ -52,16 +52,16 @@ export class QuestionListsRepository {
   }
 
   listOpen(database: Queryable, vetId: string, query: QuestionQuery): Promise<ListedQuestion[]> {
-    return database.query(OPEN_PAGE, getListValues(vetId, query));
+    return database.query(OPEN_PAGE, getPageValues(vetId, query));
   }
 
   listAskedByOwner(database: Queryable, ownerId: string, query: QuestionQuery): Promise<ListedQuestion[]> {
-    return database.query(ASKED_BY_VIEWER_PAGE, getListValues(ownerId, query));
+    return database.query(ASKED_BY_VIEWER_PAGE, getPageValues(ownerId, query));
   }
 
   /** Sorted by the time of the vet's latest answer. */
   listAnsweredByVet(database: Queryable, vetId: string, query: QuestionQuery): Promise<ListedQuestion[]> {
-    return database.query(ANSWERED_BY_VIEWER_PAGE, getListValues(vetId, query));
+    return database.query(ANSWERED_BY_VIEWER_PAGE, getPageValues(vetId, query));
   }
 }
 
@@ -103,6 +103,6 @@ function selectPage(candidatesSql: string): string {
     ${NEWEST_FIRST}`;
 }
 
-function getListValues(viewerId: string, { category, cursor }: QuestionQuery): unknown[] {
+function getPageValues(viewerId: string, { category, cursor }: QuestionQuery): unknown[] {
   return [viewerId, category, cursor?.[0], cursor?.[1]];
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildArticle, buildVetSummary } from '@dev/in-memory-api/routes/articles';
-import { buildVetAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildVetAccount, createInMemoryApi, flushRequests, pressButton, renderApp } from '@dev/testing';
 
 async function renderFilledEditor({ body = 'Brush first\nThen rinse.', account = buildVetAccount() } = {}) {
   const api = createInMemoryApi();
@@ -9,16 +9,11 @@ async function renderFilledEditor({ body = 'Brush first\nThen rinse.', account =
   await app.user.paste(screen.getByLabelText('Title'), 'Bath time');
   await app.user.press(screen.getByRole('radio', { name: 'Grooming' }));
   await app.user.paste(screen.getByLabelText('Text'), body);
-
-  async function pressButton(name: string) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushRequests();
-  }
-  return { ...app, api, pressButton };
+  return app;
 }
 
 it('publishes an article with its cover', async () => {
-  const { api, user, pressButton } = await renderFilledEditor();
+  const { api, user } = await renderFilledEditor();
   await pressButton('Add cover');
   await user.press(screen.getByRole('menuitem', { name: 'Take a photo' }));
   await flushRequests();
@@ -31,7 +26,7 @@ it('publishes an article with its cover', async () => {
 });
 
 it('saves a draft without text', async () => {
-  const { api, pressButton } = await renderFilledEditor({ body: '' });
+  const { api } = await renderFilledEditor({ body: '' });
 
   await pressButton('Save draft');
 
@@ -39,7 +34,7 @@ it('saves a draft without text', async () => {
 });
 
 it('refuses to publish without text', async () => {
-  const { pressButton } = await renderFilledEditor({ body: ' ' });
+  await renderFilledEditor({ body: ' ' });
 
   await pressButton('Publish');
 
@@ -54,7 +49,7 @@ it('tells a pending vet why there is no Publish button', async () => {
 });
 
 it('turns the line at the cursor into a heading', async () => {
-  const { pressButton } = await renderFilledEditor();
+  await renderFilledEditor();
   fireEvent(screen.getByLabelText('Text'), 'selectionChange', {
     nativeEvent: { selection: { start: 3, end: 3 } },
   });
@@ -65,7 +60,7 @@ it('turns the line at the cursor into a heading', async () => {
 });
 
 it('previews headings without their markers', async () => {
-  const { pressButton } = await renderFilledEditor({ body: '# Brush first' });
+  await renderFilledEditor({ body: '# Brush first' });
 
   await pressButton('Preview');
 
@@ -84,7 +79,7 @@ describe('after a lost response and a restart', () => {
   async function restoreSubmittedDraft() {
     const app = await renderFilledEditor();
     app.api.setCondition('lostResponse');
-    await app.pressButton('Save draft');
+    await pressButton('Save draft');
     app.api.setCondition('online');
     await app.restartApp('/articles/new');
     return app;
@@ -97,7 +92,7 @@ describe('after a lost response and a restart', () => {
   });
 
   it('updates the saved article instead of creating another', async () => {
-    const { api, pressButton } = await restoreSubmittedDraft();
+    const { api } = await restoreSubmittedDraft();
 
     await pressButton('Publish');
 
@@ -106,7 +101,7 @@ describe('after a lost response and a restart', () => {
 });
 
 it('does not restore discarded input', async () => {
-  const { pressButton, restartApp } = await renderFilledEditor();
+  const { restartApp } = await renderFilledEditor();
   await pressButton('Close');
   await pressButton('Discard');
 

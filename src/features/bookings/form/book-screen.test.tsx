@@ -4,7 +4,7 @@ import { buildBooking } from '@dev/in-memory-api/routes/bookings';
 import { buildPet } from '@dev/in-memory-api/routes/pets';
 import { takeSlot } from '@dev/in-memory-api/routes/slots';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildOwnerAccount, createInMemoryApi, pressButton, renderApp } from '@dev/testing';
 
 const STARTS_AT = '2027-01-13T10:30:00.000Z';
 const SUBMIT_LABEL = 'Request Wed 13 Jan, 10:30';
@@ -18,13 +18,7 @@ async function renderBookScreen({
 } = {}) {
   api.vets.push(vet);
   api.pets.push(...pets);
-  const app = await renderApp({ url: `/book/${vet.id}?${query}`, api, account: buildOwnerAccount(), now });
-
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushRequests();
-  }
-  return { ...app, pressButton };
+  return renderApp({ url: `/book/${vet.id}?${query}`, api, account: buildOwnerAccount(), now });
 }
 
 describe('choosing a pet', () => {
@@ -49,7 +43,7 @@ describe('choosing a pet', () => {
   });
 
   it('lets an owner with a pet add another', async () => {
-    const { pressButton, getPathname } = await renderBookScreen();
+    const { getPathname } = await renderBookScreen();
 
     await pressButton('Add pet');
 
@@ -57,7 +51,7 @@ describe('choosing a pet', () => {
   });
 
   it('keeps the slot while the owner adds a first pet', async () => {
-    const { user, pressButton } = await renderBookScreen({ pets: [] });
+    const { user } = await renderBookScreen({ pets: [] });
 
     await pressButton(/A name and a species/);
     await user.paste(screen.getByLabelText('Name'), 'Miso');
@@ -84,7 +78,7 @@ describe('choosing a slot', () => {
   });
 
   it('selects the day that is picked in the calendar', async () => {
-    const { user, pressButton } = await renderBookScreen();
+    const { user } = await renderBookScreen();
 
     await pressButton('Calendar');
     await user.paste(screen.getByLabelText('Selected date'), '2027-01-15');
@@ -93,7 +87,7 @@ describe('choosing a slot', () => {
   });
 
   it('links from a full day to the next free day', async () => {
-    const { user, pressButton } = await renderBookScreen();
+    const { user } = await renderBookScreen();
     await user.press(screen.getByRole('radio', { name: 'Thu 14, Full' }));
 
     await pressButton('Next free day: Fri 15 Jan');
@@ -133,7 +127,7 @@ describe('choosing a slot', () => {
 describe('submitting', () => {
   it('creates the booking and opens it', async () => {
     const pet = buildPet();
-    const { api, user, pressButton } = await renderBookScreen({ pets: [pet] });
+    const { api, user } = await renderBookScreen({ pets: [pet] });
     await user.paste(screen.getByLabelText('Reason (optional)'), ' Limping ');
 
     await pressButton(SUBMIT_LABEL);
@@ -149,7 +143,7 @@ describe('submitting', () => {
   });
 
   it('shows "Slot just taken", removes the slot and keeps the reason', async () => {
-    const { api, user, pressButton } = await renderBookScreen();
+    const { api, user } = await renderBookScreen();
     await user.paste(screen.getByLabelText('Reason (optional)'), 'Limping');
     takeSlot(api.slots, STARTS_AT);
 
@@ -161,7 +155,7 @@ describe('submitting', () => {
   });
 
   it('refuses a reason of more than 300 characters', async () => {
-    const { user, pressButton } = await renderBookScreen();
+    const { user } = await renderBookScreen();
     await user.paste(screen.getByLabelText('Reason (optional)'), 'x'.repeat(301));
 
     await pressButton(SUBMIT_LABEL);
@@ -170,7 +164,7 @@ describe('submitting', () => {
   });
 
   it('keeps the selection when the phone is offline', async () => {
-    const { setOnline, pressButton } = await renderBookScreen();
+    const { setOnline } = await renderBookScreen();
     await setOnline(false);
 
     await pressButton(SUBMIT_LABEL);
@@ -180,7 +174,7 @@ describe('submitting', () => {
   });
 
   it('opens the same booking on a retry after a lost response and a refetch of the slots', async () => {
-    const { api, emitRealtimeEvent, pressButton } = await renderBookScreen();
+    const { api, emitRealtimeEvent } = await renderBookScreen();
     api.setCondition('lostResponse');
     await pressButton(SUBMIT_LABEL);
     api.setCondition('online');
@@ -193,7 +187,7 @@ describe('submitting', () => {
   });
 
   it('reschedules the earlier booking when another slot is sent after a lost response', async () => {
-    const { api, user, pressButton } = await renderBookScreen();
+    const { api, user } = await renderBookScreen();
     api.setCondition('lostResponse');
     await pressButton(SUBMIT_LABEL);
     api.setCondition('online');
@@ -219,7 +213,7 @@ describe('the limit of 3 bookings', () => {
   });
 
   it('is explained when the server refuses the request', async () => {
-    const { api, pressButton } = await renderBookScreen();
+    const { api } = await renderBookScreen();
     api.bookings.push(buildBooking(), buildBooking(), buildBooking());
 
     await pressButton(SUBMIT_LABEL);

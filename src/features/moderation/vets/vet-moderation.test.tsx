@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildVetSubmission } from '@dev/in-memory-api/routes/vet-submissions';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildOwnerAccount, createInMemoryApi, pressButton, renderApp } from '@dev/testing';
 
 async function openModerationTab(status = 'pending') {
   const api = createInMemoryApi();
@@ -11,31 +11,26 @@ async function openModerationTab(status = 'pending') {
   return { ...app, vet };
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-  await flushRequests();
-}
-
 async function openSubmission() {
   const app = await openModerationTab();
-  await pressButton(app.user, /Dr Sam Carter/);
+  await pressButton(/Dr Sam Carter/);
   return app;
 }
 
 it('verifies a pending vet and returns to the queue', async () => {
-  const { user, vet } = await openSubmission();
+  const { vet } = await openSubmission();
 
-  await pressButton(user, 'Verify');
+  await pressButton('Verify');
 
   expect(vet.status).toBe('verified');
   expect(screen.getByText('No vets to verify')).toBeOnTheScreen();
 });
 
 it('shows the new details when the vet changed them before Verify', async () => {
-  const { user, vet } = await openSubmission();
+  const { vet } = await openSubmission();
   Object.assign(vet, { bio: 'A new bio', version: 'second' });
 
-  await pressButton(user, 'Verify');
+  await pressButton('Verify');
 
   expect(screen.getByText(/has just changed their details/)).toBeOnTheScreen();
   expect(screen.getByText('A new bio')).toBeOnTheScreen();
@@ -52,51 +47,51 @@ describe('when a background refetch has replaced the details', () => {
   }
 
   it('refuses the first Verify', async () => {
-    const { user, vet } = await openReplacedSubmission();
+    const { vet } = await openReplacedSubmission();
 
-    await pressButton(user, 'Verify');
+    await pressButton('Verify');
 
     expect(vet.status).toBe('pending');
   });
 
   it('accepts the second Verify', async () => {
-    const { user, vet } = await openReplacedSubmission();
-    await pressButton(user, 'Verify');
+    const { vet } = await openReplacedSubmission();
+    await pressButton('Verify');
 
-    await pressButton(user, 'Verify');
+    await pressButton('Verify');
 
     expect(vet.status).toBe('verified');
   });
 });
 
 it('requires a reason to reject', async () => {
-  const { user } = await openSubmission();
+  await openSubmission();
 
-  await pressButton(user, 'Reject');
-  await pressButton(user, 'Reject vet');
+  await pressButton('Reject');
+  await pressButton('Reject vet');
 
   expect(screen.getByText('Give the vet a reason.')).toBeOnTheScreen();
 });
 
 it('rejects with a suggested reason', async () => {
-  const { user, vet } = await openSubmission();
+  const { vet } = await openSubmission();
 
-  await pressButton(user, 'Reject');
-  await pressButton(user, 'The licence has expired.');
-  await pressButton(user, 'Reject vet');
+  await pressButton('Reject');
+  await pressButton('The licence has expired.');
+  await pressButton('Reject vet');
 
   expect(vet).toMatchObject({ status: 'rejected', rejectionReason: 'The licence has expired.' });
 });
 
 it('finds a verified vet and revokes the verification', async () => {
   const { user, vet } = await openModerationTab('verified');
-  await pressButton(user, 'Find a verified vet');
+  await pressButton('Find a verified vet');
   await user.paste(screen.getByRole('searchbox'), 'Carter');
-  await pressButton(user, /Dr Sam Carter/);
+  await pressButton(/Dr Sam Carter/);
 
-  await pressButton(user, 'Revoke verification');
+  await pressButton('Revoke verification');
   await user.paste(screen.getByLabelText('Reason'), 'Struck off');
-  await pressButton(user, 'Revoke');
+  await pressButton('Revoke');
 
   expect(vet).toMatchObject({ status: 'rejected', rejectionReason: 'Struck off' });
 });

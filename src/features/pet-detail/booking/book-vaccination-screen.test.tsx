@@ -4,7 +4,7 @@ import { buildVaccination } from '@dev/in-memory-api/routes/pet-records';
 import { buildPet } from '@dev/in-memory-api/routes/pets';
 import { buildReminder } from '@dev/in-memory-api/routes/reminders';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildOwnerAccount, createInMemoryApi, pressButton, renderApp } from '@dev/testing';
 
 async function renderWithDueVaccination(url: string) {
   const api = createInMemoryApi();
@@ -14,20 +14,14 @@ async function renderWithDueVaccination(url: string) {
   );
   api.reminders.push(buildReminder({ id: 'booster', petId: 'miso', sourceVaccinationId: 'rabies' }));
   api.vets.push(buildVet({ name: 'Dr Priya Nair', isSaved: true }), buildVet({ name: 'Dr Tomas Lind' }));
-  const app = await renderApp({ url, api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
-
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushRequests();
-  }
-  return { ...app, pressButton };
+  return renderApp({ url, api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
 }
 
 it.each([
   ['a saved vet', /Dr Priya Nair/],
   ['a nearby vet', /Dr Tomas Lind/],
 ])('fills in the pet and the reason when booking %s', async (_description, vetName) => {
-  const { pressButton } = await renderWithDueVaccination('/pets/miso');
+  await renderWithDueVaccination('/pets/miso');
 
   await pressButton('Book Rabies');
   await pressButton(vetName);
@@ -37,7 +31,7 @@ it.each([
 });
 
 it("opens from the vaccination's reminder", async () => {
-  const { getPathname, pressButton } = await renderWithDueVaccination('/reminders/booster');
+  const { getPathname } = await renderWithDueVaccination('/reminders/booster');
 
   await pressButton(/Book the vaccination/);
 

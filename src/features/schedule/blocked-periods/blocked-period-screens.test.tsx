@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildPermissions } from '@dev/in-memory-api/routes/bookings';
-import { buildVetAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import { buildVetAccount, createInMemoryApi, flushRequests, pressButton, renderApp } from '@dev/testing';
 
 const NOW = '2027-01-12T09:00:00Z';
 const WEDNESDAY = '2027-01-13';
@@ -16,22 +16,17 @@ async function renderForm(affectedBookings = {}) {
   Object.assign(api.schedule.affectedBookings, affectedBookings);
   const app = await renderApp({ url: '/time-off/new', api, account: buildVetAccount(), now: NOW });
 
-  async function pressButton(name) {
-    await app.user.press(screen.getByRole('button', { name }));
-    await flushRequests();
-  }
-
   async function pickDate(fieldName, date) {
     await pressButton(fieldName);
     await app.user.paste(screen.getByLabelText('Selected date'), date);
     await flushRequests();
   }
 
-  return { ...app, pressButton, pickDate };
+  return { ...app, pickDate };
 }
 
 it('saves a range of whole days', async () => {
-  const { api, pressButton, pickDate } = await renderForm();
+  const { api, pickDate } = await renderForm();
 
   await pickDate(/^First day/, WEDNESDAY);
   await pickDate(/^Last day/, '2027-01-15');
@@ -41,7 +36,7 @@ it('saves a range of whole days', async () => {
 });
 
 it('saves a part of a day', async () => {
-  const { api, user, pressButton, pickDate } = await renderForm();
+  const { api, user, pickDate } = await renderForm();
 
   await user.press(screen.getByRole('radio', { name: 'Part of a day' }));
   await pickDate(/^Date/, WEDNESDAY);
@@ -51,7 +46,7 @@ it('saves a part of a day', async () => {
 });
 
 it('refuses a last day before the first', async () => {
-  const { pressButton, pickDate } = await renderForm();
+  const { pickDate } = await renderForm();
 
   await pickDate(/^Last day/, WEDNESDAY);
   await pickDate(/^First day/, '2027-01-15');
@@ -62,7 +57,7 @@ it('refuses a last day before the first', async () => {
 
 it('cancels the affected bookings with the message', async () => {
   const booking = buildAcceptedBooking();
-  const { user, pressButton, pickDate } = await renderForm({ bookingsToEnd: [booking] });
+  const { user, pickDate } = await renderForm({ bookingsToEnd: [booking] });
   await pickDate(/^First day/, WEDNESDAY);
 
   await pressButton('Continue');
@@ -73,7 +68,7 @@ it('cancels the affected bookings with the message', async () => {
 });
 
 it('calls the owner of a booking that can no longer be cancelled', async () => {
-  const { device, pressButton, pickDate } = await renderForm({
+  const { device, pickDate } = await renderForm({
     bookingsToKeep: [buildBooking({ status: 'accepted' })],
   });
   await pickDate(/^First day/, WEDNESDAY);
@@ -84,7 +79,7 @@ it('calls the owner of a booking that can no longer be cancelled', async () => {
 });
 
 it('shows a booking that was made after the list loaded', async () => {
-  const { api, pressButton, pickDate } = await renderForm();
+  const { api, pickDate } = await renderForm();
   await pickDate(/^First day/, WEDNESDAY);
   api.schedule.affectedBookings.bookingsToEnd.push(buildAcceptedBooking());
 
@@ -94,7 +89,7 @@ it('shows a booking that was made after the list loaded', async () => {
 });
 
 it('returns to the list when a booking was made while the vet wrote the message', async () => {
-  const { api, pressButton, pickDate } = await renderForm({ bookingsToEnd: [buildAcceptedBooking()] });
+  const { api, pickDate } = await renderForm({ bookingsToEnd: [buildAcceptedBooking()] });
   await pickDate(/^First day/, WEDNESDAY);
   await pressButton('Continue');
   api.schedule.affectedBookings.bookingsToEnd.push(buildAcceptedBooking());
@@ -106,7 +101,7 @@ it('returns to the list when a booking was made while the vet wrote the message'
 });
 
 it('stores the dates that were changed after a lost response', async () => {
-  const { api, pressButton, pickDate } = await renderForm();
+  const { api, pickDate } = await renderForm();
   await pickDate(/^First day/, WEDNESDAY);
   api.setCondition('lostResponse');
   await pressButton('Save');
@@ -119,7 +114,7 @@ it('stores the dates that were changed after a lost response', async () => {
 });
 
 it('stores one period when Save is repeated after a lost response', async () => {
-  const { api, pressButton, pickDate } = await renderForm();
+  const { api, pickDate } = await renderForm();
   await pickDate(/^First day/, WEDNESDAY);
   api.setCondition('lostResponse');
   await pressButton('Save');
