@@ -33,7 +33,7 @@ test("the booked vet reads the pet's records and photos, and cannot change them"
   const editButtons = page.getByRole('button', { name: /^(Add|Edit|Delete|Remove)/ });
   await expect(editButtons).toHaveCount(0);
   await page.getByRole('button', { name: /^Rabies/ }).click();
-  await expect(page.getByRole('dialog', { name: 'Rabies' })).toContainText('1 June 2026');
+  await expect(page.getByRole('dialog', { name: 'Rabies' })).toContainText('1 Jun 2026');
   await expect(editButtons).toHaveCount(0);
 });
 

@@ -34,15 +34,16 @@ async function resizePhoto(file: File): Promise<LocalPhoto> {
   return { uri, width, height };
 }
 
-async function pickPhotos(selectionLimit: number): Promise<LocalPhoto[]> {
+async function pickPhotos(selectionLimit: number, onResizeStart: () => void): Promise<LocalPhoto[]> {
   const files = await chooseImageFiles(selectionLimit > 1);
+  if (files.length > 0) onResizeStart();
   return Promise.all(files.slice(0, selectionLimit).map(resizePhoto));
 }
 
 export const browserPhotos: PhotoAdapter = {
   pickPhotos,
-  takePhoto: async () => {
-    const [photo] = await pickPhotos(1);
+  takePhoto: async (onResizeStart) => {
+    const [photo] = await pickPhotos(1, onResizeStart);
     return photo ?? null;
   },
   hasPhotoFile: (uri) => photoUris.has(uri),

@@ -13,15 +13,23 @@ captureState('articles-search', {
     await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
   },
 });
+captureState('articles-no-matches', {
+  actor: 'owner',
+  url: '/articles',
+  preparePage: async (page) => {
+    await page.getByRole('button', { name: 'Search' }).click();
+    await page.getByRole('searchbox').fill('axolotl');
+    await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
+  },
+});
 captureScreen('reader', { actor: 'owner', url: ARTICLE_URL, isScrollable: true });
-captureState('articles-by-vet', { actor: 'owner', url: `/vets/${getDemoId('amara')}/articles` });
+captureScreen('articles-by-vet', { actor: 'owner', url: `/vets/${getDemoId('amara')}/articles` });
 
-captureScreen('own-articles', { actor: 'vet', url: '/articles', states: ['content', 'small'] });
+captureScreen('own-articles', { actor: 'vet', url: '/articles' });
 captureState('own-articles-empty', { actor: 'pendingVet', url: '/articles' });
 captureScreen('editor', {
   actor: 'vet',
   url: `/articles/${getDemoId('article-fireworks')}/edit`,
-  states: ['content', 'small'],
 });
 captureState('editor-preview', {
   actor: 'vet',

@@ -89,6 +89,11 @@ captureScreen('reschedule', {
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: '14:30' }).click(),
 });
+captureScreen('reschedule-form', {
+  actor: 'owner',
+  url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,
+  states: ['loading', 'error', 'offline'],
+});
 captureState('booking-moved', {
   actor: 'owner',
   url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,

@@ -78,12 +78,16 @@ captureState('ask-limit', {
   },
 });
 
-captureScreen('vet-questions', { actor: 'vet', url: '/questions', states: ['content', 'small'] });
+captureScreen('vet-questions', { actor: 'vet', url: '/questions' });
 captureState('vet-questions-pending', { actor: 'pendingVet', url: '/questions' });
 captureState('vet-question', { actor: 'vet', url: getQuestionUrl('left-alone') });
 captureState('vet-question-pending', { actor: 'pendingVet', url: getQuestionUrl('seed-diet') });
 captureScreen('answer', {
   actor: 'vet',
   url: `${getQuestionUrl('seed-diet')}/answer`,
-  states: ['content', 'small'],
+});
+captureState('answer-validation', {
+  actor: 'vet',
+  url: `${getQuestionUrl('seed-diet')}/answer`,
+  preparePage: (page) => page.getByRole('button', { name: 'Post answer' }).click(),
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { readData } from '../support';
 import { captureScreen, captureState, getDemoId } from './support';
 
 const MODERATION_TAB = { actor: 'moderator', url: '/moderation' } as const;
@@ -26,6 +27,22 @@ captureState('pending-vets-empty', {
     await moderator.api.POST('/moderation/vets/{id}/verify', {
       params: { path: { id: getDemoId('ingrid') } },
     });
+    return moderator;
+  },
+});
+captureState('reports-empty', {
+  url: '/moderation',
+  preparePage: openReports,
+  actor: async ({ actors }) => {
+    const moderator = await actors.createModerator();
+    const { items } = await readData(moderator.api.GET('/moderation/reported-posts'));
+    await Promise.all(
+      items.map(({ post }) =>
+        moderator.api.POST('/moderation/posts/{targetType}/{targetId}/dismiss', {
+          params: { path: { targetType: post.type, targetId: post.id } },
+        }),
+      ),
+    );
     return moderator;
   },
 });
@@ -56,4 +73,9 @@ captureState('vet-search-results', {
     await page.getByRole('searchbox').fill('vets');
     await page.getByRole('button', { name: 'Dr Amara Okafor' }).waitFor();
   },
+});
+captureScreen('vet-search-no-matches', {
+  ...VET_SEARCH,
+  states: ['content', 'loading', 'error'],
+  preparePage: (page) => page.getByRole('searchbox').fill('zzzzzz'),
 });

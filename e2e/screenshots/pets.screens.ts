@@ -42,6 +42,11 @@ captureState('pet-delete-refused', {
 });
 
 captureScreen('add-pet', { actor: 'owner', url: '/pets/new', states: ['content', 'small', 'full'] });
+captureScreen('edit-pet', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/edit`,
+  states: ['content', 'loading', 'error', 'small'],
+});
 captureState('edit-pet-validation', {
   actor: 'owner',
   url: `${BISCUIT_URL}/edit`,
@@ -91,17 +96,40 @@ captureScreen('vaccination-form', {
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: '1 year' }).click(),
 });
+captureScreen('edit-vaccination', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/vaccinations/${getDemoId('biscuit-leptospirosis')}`,
+});
 
 captureState('prescription', {
   actor: 'owner',
   url: BISCUIT_URL,
   preparePage: (page) => pressButton(page, /^Meloxicam.*Day 3/),
 });
+captureScreen('add-prescription', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/prescriptions/new`,
+  states: ['content', 'small'],
+});
+captureState('add-prescription-validation', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/prescriptions/new`,
+  preparePage: (page) => pressButton(page, 'Save'),
+});
 captureScreen('prescription-form', {
   actor: 'owner',
   url: `${BISCUIT_URL}/prescriptions/${getDemoId('biscuit-meloxicam')}`,
-  states: ['full'],
+  states: ['loading', 'error', 'offline', 'full'],
 });
 
 captureScreen('weights', { actor: 'owner', url: `${BISCUIT_URL}/weights` });
-captureState('weight-form', { actor: 'owner', url: `${BISCUIT_URL}/weights/new` });
+captureScreen('weight-form', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/weights/new`,
+  states: ['content', 'offline', 'small'],
+});
+captureState('weight-form-validation', {
+  actor: 'owner',
+  url: `${BISCUIT_URL}/weights/new`,
+  preparePage: (page) => pressButton(page, 'Save'),
+});

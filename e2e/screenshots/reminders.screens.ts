@@ -19,7 +19,7 @@ captureState('delete-reminder', {
   url: REMINDER_URL,
   preparePage: (page) => page.getByRole('button', { name: 'Delete reminder' }).click(),
 });
-captureState('edit-reminder', { actor: 'owner', url: `${REMINDER_URL}/edit` });
+captureScreen('edit-reminder', { actor: 'owner', url: `${REMINDER_URL}/edit` });
 
 captureScreen('add-reminder', { actor: 'owner', url: '/reminders/new', states: ['content', 'small'] });
 captureState('add-reminder-validation', {

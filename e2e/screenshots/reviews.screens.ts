@@ -25,7 +25,6 @@ captureState('reviews-section', {
 captureScreen('rate', {
   actor: 'owner',
   url: `${REVIEW_FORM_URL}?stars=5`,
-  states: ['content', 'loading', 'error', 'small'],
 });
 captureState('rate-validation', {
   actor: 'owner',

@@ -12,14 +12,26 @@ captureState('settings-notifications-blocked', {
   permissions: { notifications: 'blocked' },
 });
 
-captureScreen('edit-details', { actor: 'owner', url: '/profile/edit', states: ['content', 'small'] });
+captureScreen('edit-details', {
+  actor: 'owner',
+  url: '/profile/edit',
+  states: ['content', 'offline', 'small'],
+});
+captureState('edit-details-validation', {
+  actor: 'owner',
+  url: '/profile/edit',
+  preparePage: async (page) => {
+    await page.getByRole('textbox', { name: 'Name' }).clear();
+    await page.getByRole('button', { name: 'Save' }).click();
+  },
+});
 
 captureScreen('delete-owner', {
   actor: 'owner',
   url: '/settings/delete-account',
   states: ['content', 'small'],
 });
-captureScreen('delete-vet', { actor: 'vet', url: '/settings/delete-account', states: ['content', 'small'] });
+captureScreen('delete-vet', { actor: 'vet', url: '/settings/delete-account' });
 captureState('delete-confirmation', {
   actor: 'pendingVet',
   url: '/settings/delete-account',

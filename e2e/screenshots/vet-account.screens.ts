@@ -45,7 +45,6 @@ captureScreen('setup-location', {
 captureScreen('edit-profile', {
   actor: 'vet',
   url: '/vet-profile/edit',
-  states: ['content', 'loading', 'error', 'small'],
   isScrollable: true,
 });
 captureState('edit-profile-warning', {

@@ -59,6 +59,11 @@ captureScreen('completion', {
     await pressButton(page, 'Add to summary');
   },
 });
+captureScreen('completion-form', {
+  actor: 'vet',
+  url: `${UNCLOSED_URL}/complete`,
+  states: ['loading', 'error', 'offline'],
+});
 captureState('completion-vaccination', {
   actor: 'vet',
   url: `${UNCLOSED_URL}/complete`,

@@ -29,6 +29,7 @@ export { Grid } from './layout/grid';
 export { HorizontalScroll } from './layout/horizontal-scroll';
 export { Section } from './layout/section';
 export { useHasLargeText } from './layout/use-has-large-text';
+export { useIsShortWindow } from './layout/use-is-short-window';
 export { useScreenInsets } from './layout/use-screen-insets';
 
 export { playSelectionHaptic, playWarningHaptic } from './motion/haptics';
@@ -65,7 +66,13 @@ export { useSheetState } from './sheets/use-sheet-state';
 export { EmptyState } from './states/empty-state';
 export { ErrorState } from './states/error-state';
 export { Skeleton, SkeletonGroup } from './states/skeleton';
-export { CardSkeleton, DetailSkeleton, FocusCardSkeleton, ListSkeleton } from './states/skeleton-presets';
+export {
+  CardSkeleton,
+  DetailSkeleton,
+  FocusCardSkeleton,
+  FormSkeleton,
+  ListSkeleton,
+} from './states/skeleton-presets';
 
 export { Banner } from './surfaces/banner';
 export { Card, FocusCard } from './surfaces/card';

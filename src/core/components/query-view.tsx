@@ -20,12 +20,21 @@ interface QueryErrorProps {
 interface QueryViewProps<Data> extends QueryErrorProps {
   query: QueryState<Data>;
   skeleton: ReactNode;
+  /** Replaces the generic state for a resource that is missing or forbidden. */
+  unavailableState?: ReactElement;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's skeleton, error or content. Cached content stays when a refetch fails offline. */
-export function QueryView<Data>({ query, skeleton, variant, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  unavailableState,
+  variant,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined && !isUnavailableError(query.error)) return children(query.data);
+  if (unavailableState && isUnavailableError(query.error)) return unavailableState;
   if (query.error !== null) return <QueryError query={query} variant={variant} />;
   return skeleton;
 }
@@ -33,7 +42,12 @@ export function QueryView<Data>({ query, skeleton, variant, children }: QueryVie
 function QueryError({ query: { error, refetch }, variant }: QueryErrorProps): ReactElement {
   if (isUnavailableError(error)) {
     return (
-      <EmptyState artwork="search" title="Not available" message={getErrorMessage(error)} variant={variant} />
+      <EmptyState
+        artwork="search"
+        title="We can't show this"
+        message={getErrorMessage(error)}
+        variant={variant}
+      />
     );
   }
 

@@ -9,6 +9,7 @@ interface ScreenLoaderProps<Data> {
   query: QueryState<Data>;
   header: ReactNode;
   skeleton: ReactNode;
+  unavailableState?: ReactElement;
   children: (data: Data) => ReactElement;
 }
 
@@ -17,12 +18,13 @@ export function ScreenLoader<Data>({
   query,
   header,
   skeleton,
+  unavailableState,
   children,
 }: ScreenLoaderProps<Data>): ReactElement {
   if (query.data !== undefined && !isUnavailableError(query.error)) return children(query.data);
   return (
     <Screen header={header}>
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={skeleton} unavailableState={unavailableState}>
         {children}
       </QueryView>
     </Screen>

@@ -10,3 +10,4 @@ export {
 } from './text-schemas';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { useFormDraft } from './use-form-draft';
+export { useInvalidFormToast } from './use-invalid-form-toast';

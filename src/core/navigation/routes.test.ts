@@ -139,5 +139,5 @@ it.each(ROUTES)('renders %s without an error state', async (routeName, renderOpt
   await renderApp({ url: convertToUrl(routeName), api, now: '2027-01-12T09:00:00Z', ...renderOptions });
 
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Retry|Not available)$/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^(Retry|We can't show this)$/)).not.toBeOnTheScreen();
 });

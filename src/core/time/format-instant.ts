@@ -56,6 +56,11 @@ export function formatTimeAgo(instant: Instant, now: Date): string {
 /** "New York time", or null when the phone's zone has the same offset as `timeZone` at `instant`. */
 export function formatTimeZoneLabel(instant: Instant, timeZone: string): string | null {
   if (formatDateTime(instant, timeZone) === formatDateTime(instant)) return null;
+  return formatTimeZoneName(timeZone);
+}
+
+/** "New York time" for America/New_York. */
+export function formatTimeZoneName(timeZone: string): string {
   const cityName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return `${cityName} time`;
 }

@@ -15,6 +15,7 @@ export {
   formatTimeAgo,
   formatTimeOfDay,
   formatTimeZoneLabel,
+  formatTimeZoneName,
 } from './format-instant';
 export { formatPetAge, formatShortPetAge } from './pet-age';
 export { getDeviceTimeZone } from './time-zone';

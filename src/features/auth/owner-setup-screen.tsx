@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { WriteErrorBanner } from '@/core/components';
-import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
+import { showFieldErrors, UnsavedChangesGuard, useInvalidFormToast } from '@/core/forms';
 import { useCreateAccount } from '@/core/queries/account';
-import { Button, FormScreen, StackHeader, StepHeading } from '@/ui';
+import { Button, FormScreen, StackHeader, StepHeading, useToast } from '@/ui';
 
 import { OwnerDetailsFields, ownerDetailsSchema } from './owner-details-fields';
 
 export function OwnerSetupScreen(): ReactElement {
   const createAccount = useCreateAccount();
+  const { hideToast } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
   const form = useForm({
     resolver: zodResolver(ownerDetailsSchema),
     defaultValues: { name: '', phone: '', city: '' },
@@ -18,8 +20,9 @@ export function OwnerSetupScreen(): ReactElement {
 
   // On success the route guards replace setup with Home.
   const submitForm = form.handleSubmit((values) => {
+    hideToast();
     createAccount.mutate({ ...values, role: 'owner' }, { onError: (error) => showFieldErrors(form, error) });
-  });
+  }, showInvalidFormToast);
 
   return (
     <FormScreen

@@ -33,7 +33,7 @@ export function CancelSheet({ booking, isOpen, onClose }: BookingSheetProps): Re
       message={`We'll tell ${otherPartyName} that ${getPetName(booking)}'s visit on ${time} is off.`}
       reasonLabel="Reason (optional)"
       suggestedReasons={SUGGESTED_REASONS_BY_ROLE[role]}
-      confirmLabel="Yes, cancel it"
+      confirmLabel="Cancel booking"
       dismissLabel="Keep booking"
       successMessage="Booking cancelled"
     />

@@ -13,7 +13,7 @@ interface CityResultsProps {
 export function CityResults({ searchText, onSelect }: CityResultsProps): ReactElement {
   const query = useCitySearch(searchText);
   return (
-    <QueryView query={query} skeleton={<ListSkeleton />} variant="compact">
+    <QueryView query={query} skeleton={<ListSkeleton variant="plain" />} variant="compact">
       {(cities) =>
         cities.length === 0 ? (
           <EmptyState

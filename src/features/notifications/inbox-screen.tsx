@@ -32,7 +32,7 @@ export function InboxScreen(): ReactElement {
       query={query}
       header={<StackHeader title="Notifications" fallbackHref="/profile" />}
       banner={<NotificationPermissionBanner reason="Get an alert as soon as something changes." />}
-      skeleton={<ListSkeleton count={5} />}
+      skeleton={<ListSkeleton count={5} variant="cards" />}
       renderItem={(notification) => (
         <NotificationCard
           notification={notification}

@@ -17,7 +17,23 @@ describe('adding a photo', () => {
 
     await addPhoto(user);
 
-    expect(device.photos.pickPhotos).toHaveBeenCalledWith(2);
+    expect(device.photos.pickPhotos).toHaveBeenCalledWith(2, expect.any(Function));
+  });
+
+  it('shows progress until the picked photos are resized', async () => {
+    const { device, user } = await renderPetRoute('');
+    let finishResize;
+    jest.mocked(device.photos.pickPhotos).mockImplementation((_selectionLimit, onResizeStart) => {
+      onResizeStart();
+      return new Promise((resolve) => (finishResize = resolve));
+    });
+
+    await addPhoto(user);
+    expect(screen.getByText('Preparing your photos…')).toBeOnTheScreen();
+
+    finishResize([{ uri: 'file:///resized.jpg', width: 1600, height: 1200 }]);
+    await flushRequests();
+    expect(screen.queryByText('Preparing your photos…')).not.toBeOnTheScreen();
   });
 
   it('is not offered for a pet with 10 photos', async () => {

@@ -76,7 +76,7 @@ function DeleteVaccinationSheet({ vaccination, onClose }: DeleteVaccinationSheet
   return (
     <DeleteSheet
       title={`Delete ${vaccination.name}?`}
-      message={`The dose given on ${formatDate(vaccination.givenOn, 'long')} and any reminder for it will be removed.`}
+      message={`The dose given on ${formatDate(vaccination.givenOn)} and any reminder for it will be removed.`}
       confirmLabel="Delete vaccination"
       successMessage="Vaccination deleted"
       mutation={deleteVaccination}

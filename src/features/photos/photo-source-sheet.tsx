@@ -21,11 +21,18 @@ export function PhotoSourceSheet({
   const { photos } = useAdapters();
   const libraryPermission = usePermission('photos');
   const cameraPermission = usePermission('camera');
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
+
+  function showProgress(): void {
+    showToast({
+      tone: 'progress',
+      message: selectionLimit > 1 ? 'Preparing your photos…' : 'Preparing your photo…',
+    });
+  }
 
   async function readLibrary(): Promise<LocalPhoto[]> {
     const status = await libraryPermission.requestPermission();
-    return status === 'granted' ? photos.pickPhotos(selectionLimit) : [];
+    return status === 'granted' ? photos.pickPhotos(selectionLimit, showProgress) : [];
   }
 
   async function readCamera(): Promise<LocalPhoto[]> {
@@ -34,7 +41,7 @@ export function PhotoSourceSheet({
       showToast({ tone: 'error', message: 'Camera access is off.', action });
       return [];
     }
-    const photo = await photos.takePhoto();
+    const photo = await photos.takePhoto(showProgress);
     return photo ? [photo] : [];
   }
 
@@ -42,7 +49,9 @@ export function PhotoSourceSheet({
     try {
       // The file chooser of older Android versions ignores the selection limit.
       const pickedPhotos = (await readSource()).slice(0, selectionLimit);
-      if (pickedPhotos.length > 0) onPick(pickedPhotos.map((photo) => photo.uri));
+      if (pickedPhotos.length === 0) return;
+      hideToast();
+      onPick(pickedPhotos.map((photo) => photo.uri));
     } catch {
       showToast({ tone: 'error', message: "We couldn't open that photo. Try another one." });
     }

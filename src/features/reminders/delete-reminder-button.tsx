@@ -20,7 +20,7 @@ export function DeleteReminderButton({ reminder }: { reminder: Reminder }): Reac
         <DeleteSheet
           title="Delete this reminder?"
           message={`You won't be reminded about “${reminder.title}” again.`}
-          confirmLabel="Delete"
+          confirmLabel="Delete reminder"
           successMessage="Reminder deleted"
           mutation={deleteReminder}
           onClose={sheet.close}

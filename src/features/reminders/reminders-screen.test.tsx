@@ -76,7 +76,7 @@ it('deletes a reminder after a confirmation', async () => {
   await user.press(screen.getByRole('button', { name: /Worming/ }));
 
   await user.press(screen.getByRole('button', { name: 'Delete reminder' }));
-  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await user.press(screen.getByRole('button', { name: 'Delete reminder' }));
   await flushRequests();
 
   expect(screen.getByRole('heading', { name: 'No reminders yet' })).toBeOnTheScreen();

@@ -50,7 +50,7 @@ export function RemindersScreen(): ReactElement {
       renderItem={renderItem}
       getItemKey={({ reminder }) => reminder.id}
       empty={
-        <QueryView query={query} skeleton={<ListSkeleton count={5} />}>
+        <QueryView query={query} skeleton={<ListSkeleton count={5} variant="cards" />}>
           {() => (
             <EmptyState
               artwork="reminders"

@@ -51,7 +51,7 @@ export function BlocksScreen(): ReactElement {
             }
           />
         )}
-        skeleton={<ListSkeleton count={3} />}
+        skeleton={<ListSkeleton count={3} variant="plain" />}
         empty={
           <EmptyState
             artwork="questions"

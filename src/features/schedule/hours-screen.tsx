@@ -34,7 +34,7 @@ export function HoursScreen(): ReactElement {
               <ListRow
                 icon={CalendarXIcon}
                 title="Time off"
-                subtitle="Block days or part of a day"
+                subtitle="Holidays and breaks"
                 onPress={() => router.navigate('/time-off')}
               />
             </RowGroup>

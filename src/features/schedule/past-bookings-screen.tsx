@@ -16,7 +16,7 @@ export function PastBookingsScreen(): ReactElement {
       query={bookingsQuery}
       header={<StackHeader title="Past visits" fallbackHref="/schedule" />}
       separator="divider"
-      skeleton={<ListSkeleton count={6} />}
+      skeleton={<ListSkeleton count={6} variant="plain" />}
       renderItem={(booking) => (
         <BookingRow booking={booking} now={now} badge={<ProgressBadge booking={booking} now={now} />} />
       )}

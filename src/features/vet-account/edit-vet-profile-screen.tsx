@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { ScreenLoader, WriteErrorBanner } from '@/core/components';
-import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
+import { showFieldErrors, UnsavedChangesGuard, useInvalidFormToast } from '@/core/forms';
 import { useVetProfile, type VetProfile } from '@/core/queries/vet-profile';
 import {
   Banner,
   Button,
   Column,
   ConfirmSheet,
-  DetailSkeleton,
   FormScreen,
+  FormSkeleton,
   goBack,
   Section,
   StackHeader,
@@ -26,7 +26,7 @@ const header = <StackHeader title="Edit profile" variant="close" fallbackHref="/
 export function EditVetProfileScreen(): ReactElement {
   const query = useVetProfile();
   return (
-    <ScreenLoader query={query} header={header} skeleton={<DetailSkeleton />}>
+    <ScreenLoader query={query} header={header} skeleton={<FormSkeleton />}>
       {(profile) => <EditVetProfileForm profile={profile} />}
     </ScreenLoader>
   );
@@ -36,6 +36,7 @@ function EditVetProfileForm({ profile }: { profile: VetProfile }): ReactElement 
   const form = useVetProfileForm(profile);
   const submitProfile = useSubmitVetProfile();
   const { showToast } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
   const warningSheet = useSheetState();
 
   function saveProfile(values: VetProfileValues): void {
@@ -52,7 +53,7 @@ function EditVetProfileForm({ profile }: { profile: VetProfile }): ReactElement 
   const submitForm = form.handleSubmit((values) => {
     if (profile.status === 'verified' && hasIdentityChange(profile, values)) warningSheet.open();
     else saveProfile(values);
-  });
+  }, showInvalidFormToast);
 
   return (
     <FormScreen

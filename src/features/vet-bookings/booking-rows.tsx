@@ -58,6 +58,7 @@ function OwnerRow({ booking }: { booking: Booking }): ReactElement {
     <ListRow
       leading={<Avatar name={ownerName} />}
       title={ownerName}
+      titleLineCount={2}
       subtitle={booking.owner?.phone ?? 'No phone number'}
       trailing={callOwner && <IconButton icon={PhoneIcon} label={`Call ${ownerName}`} onPress={callOwner} />}
     />

@@ -52,7 +52,6 @@ function ClosingSheet({ booking, status, onClose }: StatusSheetProps<'completed'
       {...sheetText}
       isOpen
       onClose={onClose}
-      cancelLabel="Not now"
       isDestructive={status === 'no_show'}
       isLoading={transition.isPending}
       errorMessage={transition.error && getErrorMessage(transition.error)}

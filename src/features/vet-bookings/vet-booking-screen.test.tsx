@@ -97,7 +97,7 @@ describe('the booking', () => {
 
     await user.press(screen.getByRole('button', { name: 'More options' }));
     await user.press(screen.getByRole('menuitem', { name: 'Cancel booking' }));
-    await user.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+    await user.press(screen.getByRole('button', { name: 'Cancel booking' }));
     await flushRequests();
 
     expect(api.bookings).toMatchObject([{ status: 'cancelled' }]);

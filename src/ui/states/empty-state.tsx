@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, type Action } from '../buttons/button';
 import { Artwork } from '../images/artwork';
 import type { ArtworkName } from '../images/artwork-sources';
 import { Column } from '../layout/flex';
+import { useIsShortWindow } from '../layout/use-is-short-window';
 import { Card } from '../surfaces/card';
 import { AppText } from '../text/app-text';
 import { spacing } from '../theme';
 
 const COMPACT_ARTWORK_WIDTH = 132;
-// In a shorter window, full-size artwork would push the action below the viewport.
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 type EmptyStateProps = {
   artwork: ArtworkName;
@@ -33,7 +32,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const isCompact = variant === 'compact';
-  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  // In a short window, full-size artwork would push the action below the viewport.
+  const isShortWindow = useIsShortWindow();
   const content = (
     <>
       <Column gap="xs" align="center">

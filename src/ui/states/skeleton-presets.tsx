@@ -2,16 +2,24 @@ import type { ReactElement } from 'react';
 
 import { Column, Row } from '../layout/flex';
 import { Card } from '../surfaces/card';
-import { avatarSizes } from '../theme';
+import { avatarSizes, sizes } from '../theme';
 import { Skeleton, SkeletonGroup } from './skeleton';
 
 type CountProps = { count?: number };
 
-/** The placeholder for a RowGroup of `count` rows. */
-export function ListSkeleton({ count = 4 }: CountProps): ReactElement {
+type ListSkeletonProps = CountProps & {
+  /** `group` matches a RowGroup, `cards` a card for each row, and `plain` rows without a card. */
+  variant?: 'group' | 'cards' | 'plain';
+};
+
+/** The placeholder for `count` rows. */
+export function ListSkeleton({ count = 4, variant = 'group' }: ListSkeletonProps): ReactElement {
+  const rows = renderRowPlaceholders(count);
   return (
     <SkeletonGroup>
-      <RowPlaceholders count={count} />
+      {variant === 'group' && <Card gap="xxl">{rows}</Card>}
+      {variant === 'cards' && rows.map((row) => <Card key={row.key}>{row}</Card>)}
+      {variant === 'plain' && <Column gap="xxl">{rows}</Column>}
     </SkeletonGroup>
   );
 }
@@ -43,7 +51,7 @@ export function DetailSkeleton(): ReactElement {
         </Column>
       </Row>
       <Skeleton height={64} />
-      <RowPlaceholders count={3} />
+      <Card gap="xxl">{renderRowPlaceholders(3)}</Card>
     </SkeletonGroup>
   );
 }
@@ -53,23 +61,33 @@ export function FocusCardSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <Skeleton height={140} radius="focusCard" />
-      <RowPlaceholders count={3} />
+      <Card gap="xxl">{renderRowPlaceholders(3)}</Card>
     </SkeletonGroup>
   );
 }
 
-function RowPlaceholders({ count }: Required<CountProps>): ReactElement {
+/** The placeholder for a form's labelled fields. */
+export function FormSkeleton({ count = 4 }: CountProps): ReactElement {
   return (
-    <Card gap="xxl">
-      {Array.from({ length: count }, (_, rowIndex) => (
-        <Row key={rowIndex} gap="md">
-          <Skeleton width={avatarSizes.md} height={avatarSizes.md} />
-          <Column flex={1} gap="sm">
-            <Skeleton width="55%" />
-            <Skeleton width="80%" height={12} />
-          </Column>
-        </Row>
+    <SkeletonGroup>
+      {Array.from({ length: count }, (_, fieldIndex) => (
+        <Column key={fieldIndex} gap="sm">
+          <Skeleton width="30%" />
+          <Skeleton height={sizes.control} radius="control" />
+        </Column>
       ))}
-    </Card>
+    </SkeletonGroup>
   );
+}
+
+function renderRowPlaceholders(count: number): ReactElement[] {
+  return Array.from({ length: count }, (_, rowIndex) => (
+    <Row key={rowIndex} gap="md">
+      <Skeleton width={avatarSizes.md} height={avatarSizes.md} />
+      <Column flex={1} gap="sm">
+        <Skeleton width="55%" />
+        <Skeleton width="80%" height={12} />
+      </Column>
+    </Row>
+  ));
 }

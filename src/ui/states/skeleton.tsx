@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 
 import { colors, durationsMs, radii, spacing, type RadiusName } from '../theme';
 
-const MIN_PULSE_OPACITY = 0.55;
+const MIN_PULSE_OPACITY = 0.4;
 const INFINITE_REPEAT_COUNT = -1;
 
 type SkeletonProps = { width?: DimensionValue; height?: number; radius?: RadiusName };
@@ -38,6 +38,6 @@ export function SkeletonGroup({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  block: { backgroundColor: colors.surfaceMuted },
+  block: { backgroundColor: colors.border },
   group: { gap: spacing.lg },
 });

@@ -10,7 +10,7 @@ import { AppText } from '../text/app-text';
 import { sizes, spacing, type ColorName, type Tone } from '../theme';
 
 // `value` and `badge` move under the title when they would leave it less than this width.
-const MIN_TITLE_WIDTH = 112;
+const MIN_TITLE_WIDTH = 132;
 
 export type ListRowContentProps = {
   title: string;

@@ -10,19 +10,23 @@ const LONG_DURATION_MS = 8000;
 type ToastController = {
   /** Replaces the current toast. Its identity is stable across renders. */
   showToast: (options: ToastOptions) => void;
+  hideToast: () => void;
 };
 
 const ToastContext = createContext<ToastController | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const controller = useMemo(() => ({ showToast: setToast }), []);
+  const controller = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
     announceToast(toast);
+    if (toast.tone === 'progress') {
+      return undefined;
+    }
     const durationMs = toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeout = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeout);
@@ -31,7 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={controller}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      {toast && <Toast {...toast} onDismiss={controller.hideToast} />}
     </ToastContext>
   );
 }

@@ -7,6 +7,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import type { Action } from '../buttons/button';
 import { AppIcon } from '../images/app-icon';
+import { Spinner } from '../indicators/spinner';
 import { useScreenInsets } from '../layout/use-screen-insets';
 import { FadeIn } from '../motion/fade-in';
 import { PressableScale } from '../motion/pressable-scale';
@@ -18,8 +19,8 @@ const TOAST_ICONS = { success: CheckCircleIcon, error: WarningCircleIcon, info: 
 
 export type ToastOptions = {
   message: string;
-  /** Defaults to `success`. */
-  tone?: keyof typeof TOAST_ICONS;
+  /** Defaults to `success`. A `progress` toast has no timeout: it stays until it is hidden or replaced. */
+  tone?: keyof typeof TOAST_ICONS | 'progress';
   action?: Pick<Action, 'label' | 'onPress'>;
 };
 
@@ -41,7 +42,11 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
       style={[styles.container, !action && styles.passThrough, positionStyle]}
     >
       <FadeIn key={message} style={[styles.toast, tone === 'error' && styles.error]}>
-        <AppIcon icon={TOAST_ICONS[tone]} color="onPrimary" weight="fill" />
+        {tone === 'progress' ? (
+          <Spinner label={message} color="onPrimary" />
+        ) : (
+          <AppIcon icon={TOAST_ICONS[tone]} color="onPrimary" weight="fill" />
+        )}
         <AppText role="status" variant="option" color="onPrimary" style={styles.message}>
           {message}
         </AppText>

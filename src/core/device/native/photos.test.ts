@@ -28,7 +28,7 @@ it('resizes a library photo to a long edge of 1600 px', async () => {
   pickerModule.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///original.heic' }] });
   mockImageManipulator({ width: 3024, height: 4032 });
 
-  expect(await nativePhotos.pickPhotos(1)).toEqual([
+  expect(await nativePhotos.pickPhotos(1, jest.fn())).toEqual([
     { uri: 'file:///resized.jpg', width: 1200, height: 1600 },
   ]);
 });
@@ -37,7 +37,7 @@ it('saves a camera photo as JPEG at quality 0.8', async () => {
   pickerModule.launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///original.jpg' }] });
   const { saveAsync } = mockImageManipulator({ width: 4032, height: 3024 });
 
-  await nativePhotos.takePhoto();
+  await nativePhotos.takePhoto(jest.fn());
 
   expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
 });
@@ -45,7 +45,7 @@ it('saves a camera photo as JPEG at quality 0.8', async () => {
 it('passes the selection limit to the system picker', async () => {
   pickerModule.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  await nativePhotos.pickPhotos(3);
+  await nativePhotos.pickPhotos(3, jest.fn());
 
   expect(pickerModule.launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 3 }),
@@ -55,7 +55,16 @@ it('passes the selection limit to the system picker', async () => {
 it('returns null when the user cancels the camera', async () => {
   pickerModule.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await nativePhotos.takePhoto()).toBeNull();
+  expect(await nativePhotos.takePhoto(jest.fn())).toBeNull();
+});
+
+it('reports no resize when the user cancels the library', async () => {
+  pickerModule.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  const onResizeStart = jest.fn();
+
+  await nativePhotos.pickPhotos(1, onResizeStart);
+
+  expect(onResizeStart).not.toHaveBeenCalled();
 });
 
 it('uploads the file with the headers of the request in a foreground session', async () => {

@@ -22,25 +22,30 @@ async function resizePhoto(sourceUri: string): Promise<LocalPhoto> {
 }
 
 /** Resizes sequentially, because a decoded 48-megapixel photo occupies about 190 MB. */
-async function resizePickedPhotos(result: ImagePickerResult): Promise<LocalPhoto[]> {
+async function resizePickedPhotos(
+  result: ImagePickerResult,
+  onResizeStart: () => void,
+): Promise<LocalPhoto[]> {
+  if (result.canceled) return [];
+  onResizeStart();
   const photos: LocalPhoto[] = [];
-  for (const asset of result.assets ?? []) {
+  for (const asset of result.assets) {
     photos.push(await resizePhoto(asset.uri));
   }
   return photos;
 }
 
-async function pickPhotos(selectionLimit: number): Promise<LocalPhoto[]> {
+async function pickPhotos(selectionLimit: number, onResizeStart: () => void): Promise<LocalPhoto[]> {
   const result = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: selectionLimit > 1,
     selectionLimit,
   });
-  return resizePickedPhotos(result);
+  return resizePickedPhotos(result, onResizeStart);
 }
 
-async function takePhoto(): Promise<LocalPhoto | null> {
-  const [photo] = await resizePickedPhotos(await launchCameraAsync({ mediaTypes: 'images' }));
+async function takePhoto(onResizeStart: () => void): Promise<LocalPhoto | null> {
+  const [photo] = await resizePickedPhotos(await launchCameraAsync({ mediaTypes: 'images' }), onResizeStart);
   return photo ?? null;
 }
 

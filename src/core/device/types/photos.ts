@@ -9,10 +9,10 @@ export interface LocalPhoto {
 }
 
 export interface PhotoAdapter {
-  /** Resolves to an empty array when the user cancels. */
-  pickPhotos: (selectionLimit: number) => Promise<LocalPhoto[]>;
+  /** Resolves to an empty array, without calling `onResizeStart`, when the user cancels. */
+  pickPhotos: (selectionLimit: number, onResizeStart: () => void) => Promise<LocalPhoto[]>;
   /** Requires the camera permission. Resolves to null when the user cancels. */
-  takePhoto: () => Promise<LocalPhoto | null>;
+  takePhoto: (onResizeStart: () => void) => Promise<LocalPhoto | null>;
   /** A picked photo is a cache file, so a draft can outlive it. On iOS, an app update also changes its path. */
   hasPhotoFile: (uri: string) => boolean;
   /**

@@ -14,7 +14,7 @@ async function renderFilledEditor({ body = 'Brush first\nThen rinse.', account =
 
 it('publishes an article with its cover', async () => {
   const { api, user } = await renderFilledEditor();
-  await pressButton('Add cover');
+  await pressButton('Add cover (optional)');
   await user.press(screen.getByRole('menuitem', { name: 'Take a photo' }));
   await flushRequests();
 

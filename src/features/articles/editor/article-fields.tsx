@@ -44,8 +44,8 @@ export function ArticleFields({ control, uploadProgress, onCursorChange }: Artic
         name="cover"
         render={({ field }) => (
           <PhotoField
-            label="Cover"
-            hint="Optional. Without a photo, we show the category's illustration."
+            label="Cover (optional)"
+            hint="Without a photo, we show the category's illustration."
             value={field.value}
             onChange={field.onChange}
             uploadProgress={uploadProgress}

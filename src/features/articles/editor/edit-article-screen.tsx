@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenLoader } from '@/core/components';
 import { useArticle } from '@/core/queries/articles';
-import { CardSkeleton, StackHeader } from '@/ui';
+import { FormSkeleton, StackHeader } from '@/ui';
 
 import { ArticleEditor } from './article-editor';
 
@@ -12,7 +12,7 @@ export function EditArticleScreen({ articleId }: { articleId: string }): ReactEl
     <ScreenLoader
       query={query}
       header={<StackHeader title="Edit article" variant="close" fallbackHref="/articles" />}
-      skeleton={<CardSkeleton />}
+      skeleton={<FormSkeleton />}
     >
       {/* The key reloads the form when a refetch replaces a stale cached version. */}
       {(article) => <ArticleEditor key={article.updatedAt} article={article} />}

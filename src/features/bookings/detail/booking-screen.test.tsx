@@ -98,7 +98,7 @@ describe('cancelling', () => {
   it('sends the chosen reason', async () => {
     const { user, booking } = await renderCancelSheet();
 
-    await user.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+    await user.press(screen.getByRole('button', { name: 'Cancel booking' }));
     await flushRequests();
 
     expect(booking).toMatchObject({ status: 'cancelled', cancellationReason: 'Feeling better' });
@@ -108,7 +108,7 @@ describe('cancelling', () => {
     const { user, setOnline } = await renderCancelSheet();
     await setOnline(false);
 
-    await user.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+    await user.press(screen.getByRole('button', { name: 'Cancel booking' }));
 
     expect(await screen.findByText(/Your changes stay here/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Feeling better');

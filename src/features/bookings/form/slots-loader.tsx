@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScreenLoader } from '@/core/components';
 import { useSlots, type VetSlots } from '@/core/queries/slots';
 import { useVet, type Vet } from '@/core/queries/vets';
+import { VetUnavailableState } from '@/features/vets/vet-unavailable-state';
 
 import { SlotFormSkeleton } from './slot-form-skeleton';
 
@@ -29,7 +30,12 @@ export function SlotsLoader({ vetId, header, children }: SlotsLoaderProps): Reac
     refetch: () => Promise.all([vetQuery.refetch(), slotsQuery.refetch()]),
   };
   return (
-    <ScreenLoader query={query} header={header} skeleton={<SlotFormSkeleton />}>
+    <ScreenLoader
+      query={query}
+      header={header}
+      skeleton={<SlotFormSkeleton />}
+      unavailableState={<VetUnavailableState />}
+    >
       {children}
     </ScreenLoader>
   );

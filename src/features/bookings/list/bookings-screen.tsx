@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { PagedListScreen } from '@/core/components';
 import { type BookingPeriod, usePastBookings, useUpcomingBookings } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
-import { EmptyState, SegmentedControl, StackHeader } from '@/ui';
+import { EmptyState, ListSkeleton, SegmentedControl, StackHeader } from '@/ui';
 
 import { BookingCard } from './booking-card';
 
@@ -34,6 +34,7 @@ export function BookingsScreen(): ReactElement {
       }
       renderItem={(booking) => <BookingCard booking={booking} now={now} />}
       getItemKey={(booking) => booking.id}
+      skeleton={<ListSkeleton variant="cards" />}
       empty={
         <EmptyState
           artwork="bookings"

@@ -37,7 +37,7 @@ it('sends the only pet and the uploaded photo', async () => {
   const pet = buildPet();
   api.pets.push(pet);
   const { user } = await renderFilledForm(api);
-  await user.press(screen.getByRole('button', { name: 'Add photos' }));
+  await user.press(screen.getByRole('button', { name: 'Add photos (optional)' }));
   await user.press(screen.getByRole('menuitem', { name: 'Take a photo' }));
   await flushRequests();
 

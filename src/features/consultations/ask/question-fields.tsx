@@ -54,8 +54,8 @@ export function QuestionFields({
         name="photos"
         render={({ field }) => (
           <PhotoListField
-            label="Photos"
-            hint={`Optional, up to ${QUESTION_LIMITS.photoPaths}. Leave out faces and addresses.`}
+            label="Photos (optional)"
+            hint={`Up to ${QUESTION_LIMITS.photoPaths}. Leave out faces and addresses.`}
             maxCount={QUESTION_LIMITS.photoPaths}
             value={field.value}
             onChange={field.onChange}
@@ -70,7 +70,7 @@ export function QuestionFields({
 function PetField({ control, pets }: { control: Control<QuestionFormValues>; pets: Pet[] }): ReactElement {
   const { field } = useController({ control, name: 'petId' });
   return (
-    <Field label="Pet" hint="Optional. Only the species, age and weight are shown.">
+    <Field label="Pet (optional)" hint="Only the species, age and weight are shown.">
       <PetChips
         pets={pets}
         selectedPetId={field.value}

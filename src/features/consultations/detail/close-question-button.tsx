@@ -34,7 +34,7 @@ export function CloseQuestionButton({ questionId }: { questionId: string }): Rea
         title="Close this question?"
         message="It stays readable, but vets can't add answers and you can't reopen it."
         confirmLabel="Close question"
-        cancelLabel="Not now"
+        cancelLabel="Keep question open"
         isLoading={closeQuestion.isPending}
         errorMessage={closeQuestion.error && getErrorMessage(closeQuestion.error)}
         onConfirm={() => closeQuestion.mutate(undefined, { onSuccess: handleClosed })}

@@ -22,7 +22,7 @@ const REJECTION_TEXT = {
 
 const REVOCATION_TEXT = {
   title: 'Revoke this verification?',
-  confirmLabel: 'Revoke',
+  confirmLabel: 'Revoke verification',
   successMessage: 'Verification revoked',
   suggestedReasons: ['The licence is suspended.', 'The licence has expired.', 'Repeated unsafe advice.'],
 };

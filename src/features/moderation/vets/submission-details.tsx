@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { specialtyLabels } from '@/core/format';
 import type { VetSubmission } from '@/core/queries/vet-submissions';
+import { formatTimeZoneName } from '@/core/time';
 import { AttributeList } from '@/features/pets/attribute-list';
 import { VetAvatar } from '@/features/photos/vet-avatar';
 import { ClinicCard } from '@/features/vets/details/clinic-card';
@@ -37,7 +38,7 @@ export function SubmissionDetails({ vet }: { vet: VetSubmission }): ReactElement
         <AttributeList
           attributes={[
             { label: 'Phone', value: vet.clinicPhone },
-            { label: 'Time zone', value: vet.timeZone.replaceAll('_', ' ') },
+            { label: 'Time zone', value: formatTimeZoneName(vet.timeZone) },
             { label: 'Fees', value: vet.feeNote },
           ]}
         />

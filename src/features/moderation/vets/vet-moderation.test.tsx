@@ -91,7 +91,7 @@ it('finds a verified vet and revokes the verification', async () => {
 
   await pressButton('Revoke verification');
   await user.paste(screen.getByLabelText('Reason'), 'Struck off');
-  await pressButton('Revoke');
+  await pressButton('Revoke verification');
 
   expect(vet).toMatchObject({ status: 'rejected', rejectionReason: 'Struck off' });
 });

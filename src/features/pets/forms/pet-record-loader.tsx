@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenLoader } from '@/core/components';
 import { type PetRecord, usePetRecord } from '@/core/queries/pets';
-import { CardSkeleton, StackHeader } from '@/ui';
+import { FormSkeleton, StackHeader } from '@/ui';
 
 interface PetRecordLoaderProps {
   petId: string;
@@ -15,7 +15,7 @@ export function PetRecordLoader({ petId, title, children }: PetRecordLoaderProps
   const query = usePetRecord(petId);
   const header = <StackHeader title={title} variant="close" fallbackHref={`/pets/${petId}`} />;
   return (
-    <ScreenLoader query={query} header={header} skeleton={<CardSkeleton />}>
+    <ScreenLoader query={query} header={header} skeleton={<FormSkeleton />}>
       {children}
     </ScreenLoader>
   );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { WriteErrorBanner } from '@/core/components';
-import { showFieldErrors, UnsavedChangesGuard } from '@/core/forms';
+import { showFieldErrors, UnsavedChangesGuard, useInvalidFormToast } from '@/core/forms';
 import { Button, FormScreen, goBack, StackHeader, useToast } from '@/ui';
 
 interface SaveMutation<Output> {
@@ -37,6 +37,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
 }: RecordFormScreenProps<Values, Output>): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
   const { showToast } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
 
   function saveValues(values: Output): void {
     mutation.mutate(values, {
@@ -49,11 +50,6 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
     });
   }
 
-  // A date field takes no focus, so its error may be outside the visible part of the form.
-  function reportInvalidForm(): void {
-    showToast({ tone: 'error', message: 'Check the highlighted fields.' });
-  }
-
   return (
     <FormScreen
       header={<StackHeader title={title} variant="close" fallbackHref={parentHref} />}
@@ -62,7 +58,7 @@ export function RecordFormScreen<Values extends FieldValues, Output>({
         <Button
           label={submitLabel}
           isLoading={mutation.isPending}
-          onPress={form.handleSubmit(saveValues, reportInvalidForm)}
+          onPress={form.handleSubmit(saveValues, showInvalidFormToast)}
         />
       }
     >

@@ -58,8 +58,8 @@ export function VaccinationList({
 
 function listAttributes({ givenOn, nextDueOn, vetName, batchNo }: Vaccination): Attribute[] {
   return [
-    { label: 'Given on', value: formatDate(givenOn, 'long') },
-    { label: 'Next due', value: nextDueOn && formatDate(nextDueOn, 'long') },
+    { label: 'Given on', value: formatDate(givenOn) },
+    { label: 'Next due', value: nextDueOn && formatDate(nextDueOn) },
     { label: 'Given by', value: vetName },
     { label: 'Batch number', value: batchNo },
   ];

@@ -36,7 +36,7 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
         separator="divider"
         renderItem={(weight) => <WeightRow weight={weight} onDelete={() => setWeightToDelete(weight)} />}
         empty={
-          <QueryView query={query} skeleton={<ListSkeleton />}>
+          <QueryView query={query} skeleton={<ListSkeleton variant="plain" />}>
             {() => (
               <EmptyState
                 artwork="records"
@@ -55,7 +55,7 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
 }
 
 function WeightRow({ weight, onDelete }: { weight: PetWeight; onDelete: () => void }): ReactElement {
-  const date = formatDate(weight.measuredOn, 'long');
+  const date = formatDate(weight.measuredOn);
   return (
     <ListRow
       title={formatWeight(weight.weightKg)}
@@ -83,7 +83,7 @@ function DeleteWeightSheet({ petId, weight, onClose }: DeleteWeightSheetProps): 
   return (
     <DeleteSheet
       title="Delete this weight?"
-      message={`${formatWeight(weight.weightKg)} on ${formatDate(weight.measuredOn, 'long')} will be removed from the record.`}
+      message={`${formatWeight(weight.weightKg)} on ${formatDate(weight.measuredOn)} will be removed from the record.`}
       confirmLabel="Delete weight"
       successMessage="Weight deleted"
       mutation={deleteWeight}

@@ -25,7 +25,7 @@ it('deletes a weight from the history after a confirmation', async () => {
     weights: [{ measuredOn: '2027-01-05', weightKg: 124 }],
   });
 
-  await user.press(screen.getByRole('button', { name: 'Delete the weight of 5 January 2027' }));
+  await user.press(screen.getByRole('button', { name: 'Delete the weight of 5 Jan 2027' }));
   await user.press(screen.getByRole('button', { name: 'Delete weight' }));
   await flushRequests();
 

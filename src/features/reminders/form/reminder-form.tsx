@@ -6,7 +6,7 @@ import { limits } from '@/core/api';
 import { WriteErrorBanner } from '@/core/components';
 import { DateField } from '@/core/device/date-field';
 import { TimeField } from '@/core/device/time-field';
-import { FormTextField, UnsavedChangesGuard } from '@/core/forms';
+import { FormTextField, UnsavedChangesGuard, useInvalidFormToast } from '@/core/forms';
 import { getToday } from '@/core/time';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
 import { Button, Column, FormScreen, StackHeader } from '@/ui';
@@ -36,12 +36,19 @@ export function ReminderForm({
     resolver: zodResolver(createReminderFormSchema(defaultValues)),
     defaultValues,
   });
+  const showInvalidFormToast = useInvalidFormToast();
 
   return (
     <FormScreen
       header={<StackHeader title={heading} variant="close" fallbackHref="/reminders" />}
       banner={<WriteErrorBanner error={mutation.error} />}
-      footer={<Button label="Save" isLoading={mutation.isPending} onPress={handleSubmit(onSubmit)} />}
+      footer={
+        <Button
+          label="Save"
+          isLoading={mutation.isPending}
+          onPress={handleSubmit(onSubmit, showInvalidFormToast)}
+        />
+      }
     >
       <Column gap="sm">
         <FormTextField

@@ -36,8 +36,7 @@ export function BlockedPeriodRow({ period }: { period: BlockedPeriod }): ReactEl
         {...confirmSheet.props}
         title="Remove this time off?"
         message={`Your usual hours will apply on ${formatPeriodDates(period)}. Bookings that you cancelled stay cancelled.`}
-        confirmLabel="Remove"
-        cancelLabel="Keep it"
+        confirmLabel="Remove time off"
         isDestructive
         isLoading={deletePeriod.isPending}
         errorMessage={deletePeriod.error && getErrorMessage(deletePeriod.error)}

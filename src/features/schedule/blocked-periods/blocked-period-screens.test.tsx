@@ -131,7 +131,7 @@ it('removes a period after confirmation', async () => {
   const { user } = await renderApp({ url: '/time-off', api, account: buildVetAccount(), now: NOW });
 
   await user.press(screen.getByRole('button', { name: 'Remove Wed 13 Jan · All day' }));
-  await user.press(screen.getByRole('button', { name: 'Remove' }));
+  await user.press(screen.getByRole('button', { name: 'Remove time off' }));
   await flushRequests();
 
   expect(screen.getByText('No time off planned')).toBeOnTheScreen();

@@ -35,7 +35,7 @@ export function CancellationReasonSheet({
       title="Let the owners know"
       message="Each owner gets your message and can pick another of your free slots."
       confirmLabel={bookingCount > 0 ? `Cancel ${formatCount(bookingCount, 'booking')} and save` : 'Save'}
-      cancelLabel="Go back"
+      cancelLabel="Keep editing"
       isDestructive
       isLoading={mutation.isPending}
       errorMessage={mutation.error && getErrorMessage(mutation.error)}

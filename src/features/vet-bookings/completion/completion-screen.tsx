@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenLoader } from '@/core/components';
 import { useBooking } from '@/core/queries/bookings';
-import { CardSkeleton, StackHeader } from '@/ui';
+import { FormSkeleton, StackHeader } from '@/ui';
 
 import { CompletionForm } from './completion-form';
 
@@ -10,7 +10,7 @@ export function CompletionScreen({ bookingId }: { bookingId: string }): ReactEle
   const query = useBooking(bookingId);
   const header = <StackHeader title="Visit summary" variant="close" fallbackHref={`/visits/${bookingId}`} />;
   return (
-    <ScreenLoader query={query} header={header} skeleton={<CardSkeleton />}>
+    <ScreenLoader query={query} header={header} skeleton={<FormSkeleton />}>
       {(booking) => <CompletionForm booking={booking} />}
     </ScreenLoader>
   );

@@ -53,3 +53,11 @@ it('explains why an unverified vet has no Book button', async () => {
   expect(screen.getByText(/takes no new bookings/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book' })).not.toBeOnTheScreen();
 });
+
+it('links from an unavailable vet to the search', async () => {
+  const { user } = await renderApp({ url: `/vets/${buildVet().id}`, account: buildOwnerAccount() });
+
+  await user.press(screen.getByRole('button', { name: 'Find another vet' }));
+
+  expect(await screen.findByRole('heading', { name: 'Find a vet' })).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import { InstantConfirmationLabel } from '../instant-confirmation-label';
 import { openBookingForm } from '../open-booking-form';
 import { SaveVetButton } from '../save-vet-button';
 import { type SearchOrigin, useSearchOrigin } from '../use-search-origin';
+import { VetUnavailableState } from '../vet-unavailable-state';
 import { ClinicCard } from './clinic-card';
 import { formatOpeningStatus } from './opening-status';
 import { VetHeading } from './vet-heading';
@@ -41,7 +42,7 @@ export function VetScreen({ vetId }: { vetId: string }): ReactElement {
       footer={isOwner && vet?.isVerified && <BookFooter vet={vet} />}
       onRefresh={refreshScreen}
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />} unavailableState={<VetUnavailableState />}>
         {(loadedVet) => <VetSections vet={loadedVet} origin={origin} />}
       </QueryView>
     </Screen>

@@ -7,14 +7,16 @@ import { AppIcon, AppText, colors, radii, Row, sizes, spacing } from '@/ui';
 interface RatingMarkerProps {
   average: number | null;
   isSelected: boolean;
+  /** Omits the star, which halves the width. */
+  isCompact: boolean;
 }
 
-export function RatingMarker({ average, isSelected }: RatingMarkerProps): ReactElement {
+export function RatingMarker({ average, isSelected, isCompact }: RatingMarkerProps): ReactElement {
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <Row gap="xs" style={[styles.marker, isSelected && styles.selected]}>
-      {average !== null && <AppIcon icon={StarIcon} size="xs" weight="fill" color={color} />}
-      <AppText variant="label" color={color}>
+    <Row gap="xs" style={[styles.marker, isCompact && styles.compact, isSelected && styles.selected]}>
+      {average !== null && !isCompact && <AppIcon icon={StarIcon} size="xs" weight="fill" color={color} />}
+      <AppText variant={isCompact ? 'footnoteBold' : 'label'} color={color}>
         {average?.toFixed(1) ?? 'New'}
       </AppText>
     </Row>
@@ -30,5 +32,6 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.background,
   },
+  compact: { minWidth: sizes.chip, paddingHorizontal: spacing.xs, justifyContent: 'center' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner, QueryView } from '@/core/components';
 import { useAdapters } from '@/core/device/adapters';
 import { formatDistance } from '@/core/format';
+import type { NearbyVet } from '@/core/queries/vets';
 import { useNow } from '@/core/time';
-import { Button, colors, Column, Row, sizes, useScreenInsets } from '@/ui';
+import { Button, Card, colors, Column, Row, sizes, useIsShortWindow, useScreenInsets } from '@/ui';
 
 import { VetCardSkeleton } from '../vet-card-skeleton';
+import { VetProfileLink } from '../vet-profile-link';
 import { FilterChips, NameSearchField } from './filter-controls';
 import { NoVetsState } from './no-vets-state';
 import { RatingMarker } from './rating-marker';
@@ -18,6 +20,7 @@ import type { SearchViewProps } from './vet-list';
 // Typical heights. Measured ones would move the map each time a card of another height is selected.
 const FILTERS_HEIGHT = 80;
 const CARD_HEIGHT = 150;
+const COMPACT_CARD_HEIGHT = 100;
 
 export function VetMap({
   query,
@@ -28,7 +31,7 @@ export function VetMap({
 }: SearchViewProps & { onShowList: () => void }): ReactElement {
   const { MarkerMap } = useAdapters();
   const insets = useScreenInsets();
-  const now = useNow();
+  const isCompact = useIsShortWindow();
   const [selectedVetId, setSelectedVetId] = useState<string | null>(null);
 
   const vets = query.data ?? [];
@@ -37,7 +40,7 @@ export function VetMap({
     id: vet.id,
     position: { lat: vet.lat, lng: vet.lng },
     accessibilityLabel: `Show ${vet.name}, ${formatDistance(vet.distanceKm)} away`,
-    content: <RatingMarker average={vet.ratingAvg} isSelected={vet === selectedVet} />,
+    content: <RatingMarker average={vet.ratingAvg} isSelected={vet === selectedVet} isCompact={isCompact} />,
     isSelected: vet === selectedVet,
     onPress: () => setSelectedVetId(vet.id),
   }));
@@ -50,7 +53,7 @@ export function VetMap({
         userPosition={origin?.position}
         edgePadding={{
           top: insets.top + FILTERS_HEIGHT,
-          bottom: insets.tabBar + CARD_HEIGHT,
+          bottom: insets.tabBar + (isCompact ? COMPACT_CARD_HEIGHT : CARD_HEIGHT),
           left: 0,
           right: 0,
         }}
@@ -80,7 +83,7 @@ export function VetMap({
         <QueryView query={query} variant="compact" skeleton={<VetCardSkeleton count={1} />}>
           {() =>
             selectedVet ? (
-              <VetCard vet={selectedVet} now={now} />
+              <SelectedVetCard vet={selectedVet} isCompact={isCompact} />
             ) : (
               <NoVetsState {...filterProps} variant="compact" onChooseCity={onChooseCity} />
             )
@@ -88,6 +91,17 @@ export function VetMap({
         </QueryView>
       </Column>
     </View>
+  );
+}
+
+/** The compact card omits the free times, which would cover most of a short window's map. */
+function SelectedVetCard({ vet, isCompact }: { vet: NearbyVet; isCompact: boolean }): ReactElement {
+  const now = useNow();
+  if (!isCompact) return <VetCard vet={vet} now={now} />;
+  return (
+    <Card padding="md">
+      <VetProfileLink vet={vet} />
+    </Card>
   );
 }
 
