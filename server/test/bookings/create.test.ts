@@ -31,7 +31,8 @@ describe('POST /bookings', () => {
         timeZone: 'Europe/Berlin',
         reason: 'Limping',
         vet: { id: vet.id, clinicName: 'Elm Street Vets' },
-        pet: { id: owner.pet.id, name: 'Biscuit' },
+        petId: owner.pet.id,
+        pet: { name: 'Biscuit' },
       },
     });
   });
