@@ -31,7 +31,11 @@ captureScreen('delete-owner', {
   url: '/settings/delete-account',
   states: ['content', 'small'],
 });
-captureScreen('delete-vet', { actor: 'vet', url: '/settings/delete-account' });
+captureScreen('delete-vet', {
+  actor: 'vet',
+  url: '/settings/delete-account',
+  states: ['content', 'offline', 'small'],
+});
 captureState('delete-confirmation', {
   actor: 'pendingVet',
   url: '/settings/delete-account',

@@ -2,12 +2,14 @@ import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage, OfflineError } from '@/core/api';
+import { useIsOnline } from '@/core/queries/use-is-online';
 import { Banner } from '@/ui';
 
-/** Explains why a form's mutation failed. Renders nothing while `error` is null. */
+/** Explains why a form's mutation failed. While `error` is null, it only warns that the phone is offline. */
 export function WriteErrorBanner({ error }: { error: Error | null }): ReactElement | null {
-  if (error === null) return null;
-  if (error instanceof OfflineError) {
+  const isOnline = useIsOnline();
+  if (error === null && isOnline) return null;
+  if (error === null || error instanceof OfflineError) {
     return (
       <Banner
         tone="warning"

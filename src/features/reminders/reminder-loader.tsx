@@ -3,25 +3,32 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import { type Reminder, useReminders } from '@/core/queries/reminders';
-import { EmptyState, FocusCardSkeleton, Screen, StackHeader } from '@/ui';
+import { EmptyState, Screen } from '@/ui';
 
 interface ReminderLoaderProps {
   reminderId: string;
+  header: ReactElement;
+  skeleton: ReactElement;
   children: (reminder: Reminder) => ReactElement;
 }
 
 /** Renders the screen of one reminder, or its loading, error or not-found state. */
-export function ReminderLoader({ reminderId, children }: ReminderLoaderProps): ReactElement {
+export function ReminderLoader({
+  reminderId,
+  header,
+  skeleton,
+  children,
+}: ReminderLoaderProps): ReactElement {
   const query = useReminders();
   const reminder = query.data?.find(({ id }) => id === reminderId);
   if (reminder) return children(reminder);
 
   return (
-    <Screen header={<StackHeader title="Reminder" fallbackHref="/reminders" />}>
-      <QueryView query={query} skeleton={<FocusCardSkeleton />}>
+    <Screen header={header}>
+      <QueryView query={query} skeleton={skeleton}>
         {() =>
           query.isFetching ? (
-            <FocusCardSkeleton />
+            skeleton
           ) : (
             <EmptyState
               artwork="reminders"

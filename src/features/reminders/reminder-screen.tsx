@@ -7,7 +7,7 @@ import { OfflineBanner } from '@/core/components';
 import { type Reminder, useReminders } from '@/core/queries/reminders';
 import { useNow } from '@/core/time';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
-import { Button, IconButton, Screen, StackHeader } from '@/ui';
+import { Button, FocusCardSkeleton, IconButton, Screen, StackHeader } from '@/ui';
 
 import { DeleteReminderButton } from './delete-reminder-button';
 import { ReminderDetailRows } from './reminder-detail-rows';
@@ -20,7 +20,11 @@ import { VaccinationLinks } from './vaccination-links';
 export function ReminderScreen({ reminderId }: { reminderId: string }): ReactElement {
   useMarkSubjectRead(reminderId);
   return (
-    <ReminderLoader reminderId={reminderId}>
+    <ReminderLoader
+      reminderId={reminderId}
+      header={<StackHeader title="Reminder" fallbackHref="/reminders" />}
+      skeleton={<FocusCardSkeleton />}
+    >
       {(reminder) => <ReminderDetail reminder={reminder} />}
     </ReminderLoader>
   );

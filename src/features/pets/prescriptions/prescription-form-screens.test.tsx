@@ -33,7 +33,7 @@ it('keeps the picked photo for a retry when saving fails offline', async () => {
   await user.press(screen.getByRole('menuitem', { name: 'Take a photo' }));
   await setOnline(false);
   await user.press(getSaveButton());
-  await screen.findByText(/Your changes stay here/);
+  await flushRequests();
 
   await setOnline(true);
   await user.press(getSaveButton());

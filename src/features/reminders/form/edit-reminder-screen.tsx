@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type Reminder, useUpdateReminder } from '@/core/queries/reminders';
-import { goBack, useToast } from '@/ui';
+import { FormSkeleton, goBack, StackHeader, useToast } from '@/ui';
 
 import { ReminderForm } from './reminder-form';
 import {
@@ -14,7 +14,11 @@ import { ReminderLoader } from '../reminder-loader';
 
 export function EditReminderScreen({ reminderId }: { reminderId: string }): ReactElement {
   return (
-    <ReminderLoader reminderId={reminderId}>
+    <ReminderLoader
+      reminderId={reminderId}
+      header={<StackHeader title="Edit reminder" variant="close" fallbackHref="/reminders" />}
+      skeleton={<FormSkeleton />}
+    >
       {(reminder) => <EditReminderForm reminder={reminder} />}
     </ReminderLoader>
   );

@@ -20,7 +20,7 @@ import type { SearchViewProps } from './vet-list';
 // Typical heights. Measured ones would move the map each time a card of another height is selected.
 const FILTERS_HEIGHT = 80;
 const CARD_HEIGHT = 150;
-const COMPACT_CARD_HEIGHT = 100;
+const COMPACT_CARD_HEIGHT = 112;
 
 export function VetMap({
   query,
@@ -64,7 +64,13 @@ export function VetMap({
           <Column flex={1}>
             <NameSearchField {...filterProps} variant="raised" />
           </Column>
-          <Button label="List" icon={ListBulletsIcon} variant="outline" size="small" onPress={onShowList} />
+          <Button
+            label="List"
+            icon={isCompact ? undefined : ListBulletsIcon}
+            variant="outline"
+            size="small"
+            onPress={onShowList}
+          />
         </Row>
         <FilterChips {...filterProps} />
         <OfflineBanner query={query} />
