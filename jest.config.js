@@ -26,7 +26,10 @@ function createProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/mocks.ts'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/fail-on-console.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/fail-on-console.ts',
+      '<rootDir>/dev/testing/limit-stack-traces.ts',
+    ],
   };
 }
 
