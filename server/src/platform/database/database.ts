@@ -1,9 +1,8 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
-import pg from 'pg';
+import type pg from 'pg';
+import { ConnectionPool } from './connection-pool.js';
 import { isDeadlock } from './database-errors.js';
 import { type QueryOptions, runQuery } from './run-query.js';
-
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 export interface Queryable {
   /** Runs one parameterized statement. Rows have their snake_case column names in camelCase. */
@@ -18,29 +17,11 @@ export interface Transaction extends Queryable {
 }
 
 export class Database implements Queryable, OnApplicationShutdown {
-  readonly pool: pg.Pool;
+  readonly pool: ConnectionPool;
   private readonly logger = new Logger(Database.name);
-  private readonly acquiredClients = new Set<pg.PoolClient>();
 
   constructor(databaseUrl: string) {
-    this.pool = new pg.Pool({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      // A transaction's statements in one Promise.all share a round trip, and still run in order.
-      pipeline: true,
-      // JIT compilation takes longer than any of this server's queries.
-      // The default page cost assumes a spinning disk, and prefers sorting a whole list to reading its index.
-      options: '-c jit=off -c random_page_cost=1.1',
-    });
-    // Without both listeners, a dropped connection is an unhandled 'error' event that ends the process.
-    const logConnectionError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
-    this.pool.on('error', logConnectionError);
-    this.pool.on('connect', (client) => client.on('error', logConnectionError));
-
-    // The Socket.IO adapter replaces its dropped LISTEN client without releasing it, which would exhaust the pool.
-    this.pool.on('acquire', (client) => this.acquiredClients.add(client));
-    this.pool.on('release', (_error, client) => this.acquiredClients.delete(client));
-    this.pool.on('connect', (client) => client.on('end', () => this.releaseClient(client)));
+    this.pool = new ConnectionPool(databaseUrl);
   }
 
   query<Row>(sql: string, values?: unknown[], options?: QueryOptions): Promise<Row[]> {
@@ -89,26 +70,19 @@ export class Database implements Queryable, OnApplicationShutdown {
     const client = await this.pool.connect();
     let result: Result;
     try {
-      await client.query('BEGIN');
-      result = await operation({
-        query: (sql, values, options) => runQuery(client, sql, values, options),
-        runAfterCommit: (callback) => commitCallbacks.push(callback),
-      });
+      [, result] = await Promise.all([
+        client.query('BEGIN'),
+        runOperation(client, commitCallbacks, operation),
+      ]);
       await client.query('COMMIT');
     } catch (error) {
       await client.query('ROLLBACK');
       throw error;
     } finally {
-      this.releaseClient(client);
+      this.pool.releaseClient(client);
     }
     await this.runCommitCallbacks(commitCallbacks);
     return result;
-  }
-
-  private releaseClient(client: pg.PoolClient): void {
-    if (this.acquiredClients.has(client)) {
-      client.release();
-    }
   }
 
   private async runCommitCallbacks(callbacks: CommitCallback[]): Promise<void> {
@@ -119,6 +93,29 @@ export class Database implements Queryable, OnApplicationShutdown {
         this.logger.error(error);
       }
     }
+  }
+}
+
+/**
+ * When one branch of a Promise.all rejects, `operation` ends while its other branches continue. Their statements
+ * are refused: `client` is then outside the transaction, or inside that of another request.
+ */
+async function runOperation<Result>(
+  client: pg.PoolClient,
+  commitCallbacks: CommitCallback[],
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  let hasEnded = false;
+  try {
+    return await operation({
+      query: (sql, values, options) =>
+        hasEnded
+          ? Promise.reject(new Error('The transaction has ended'))
+          : runQuery(client, sql, values, options),
+      runAfterCommit: (callback) => commitCallbacks.push(callback),
+    });
+  } finally {
+    hasEnded = true;
   }
 }
 
