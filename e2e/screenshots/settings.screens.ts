@@ -31,11 +31,7 @@ captureScreen('delete-owner', {
   url: '/settings/delete-account',
   states: ['content', 'small'],
 });
-captureScreen('delete-vet', {
-  actor: 'vet',
-  url: '/settings/delete-account',
-  states: ['content', 'offline', 'small'],
-});
+captureScreen('delete-vet', { actor: 'vet', url: '/settings/delete-account' });
 captureState('delete-confirmation', {
   actor: 'pendingVet',
   url: '/settings/delete-account',

@@ -6,13 +6,7 @@ import { test, type OpenApp, type OpenAppOptions } from '../../support/fixtures'
 import { goOffline } from '../../support/network';
 import type { TestServer } from '../../support/test-server';
 import { failRequests, lengthenNames, stallRequests } from './api-faults';
-import {
-  checkAccessibility,
-  expandViewport,
-  getLoadingIndicators,
-  saveScreenshot,
-  waitUntilSettled,
-} from './capture';
+import { checkAccessibility, expandViewport, saveScreenshot, waitUntilSettled } from './capture';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
@@ -45,7 +39,10 @@ const STATE_OPENERS = {
 
   async loading(scenario, fixtures) {
     const page = await openScreen(scenario, fixtures, (page) => stallRequests(page, fixtures.server.apiUrl));
-    await getLoadingIndicators(page).first().waitFor();
+    await page
+      .getByRole('progressbar', { name: /^Loading(?! your account)/ })
+      .first()
+      .waitFor();
     return page;
   },
 

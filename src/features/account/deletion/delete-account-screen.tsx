@@ -2,11 +2,11 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement } from 'react';
 
-import { OfflineBanner } from '@/core/components';
+import { OfflineBanner, QueryView } from '@/core/components';
 import { useUpcomingBookings } from '@/core/queries/bookings';
 import { useAccount } from '@/core/session';
 import { useNow } from '@/core/time';
-import { Button, RowGroup, Screen, Section, StackHeader } from '@/ui';
+import { Button, ListSkeleton, RowGroup, Screen, Section, StackHeader } from '@/ui';
 
 import { ExportRow } from '../export-row';
 import { BlockingBookingsSection } from './blocking-bookings-section';
@@ -31,7 +31,11 @@ export function DeleteAccountScreen(): ReactElement {
       footer={<DeleteAccountButton isBlocked={isBlocked} />}
       onRefresh={query.refetch}
     >
-      {isBlocked && <BlockingBookingsSection bookings={futureAcceptedBookings} now={now} />}
+      {role === 'vet' && (
+        <QueryView query={query} skeleton={<ListSkeleton />} variant="compact">
+          {() => isBlocked && <BlockingBookingsSection bookings={futureAcceptedBookings} now={now} />}
+        </QueryView>
+      )}
       {query.hasNextPage && (
         <Button
           label="Show later visits"
