@@ -37,6 +37,15 @@ describe('POST /bookings/{id}/summary', () => {
     ]);
   });
 
+  it('does not push the completion', async () => {
+    const { owner } = await setUpBookingWithSummary(server);
+
+    await server.runJobs();
+
+    const pushedKinds = server.pushSender.listMessages(owner.id).map(({ data }) => data.kind);
+    expect(pushedKinds).toEqual(['booking_accepted', 'visit_summary']);
+  });
+
   it("leaves the pet's record unchanged", async () => {
     const { owner } = await setUpBookingWithSummary(server);
 

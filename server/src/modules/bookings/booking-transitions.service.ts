@@ -38,6 +38,7 @@ export class BookingTransitionsService {
     account: Account,
     bookingId: string,
     request: TransitionBookingRequest,
+    { hasNotification = true } = {},
   ): Promise<Booking> {
     const now = this.clock.now();
     const booking = await this.lockBooking(transaction, account.id, bookingId, now);
@@ -47,7 +48,8 @@ export class BookingTransitionsService {
     }
     assertTransitionAllowed(booking, transition, now);
     const changedBooking = applyTransition(booking, transition, now);
-    await this.saveTransition(transaction, changedBooking, composeTransitionNotification(changedBooking));
+    const notification = hasNotification ? composeTransitionNotification(changedBooking) : undefined;
+    await this.saveTransition(transaction, changedBooking, notification);
     return createBookingView(changedBooking, account.role, now);
   }
 

@@ -9,7 +9,7 @@ import { type Channel, type Lease, type OutboxMessage, OutboxRepository } from '
 // The messages of a batch are sent concurrently.
 const BATCH_SIZES: Record<Channel, number> = { push: 250, email: 10 };
 // After a crash, another run sends the leased messages again, under the same ids.
-const LEASE_DURATION_MS = MINUTE_MS;
+export const LEASE_DURATION_MS = MINUTE_MS;
 const MAX_MESSAGE_AGE_MS = DAY_MS;
 
 /** Delivers the outbox at least once. A lease keeps concurrent runs from sending the same message. */
@@ -44,8 +44,8 @@ export class NotificationDispatcher implements BeforeApplicationShutdown {
   }
 
   /** Returns at once, so that a slow sender does not delay the request that created the notifications. */
-  pushInBackground(notificationIds: string[]): void {
-    const push = this.pushNotifications(notificationIds)
+  pushInBackground(leasedMessages: OutboxMessage[]): void {
+    const push = this.pushMessages(leasedMessages)
       .catch((error: unknown) => this.logger.error(error))
       .finally(() => this.backgroundPushes.delete(push));
     this.backgroundPushes.add(push);
@@ -59,13 +59,8 @@ export class NotificationDispatcher implements BeforeApplicationShutdown {
     return this.waitForBackgroundPushes();
   }
 
-  private async pushNotifications(notificationIds: string[]): Promise<void> {
-    const messages = await this.outbox.leaseMessagesById(
-      this.database,
-      this.createLease('push'),
-      notificationIds,
-    );
-    const failedIds = await this.sendBatch('push', messages);
+  private async pushMessages(leasedMessages: OutboxMessage[]): Promise<void> {
+    const failedIds = await this.sendBatch('push', leasedMessages);
     await this.outbox.releaseLeases(this.database, 'push', failedIds, this.clock.now());
   }
 

@@ -1,35 +1,35 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable, Transaction } from '../../platform/database/database.js';
 import { type InstantCursor, PAGE_QUERY_LIMIT } from '../../platform/paging.js';
-import type { InboxNotification, NewNotification, NotificationKind } from './notifications.schemas.js';
+import type { InboxNotification, NewNotification } from './notifications.schemas.js';
+import { type OutboxMessage, selectLeasedMessages } from './outbox.repository.js';
 
-interface InsertOptions {
-  now: Date;
-  emailDueAt: Date;
-  emailedKinds: NotificationKind[];
+export interface NewNotificationRow extends NewNotification {
+  createdAt: Date;
+  pushDueAt: Date;
+  emailDueAt: Date | null;
 }
+
+const INSERT_NOTIFICATIONS = `
+  INSERT INTO notifications
+    (id, account_id, mentioned_account_id, kind, subject_id, title, body, created_at, push_due_at, email_due_at)
+  SELECT coalesce(id, gen_random_uuid()), "accountId", "mentionedAccountId", kind, "subjectId", title, body,
+         "createdAt", "pushDueAt", "emailDueAt"
+  FROM json_to_recordset($1) AS input (
+    id uuid, "accountId" uuid, "mentionedAccountId" uuid, kind text, "subjectId" uuid, title text, body text,
+    "createdAt" timestamptz, "pushDueAt" timestamptz, "emailDueAt" timestamptz
+  )
+  ON CONFLICT (id) DO NOTHING`;
 
 @Injectable()
 export class NotificationsRepository {
-  /** Returns the ids of the inserted rows. */
-  async insertNotifications(
-    transaction: Transaction,
-    notifications: NewNotification[],
-    { now, emailDueAt, emailedKinds }: InsertOptions,
-  ): Promise<string[]> {
-    const rows = await transaction.query<{ id: string }>(
-      `INSERT INTO notifications
-         (id, account_id, mentioned_account_id, kind, subject_id, title, body, created_at, push_due_at, email_due_at)
-       SELECT coalesce(id, gen_random_uuid()), "accountId", "mentionedAccountId", kind, "subjectId", title, body,
-              $2, $2, CASE WHEN kind = ANY($4) THEN $3::timestamptz END
-       FROM json_to_recordset($1) AS input (
-         id uuid, "accountId" uuid, "mentionedAccountId" uuid, kind text, "subjectId" uuid, title text, body text
-       )
-       ON CONFLICT (id) DO NOTHING
-       RETURNING id`,
-      [JSON.stringify(notifications), now, emailDueAt, emailedKinds],
-    );
-    return rows.map((row) => row.id);
+  async insertNotifications(transaction: Transaction, rows: NewNotificationRow[]): Promise<void> {
+    await transaction.query(INSERT_NOTIFICATIONS, [JSON.stringify(rows)]);
+  }
+
+  /** `row.pushDueAt` is the end of the caller's lease. Returns no message when `row.id` is already stored. */
+  insertLeasedNotification(transaction: Transaction, row: NewNotificationRow): Promise<OutboxMessage[]> {
+    return transaction.query(selectLeasedMessages('push', INSERT_NOTIFICATIONS), [JSON.stringify([row])]);
   }
 
   listNotifications(

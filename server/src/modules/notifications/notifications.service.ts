@@ -3,9 +3,9 @@ import { addMilliseconds, Clock, DAY_MS } from '../../platform/clock.js';
 import { Database, type Transaction } from '../../platform/database/database.js';
 import { createPage, type InstantCursor, type Page } from '../../platform/paging.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
-import { NotificationDispatcher } from './notification-dispatcher.js';
+import { LEASE_DURATION_MS, NotificationDispatcher } from './notification-dispatcher.js';
 import { EMAIL_DELAY_MS, EMAILED_KINDS } from './notification-mail.js';
-import { NotificationsRepository } from './notifications.repository.js';
+import { type NewNotificationRow, NotificationsRepository } from './notifications.repository.js';
 import type { InboxNotification, NewNotification, UnreadSubjects } from './notifications.schemas.js';
 
 const RETENTION_MS = 90 * DAY_MS;
@@ -22,19 +22,19 @@ export class NotificationsService {
 
   /** Adds the notification to the account's inbox, and pushes it once the transaction commits. */
   async createNotification(transaction: Transaction, notification: NewNotification): Promise<void> {
-    const insertedIds = await this.enqueueNotifications(transaction, [notification]);
+    const row = createRow(notification, this.clock.now());
+    // The row is inserted already leased, which saves the push a write.
+    const pushDueAt = addMilliseconds(row.createdAt, LEASE_DURATION_MS);
+    const messages = await this.repository.insertLeasedNotification(transaction, { ...row, pushDueAt });
     this.realtime.emitAfterCommit(transaction, [notification.accountId], 'notification:new', {});
-    transaction.runAfterCommit(() => this.dispatcher.pushInBackground(insertedIds));
+    transaction.runAfterCommit(() => this.dispatcher.pushInBackground(messages));
   }
 
-  /** For jobs: stores a batch in one statement and leaves it to the dispatch job. Returns the new ids. */
-  enqueueNotifications(transaction: Transaction, notifications: NewNotification[]): Promise<string[]> {
+  /** For jobs: stores a batch in one statement and leaves it to the dispatch job. */
+  enqueueNotifications(transaction: Transaction, notifications: NewNotification[]): Promise<void> {
     const now = this.clock.now();
-    return this.repository.insertNotifications(transaction, notifications, {
-      now,
-      emailDueAt: addMilliseconds(now, EMAIL_DELAY_MS),
-      emailedKinds: EMAILED_KINDS,
-    });
+    const rows = notifications.map((notification) => createRow(notification, now));
+    return this.repository.insertNotifications(transaction, rows);
   }
 
   /** Removes every account's notifications about the subjects, with their unsent messages. */
@@ -64,4 +64,9 @@ export class NotificationsService {
     const cutoff = addMilliseconds(this.clock.now(), -RETENTION_MS);
     return this.repository.deleteNotificationsCreatedBefore(this.database, cutoff);
   }
+}
+
+function createRow(notification: NewNotification, now: Date): NewNotificationRow {
+  const emailDueAt = EMAILED_KINDS.includes(notification.kind) ? addMilliseconds(now, EMAIL_DELAY_MS) : null;
+  return { ...notification, createdAt: now, pushDueAt: now, emailDueAt };
 }

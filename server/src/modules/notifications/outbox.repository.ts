@@ -21,13 +21,16 @@ export interface Lease {
 @Injectable()
 export class OutboxRepository {
   leaseDueMessages(database: Queryable, lease: Lease, limit: number): Promise<OutboxMessage[]> {
-    const sql = buildLeaseSql(lease.channel, `ORDER BY ${lease.channel}_due_at LIMIT $3`);
-    return database.query(sql, [lease.startsAt, lease.endsAt, limit], { isPrepared: false });
-  }
-
-  leaseMessagesById(database: Queryable, lease: Lease, ids: string[]): Promise<OutboxMessage[]> {
-    const sql = buildLeaseSql(lease.channel, 'AND id = ANY($3)');
-    return database.query(sql, [lease.startsAt, lease.endsAt, ids]);
+    const { channel, startsAt, endsAt } = lease;
+    const updateSql = `
+      UPDATE notifications SET ${channel}_due_at = $2
+      WHERE id = ANY(ARRAY(
+        SELECT id FROM notifications WHERE ${channel}_due_at <= $1
+        ORDER BY ${channel}_due_at LIMIT $3 FOR UPDATE SKIP LOCKED
+      ))`;
+    return database.query(selectLeasedMessages(channel, updateSql), [startsAt, endsAt, limit], {
+      isPrepared: false,
+    });
   }
 
   /** A null `nextAttemptAt` removes the messages from the channel's outbox. */
@@ -47,15 +50,10 @@ export class OutboxRepository {
   }
 }
 
-function buildLeaseSql(channel: Channel, selectionSql: string): string {
+/** Selects the OutboxMessage of each row that `leaseSql`, an INSERT or UPDATE of notifications, writes. */
+export function selectLeasedMessages(channel: Channel, leaseSql: string): string {
   return `
-    WITH leased AS (
-      UPDATE notifications SET ${channel}_due_at = $2
-      WHERE id = ANY(ARRAY(
-        SELECT id FROM notifications WHERE ${channel}_due_at <= $1 ${selectionSql} FOR UPDATE SKIP LOCKED
-      ))
-      RETURNING id, account_id, kind, subject_id, title, body, created_at
-    )
+    WITH leased AS (${leaseSql} RETURNING id, account_id, kind, subject_id, title, body, created_at)
     SELECT leased.*, auth_subject AS email, ${channel}_enabled AS is_channel_enabled
     FROM leased JOIN accounts ON accounts.id = account_id`;
 }

@@ -47,9 +47,14 @@ export class VisitSummariesService {
       if (booking.status === 'completed') {
         this.realtime.emitAfterCommit(transaction, [ownerId], 'booking:updated', { bookingId });
       } else {
-        await this.transitions.transitionBooking(transaction, vet, bookingId, { status: 'completed' });
         // The summary's notification replaces that of the completion, so the owner receives one.
-        await this.notifications.deleteNotifications(transaction, [bookingId]);
+        await this.transitions.transitionBooking(
+          transaction,
+          vet,
+          bookingId,
+          { status: 'completed' },
+          { hasNotification: false },
+        );
       }
       await this.notifications.createNotification(transaction, {
         accountId: ownerId,
