@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Queryable, Transaction } from '../../platform/database/database.js';
+import { getOnlyRow, type Queryable, type Transaction } from '../../platform/database/database.js';
 import type { AvailabilityRule } from './availability.schemas.js';
 import type { VetCalendar } from './vet-calendar.js';
 
@@ -15,38 +15,49 @@ export const AVAILABILITY_RULES_JSON = selectJsonArray(`
   SELECT weekday, ${TIME_COLUMNS}, slot_minutes AS "slotMinutes"
   FROM availability_rules WHERE vet_id = vet_profiles.account_id ORDER BY weekday, start_time`);
 
-// In the next two fragments, $2 is the current time. Today's date differs by at most 2 days between zones.
+// $2 is the current time. Today's date differs by at most 2 days between zones.
 const BLOCKED_PERIODS_JSON = selectJsonArray(`
   SELECT start_date AS "startDate", end_date AS "endDate", ${TIME_COLUMNS}
   FROM blocked_periods WHERE vet_id = vet_profiles.account_id AND end_date >= $2::timestamptz::date - 2`);
 
 // A booking that has started ends within the minimum lead time, so it overlaps no offered slot.
-const BOOKED_RANGES_JSON = selectJsonArray(`
-  SELECT date_part('epoch', starts_at) * 1000 AS "startMs", date_part('epoch', ends_at) * 1000 AS "endMs"
-  FROM bookings
-  WHERE vet_id = vet_profiles.account_id AND starts_at > $2
-    AND (status = 'accepted' OR (status = 'requested' AND expires_at > $2))`);
-
-const CALENDAR_COLUMNS = `
-  account_id AS vet_id, status = 'verified' AS is_verified, time_zone, ${AVAILABILITY_RULES_JSON} AS rules,
-  ${BLOCKED_PERIODS_JSON} AS blocked_periods, ${BOOKED_RANGES_JSON} AS booked_ranges`;
+const CALENDARS = selectCalendars('starts_at > $2');
+// No slot is longer than an hour.
+const CALENDARS_FOR_SLOT = selectCalendars(
+  "starts_at BETWEEN $3::timestamptz - interval '1 hour' AND $3::timestamptz + interval '1 hour'",
+);
 
 @Injectable()
 export class AvailabilityRepository {
   async findCalendar(database: Queryable, vetId: string, now: Date): Promise<VetCalendarRow | undefined> {
-    const [calendar] = await database.query<VetCalendarRow>(
-      `SELECT ${CALENDAR_COLUMNS} FROM vet_profiles WHERE account_id = $1`,
-      [vetId, now],
-    );
+    const [calendar] = await database.query<VetCalendarRow>(`${CALENDARS} WHERE account_id = $1`, [
+      vetId,
+      now,
+    ]);
     return calendar;
+  }
+
+  /** `bookedRanges` has only the bookings that can overlap a slot at `startsAt`. */
+  async getCalendarForSlot(
+    database: Queryable,
+    vetId: string,
+    now: Date,
+    startsAt: Date,
+  ): Promise<VetCalendar> {
+    const rows = await database.query<VetCalendar>(`${CALENDARS_FOR_SLOT} WHERE account_id = $1`, [
+      vetId,
+      now,
+      startsAt,
+    ]);
+    return getOnlyRow(rows);
   }
 
   listCalendars(database: Queryable, vetIds: string[], now: Date): Promise<VetCalendarRow[]> {
     // The subquery hides the array's length. Without it, PostgreSQL plans again for every short array.
-    return database.query(
-      `SELECT ${CALENDAR_COLUMNS} FROM vet_profiles WHERE account_id = ANY(ARRAY(SELECT unnest($1::uuid[])))`,
-      [vetIds, now],
-    );
+    return database.query(`${CALENDARS} WHERE account_id = ANY(ARRAY(SELECT unnest($1::uuid[])))`, [
+      vetIds,
+      now,
+    ]);
   }
 
   listRules(database: Queryable, vetId: string): Promise<AvailabilityRule[]> {
@@ -66,6 +77,19 @@ export class AvailabilityRepository {
       [vetId, JSON.stringify(rules)],
     );
   }
+}
+
+/** Selects VetCalendarRows with the bookings that meet `bookingCondition` and are active at $2. */
+function selectCalendars(bookingCondition: string): string {
+  const bookedRangesJson = selectJsonArray(`
+    SELECT date_part('epoch', starts_at) * 1000 AS "startMs", date_part('epoch', ends_at) * 1000 AS "endMs"
+    FROM bookings
+    WHERE vet_id = vet_profiles.account_id AND ${bookingCondition}
+      AND (status = 'accepted' OR (status = 'requested' AND expires_at > $2))`);
+  return `
+    SELECT account_id AS vet_id, status = 'verified' AS is_verified, time_zone, ${AVAILABILITY_RULES_JSON} AS rules,
+           ${BLOCKED_PERIODS_JSON} AS blocked_periods, ${bookedRangesJson} AS booked_ranges
+    FROM vet_profiles`;
 }
 
 function selectJsonArray(rowsSql: string): string {

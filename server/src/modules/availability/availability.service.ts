@@ -53,7 +53,9 @@ export class AvailabilityService {
 
   /** The caller has locked the vet profile and checked its status. */
   async findOfferedSlot(transaction: Transaction, vetId: string, startsAt: Date): Promise<Slot | undefined> {
-    return findSlot(await this.getCalendar(transaction, vetId), this.clock.now(), startsAt);
+    const now = this.clock.now();
+    const calendar = await this.repository.getCalendarForSlot(transaction, vetId, now, startsAt);
+    return findSlot(calendar, now, startsAt);
   }
 
   /** Returns what a vet's profile shows: the first `slotCount` free slots, and when the vet works today. */

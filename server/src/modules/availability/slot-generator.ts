@@ -6,6 +6,7 @@ import {
   generateBookableDates,
   getBlockedRanges,
   getOpeningRanges,
+  isBookableDate,
   type OpeningRange,
   type VetCalendar,
 } from './vet-calendar.js';
@@ -31,7 +32,7 @@ export function generateNextSlots(calendar: VetCalendar, now: Date, slotCount: n
 
 export function findSlot(calendar: VetCalendar, now: Date, startsAt: Date): Slot | undefined {
   const date = getLocalDate(startsAt, calendar.timeZone);
-  if (![...generateBookableDates(now, calendar.timeZone)].includes(date)) {
+  if (!isBookableDate(date, now, calendar.timeZone)) {
     return undefined;
   }
   return generateSlotDay(calendar, date, now).slots.find(

@@ -26,6 +26,11 @@ export function* generateBookableDates(now: Date, timeZone: string): Generator<s
   }
 }
 
+export function isBookableDate(date: string, now: Date, timeZone: string): boolean {
+  const today = getLocalDate(now, timeZone);
+  return today <= date && date < addDays(today, BOOKABLE_DAY_COUNT);
+}
+
 /** Monday is 1 and Sunday is 7. */
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;

@@ -35,21 +35,24 @@ export class BookingCreationService {
   ) {}
 
   /** Repeating a request with its `id` returns the stored booking. */
-  createBooking(ownerId: string, request: CreateBookingRequest): Promise<Booking> {
-    return this.database.runInTransaction(async (transaction) => {
-      const [, storedBooking] = await Promise.all([
-        this.pets.lockOwnedPet(transaction, ownerId, request.petId),
-        request.id && this.repository.findBooking(transaction, request.id),
-      ]);
-      if (!storedBooking) {
-        const vet = await this.vets.lockVetProfile(transaction, request.vetId);
+  async createBooking(ownerId: string, request: CreateBookingRequest): Promise<Booking> {
+    try {
+      return await this.database.runInTransaction(async (transaction) => {
+        const [, vet] = await Promise.all([
+          this.pets.lockOwnedPet(transaction, ownerId, request.petId),
+          this.vets.lockVetProfile(transaction, request.vetId),
+        ]);
         return this.bookSlot(transaction, vet, { ...request, ownerId });
+      });
+    } catch (error) {
+      // A request whose id is stored is always refused, at the latest by the insert.
+      const storedBooking =
+        error instanceof AppError && request.id && (await this.findStoredBooking(ownerId, request.id));
+      if (!storedBooking) {
+        throw error;
       }
-      if (storedBooking.ownerId !== ownerId) {
-        throw new AppError('id_conflict', `id ${storedBooking.id} is already used by another booking`);
-      }
-      return createBookingView(storedBooking, 'owner', this.clock.now());
-    });
+      return storedBooking;
+    }
   }
 
   /** The caller has locked the owner's account and `vet`, and has checked that the pet is the owner's. */
@@ -87,6 +90,14 @@ export class BookingCreationService {
     }
     await this.notifier.notifyParties(transaction, booking, composeCreationNotification(booking));
     return createBookingView(booking, 'owner', now);
+  }
+
+  private async findStoredBooking(ownerId: string, bookingId: string): Promise<Booking | undefined> {
+    const booking = await this.repository.findBooking(this.database, bookingId);
+    if (booking && booking.ownerId !== ownerId) {
+      throw new AppError('id_conflict', `id ${bookingId} is already used by another booking`);
+    }
+    return booking && createBookingView(booking, 'owner', this.clock.now());
   }
 }
 
