@@ -2,18 +2,31 @@ import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import { LRUCache } from 'lru-cache';
-import { DAY_MS } from './clock.js';
+import { DAY_MS, HOUR_MS } from './clock.js';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
-// The conversion is pure and slow, and slot generation repeats it for the same few opening times.
-const epochMsByLocalTime = new LRUCache<string, number>({ max: 50_000 });
+const MAX_UTC_OFFSET_MS = 15 * HOUR_MS;
+
+/** A zone's UTC offsets shortly before and shortly after a day. */
+interface DayOffsets {
+  beforeMs: number;
+  afterMs: number;
+}
+
+// A zone lookup is pure and slow, and most slots and reminders fall on the same few days.
+const offsetsByLocalDay = new LRUCache<string, DayOffsets>({ max: 50_000 });
 
 // Constructing a formatter takes 70 times as long as using it. The Swedish date format is YYYY-MM-DD.
 const dateFormattersByTimeZone = new LRUCache<string, Intl.DateTimeFormat>({
   max: 500,
   memoMethod: (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone }),
+});
+const dateTimeFormattersByTimeZone = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 500,
+  memoMethod: (timeZone) =>
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' }),
 });
 
 export function isIanaTimeZone(name: string): boolean {
@@ -45,15 +58,35 @@ export function formatLocalDateTime(instant: Date, timeZone: string): string {
  * A time that a DST change skips moves forward by the gap; a repeated time is its first occurrence.
  */
 export function convertToInstant(date: string, time: string, timeZone: string): Date {
-  const cacheKey = `${date} ${time} ${timeZone}`;
-  let epochMs = epochMsByLocalTime.get(cacheKey);
-  if (epochMs === undefined) {
-    epochMs = dayjs.tz(`${date} ${time}`, timeZone).valueOf();
-    epochMsByLocalTime.set(cacheKey, epochMs);
+  const { beforeMs, afterMs } = getDayOffsets(date, timeZone);
+  if (beforeMs !== afterMs) {
+    return new Date(dayjs.tz(`${date} ${time}`, timeZone).valueOf());
   }
-  return new Date(epochMs);
+  return new Date(Date.parse(`${date}T${time}Z`) - beforeMs);
 }
 
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** A day that the resulting month does not have becomes that month's last day. */
+export function addMonths(date: string, monthCount: number): string {
+  return dayjs.utc(date).add(monthCount, 'month').toISOString().slice(0, 10);
+}
+
+function getDayOffsets(date: string, timeZone: string): DayOffsets {
+  const cacheKey = `${date} ${timeZone}`;
+  let offsets = offsetsByLocalDay.get(cacheKey);
+  if (offsets === undefined) {
+    offsets = {
+      beforeMs: getUtcOffsetMs(Date.parse(date) - MAX_UTC_OFFSET_MS, timeZone),
+      afterMs: getUtcOffsetMs(Date.parse(date) + DAY_MS + MAX_UTC_OFFSET_MS, timeZone),
+    };
+    offsetsByLocalDay.set(cacheKey, offsets);
+  }
+  return offsets;
+}
+
+function getUtcOffsetMs(epochMs: number, timeZone: string): number {
+  return Date.parse(`${dateTimeFormattersByTimeZone.memo(timeZone).format(epochMs)}Z`) - epochMs;
 }

@@ -20,11 +20,10 @@ export class NotificationScheduleService {
     if (!account.pushEnabled) {
       return [];
     }
-    const reminderSchedules = await this.reminderDelivery.listFutureNotifications(
-      account.id,
-      MAX_SCHEDULED_COUNT,
-    );
-    const bookingSchedules = await this.bookingReminders.listFutureNotifications(account);
+    const [reminderSchedules, bookingSchedules] = await Promise.all([
+      this.reminderDelivery.listFutureNotifications(account.id, MAX_SCHEDULED_COUNT),
+      this.bookingReminders.listFutureNotifications(account),
+    ]);
     return mergeSchedules([...reminderSchedules, ...bookingSchedules], MAX_SCHEDULED_COUNT);
   }
 }

@@ -1,10 +1,6 @@
-import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc.js';
 import { DAY_MS } from '../../platform/clock.js';
-import { convertToInstant } from '../../platform/local-time.js';
+import { addDays, addMonths, convertToInstant } from '../../platform/local-time.js';
 import type { ReminderRepeat } from './reminders.schemas.js';
-
-dayjs.extend(utc);
 
 export interface Recurrence {
   /** The first local date, as YYYY-MM-DD. */
@@ -17,11 +13,11 @@ export interface Recurrence {
 }
 
 const INTERVALS = {
-  daily: { unit: 'day', maxDurationMs: DAY_MS },
-  weekly: { unit: 'week', maxDurationMs: 7 * DAY_MS },
-  monthly: { unit: 'month', maxDurationMs: 31 * DAY_MS },
-  yearly: { unit: 'year', maxDurationMs: 366 * DAY_MS },
-} as const;
+  daily: { addUnits: addDays, unitCount: 1, maxDurationMs: DAY_MS },
+  weekly: { addUnits: addDays, unitCount: 7, maxDurationMs: 7 * DAY_MS },
+  monthly: { addUnits: addMonths, unitCount: 1, maxDurationMs: 31 * DAY_MS },
+  yearly: { addUnits: addMonths, unitCount: 12, maxDurationMs: 366 * DAY_MS },
+};
 
 /** Returns the first occurrence after `instant`. */
 export function findNextOccurrence(recurrence: Recurrence, instant: Date): Date | null {
@@ -33,15 +29,25 @@ export function findAdjacentOccurrences(
   recurrence: Recurrence,
   instant: Date,
 ): { latest: Date | null; next: Date | null } {
-  let index = estimateEarlierIndex(recurrence, instant);
   let latest: Date | null = null;
-  let next = getOccurrence(recurrence, index);
-  while (next !== null && next <= instant) {
-    index += 1;
-    latest = next;
-    next = getOccurrence(recurrence, index);
+  for (const occurrence of generateOccurrences(recurrence, instant)) {
+    if (occurrence > instant) {
+      return { latest, next: occurrence };
+    }
+    latest = occurrence;
   }
-  return { latest, next };
+  return { latest, next: null };
+}
+
+/** Yields the occurrences in order, starting with the first of all or with one shortly before `instant`. */
+export function* generateOccurrences(recurrence: Recurrence, instant: Date): Generator<Date> {
+  let index = estimateEarlierIndex(recurrence, instant);
+  let occurrence = getOccurrence(recurrence, index);
+  while (occurrence !== null) {
+    yield occurrence;
+    index += 1;
+    occurrence = getOccurrence(recurrence, index);
+  }
 }
 
 /** Counts from the first date: stepping from the previous occurrence would stay on the 28th after February. */
@@ -52,7 +58,8 @@ function getOccurrence(
   if (repeat === 'none') {
     return index === 0 ? convertToInstant(startOn, timeOfDay, timeZone) : null;
   }
-  const date = dayjs.utc(startOn).add(index, INTERVALS[repeat].unit).toISOString().slice(0, 10);
+  const { addUnits, unitCount } = INTERVALS[repeat];
+  const date = addUnits(startOn, index * unitCount);
   return endOn === null || date <= endOn ? convertToInstant(date, timeOfDay, timeZone) : null;
 }
 

@@ -1,6 +1,6 @@
 import type { ScheduledNotification } from '../notifications/notifications.schemas.js';
 import { getOccurrenceId } from '../notifications/occurrence-id.js';
-import { findNextOccurrence } from './recurrence.js';
+import { generateOccurrences } from './recurrence.js';
 import type { StoredReminder } from './reminders.repository.js';
 
 export function composeReminderNotification(reminder: StoredReminder, fireAt: Date): ScheduledNotification {
@@ -20,10 +20,14 @@ export function* generateFutureNotifications(
   reminder: StoredReminder,
   now: Date,
 ): Generator<ScheduledNotification> {
-  let fireAt = reminder.dueAt > now ? reminder.dueAt : findNextOccurrence(reminder, now);
-  while (fireAt !== null) {
-    yield composeReminderNotification(reminder, fireAt);
-    fireAt = findNextOccurrence(reminder, fireAt);
+  if (reminder.dueAt > now) {
+    yield composeReminderNotification(reminder, reminder.dueAt);
+  }
+  const cutoff = reminder.dueAt > now ? reminder.dueAt : now;
+  for (const fireAt of generateOccurrences(reminder, cutoff)) {
+    if (fireAt > cutoff) {
+      yield composeReminderNotification(reminder, fireAt);
+    }
   }
 }
 
