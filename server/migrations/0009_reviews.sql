@@ -9,5 +9,6 @@ CREATE TABLE reviews (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX reviews_by_vet ON reviews (vet_id, created_at, id);
+-- The included columns let a rating be counted without reading the table.
+CREATE INDEX reviews_by_vet ON reviews (vet_id, created_at, id) INCLUDE (stars, hidden);
 CREATE INDEX reviews_by_owner ON reviews (owner_id);

@@ -27,11 +27,11 @@ const ASKED_BY_VIEWER_PAGE = selectPage(`${QUESTIONS} AND asker_id = $1`);
 const ANSWERED_BY_VIEWER_PAGE = selectPage(`
   SELECT question_id AS id, asker_id, answers.created_at AS sort_time
   FROM answers JOIN questions ON questions.id = question_id
-  WHERE vet_id = $1 AND (answers.created_at, question_id) < ${CURSOR}
+  WHERE vet_id = (SELECT $1::uuid) AND (answers.created_at, question_id) < ${CURSOR}
     AND NOT questions.hidden AND ${IS_IN_CATEGORY}
     AND NOT EXISTS (
       SELECT FROM answers AS later
-      WHERE later.question_id = answers.question_id AND later.vet_id = $1
+      WHERE later.question_id = answers.question_id AND later.vet_id = answers.vet_id
         AND (later.created_at, later.id) > (answers.created_at, answers.id)
     )`);
 

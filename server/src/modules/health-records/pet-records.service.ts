@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../platform/database/database.js';
 import { PetPhotosService } from '../pets/pet-photos.service.js';
 import { PetWeightsService } from '../pets/pet-weights.service.js';
-import type { Pet } from '../pets/pets.schemas.js';
 import { PetsService } from '../pets/pets.service.js';
 import type { PetRecord } from './pet-records.schemas.js';
 import { PrescriptionsRepository } from './prescriptions.repository.js';
@@ -19,21 +18,29 @@ export class PetRecordsService {
   ) {}
 
   async getOwnedPetRecord(database: Queryable, ownerId: string, petId: string): Promise<PetRecord> {
-    return this.loadRecord(database, await this.pets.getOwnedPet(database, ownerId, petId));
+    const [pet, entries] = await Promise.all([
+      this.pets.getOwnedPet(database, ownerId, petId),
+      this.loadEntries(database, petId),
+    ]);
+    return { pet, ...entries };
   }
 
   /** Performs no access check. */
   async getPetRecord(database: Queryable, petId: string): Promise<PetRecord> {
-    return this.loadRecord(database, await this.pets.getPet(database, petId));
+    const [pet, entries] = await Promise.all([
+      this.pets.getPet(database, petId),
+      this.loadEntries(database, petId),
+    ]);
+    return { pet, ...entries };
   }
 
-  private async loadRecord(database: Queryable, pet: Pet): Promise<PetRecord> {
+  private async loadEntries(database: Queryable, petId: string): Promise<Omit<PetRecord, 'pet'>> {
     const [photos, weights, vaccinations, prescriptions] = await Promise.all([
-      this.photos.listPhotos(database, pet.id),
-      this.weights.listWeights(database, pet.id),
-      this.vaccinations.listVaccinations(database, pet.id),
-      this.prescriptions.listPrescriptions(database, pet.id),
+      this.photos.listPhotos(database, petId),
+      this.weights.listWeights(database, petId),
+      this.vaccinations.listVaccinations(database, petId),
+      this.prescriptions.listPrescriptions(database, petId),
     ]);
-    return { pet, photos, weights, vaccinations, prescriptions };
+    return { photos, weights, vaccinations, prescriptions };
   }
 }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../platform/database/database.js';
 import { createNotFoundError } from '../../platform/errors.js';
-import { createPage, type InstantCursor, type Page } from '../../platform/paging.js';
+import { createPage, type InstantCursor, type Page, PAGE_QUERY_LIMIT } from '../../platform/paging.js';
 import { calculateRating } from './rating.js';
 import { createReviewView } from './review-view.js';
 import { ReviewsRepository } from './reviews.repository.js';
@@ -17,20 +17,17 @@ export class ReviewListsService {
   ) {}
 
   async listReviews(viewerId: string, vetId: string, cursor?: InstantCursor): Promise<Page<Review>> {
-    await this.assertVetVisible(viewerId, vetId);
-    const rows = await this.repository.listVisibleReviews(this.database, viewerId, vetId, cursor);
-    const reviews = rows.map((row) => createReviewView(row, viewerId));
+    const reviews = await this.loadReviews(viewerId, vetId, PAGE_QUERY_LIMIT, cursor);
     return createPage(reviews, (review) => [review.createdAt, review.id]);
   }
 
   /** A block removes reviews from the viewer's list, but the rating is the same for everyone. */
   async getReviewSummary(viewerId: string, vetId: string): Promise<ReviewSummary> {
-    const [firstPage, distribution, unreviewedBookingId] = await Promise.all([
-      this.listReviews(viewerId, vetId),
+    const [latestReviews, distribution, unreviewedBookingId] = await Promise.all([
+      this.loadReviews(viewerId, vetId, LATEST_REVIEW_COUNT),
       this.repository.countReviewsByStars(this.database, vetId),
       this.repository.findUnreviewedBookingId(this.database, viewerId, vetId),
     ]);
-    const latestReviews = firstPage.items.slice(0, LATEST_REVIEW_COUNT);
     return { ...calculateRating(distribution), distribution, latestReviews, unreviewedBookingId };
   }
 
@@ -40,6 +37,19 @@ export class ReviewListsService {
       throw createNotFoundError('Review', reviewId);
     }
     await this.assertVetVisible(viewerId, vetId);
+  }
+
+  private async loadReviews(
+    viewerId: string,
+    vetId: string,
+    limit: number,
+    cursor?: InstantCursor,
+  ): Promise<Review[]> {
+    const [, rows] = await Promise.all([
+      this.assertVetVisible(viewerId, vetId),
+      this.repository.listVisibleReviews(this.database, viewerId, vetId, limit, cursor),
+    ]);
+    return rows.map((row) => createReviewView(row, viewerId));
   }
 
   private async assertVetVisible(viewerId: string, vetId: string): Promise<void> {

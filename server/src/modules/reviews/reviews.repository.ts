@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { getOnlyRow, type Queryable, type Transaction } from '../../platform/database/database.js';
-import { type InstantCursor, PAGE_QUERY_LIMIT } from '../../platform/paging.js';
+import type { InstantCursor } from '../../platform/paging.js';
 import { createVetVisibilityCondition } from '../vets/vets.repository.js';
 import type { StarCount } from './reviews.schemas.js';
 
@@ -51,6 +51,7 @@ export class ReviewsRepository {
     database: Queryable,
     viewerId: string,
     vetId: string,
+    limit: number,
     cursor?: InstantCursor,
   ): Promise<ReviewRow[]> {
     return database.query(
@@ -58,7 +59,7 @@ export class ReviewsRepository {
        WHERE vet_id = $2 AND NOT hidden AND (created_at, id) < (coalesce($3, 'infinity'::timestamptz), $4)
          AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = reviews.owner_id)
        ORDER BY created_at DESC, id DESC
-       LIMIT ${PAGE_QUERY_LIMIT}`,
+       LIMIT ${limit}`,
       [viewerId, vetId, cursor?.[0], cursor?.[1]],
     );
   }

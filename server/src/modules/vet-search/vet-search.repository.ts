@@ -4,7 +4,7 @@ import { AVAILABILITY_RULES_JSON } from '../availability/availability.repository
 import { createVetVisibilityCondition } from '../vets/vets.repository.js';
 import type { NearbyVet, Vet, VetQuery, VetSearchQuery, WithoutAvailability } from './vet-search.schemas.js';
 
-/** `chordMetres` is the straight-line distance by which the location index orders vets. */
+/** `chordMetres` is the straight-line distance. At 50 km, it is 13 cm less than the distance along the surface. */
 type NearbyVetRow = WithoutAvailability<NearbyVet> & { chordMetres: number };
 
 /** Needs vet_profiles joined with accounts. */
@@ -17,13 +17,13 @@ export const VET_LISTING_COLUMNS = `
 // - coalesce hides the filters' selectivity. With a low row estimate, the planner sorts the whole box.
 // - Each (SELECT ...) of parameters runs once instead of once per row.
 const SELECT_NEARBY_VETS = `
-  SELECT ${VET_LISTING_COLUMNS}, chord_metres, round(sec_to_gc(chord_metres)) / 1000 AS distance_km
+  SELECT ${VET_LISTING_COLUMNS}, chord_metres, round(chord_metres) / 1000 AS distance_km
   FROM (
     SELECT account_id, chord_metres
     FROM vet_profiles,
          LATERAL (SELECT earth_point <-> (SELECT to_earth_point($1, $2)) AS chord_metres) AS distance
     WHERE status = 'verified'
-      AND earth_point <@ (SELECT earth_box(ll_to_earth($1, $2), $3))
+      AND earth_point <@ (SELECT cube_enlarge(to_earth_point($1, $2), $3, 3))
       AND coalesce(
         ($4::text IS NULL OR specialty = $4)
         AND ($5::float8 = 0 OR rating_avg >= $5)
@@ -36,7 +36,7 @@ const SELECT_NEARBY_VETS = `
   ) AS nearest
   JOIN vet_profiles USING (account_id)
   JOIN accounts ON accounts.id = account_id
-  WHERE chord_metres <= (SELECT gc_to_sec($3))
+  WHERE chord_metres <= $3
   ORDER BY chord_metres, account_id
   LIMIT $9`;
 
