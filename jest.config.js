@@ -37,6 +37,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // Each worker uses more than 1 GB of memory.
   maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
   // The first test of a file also pays for transpiling the screens that it renders.
   testTimeout: 120_000,
 };
