@@ -71,7 +71,11 @@ export function addDays(date: string, dayCount: number): string {
 
 /** A day that the resulting month does not have becomes that month's last day. */
 export function addMonths(date: string, monthCount: number): string {
-  return dayjs.utc(date).add(monthCount, 'month').toISOString().slice(0, 10);
+  const start = new Date(date);
+  const monthIndex = start.getUTCMonth() + monthCount;
+  const sameDayMs = Date.UTC(start.getUTCFullYear(), monthIndex, start.getUTCDate());
+  const lastDayMs = Date.UTC(start.getUTCFullYear(), monthIndex + 1, 0);
+  return new Date(Math.min(sameDayMs, lastDayMs)).toISOString().slice(0, 10);
 }
 
 function getDayOffsets(date: string, timeZone: string): DayOffsets {

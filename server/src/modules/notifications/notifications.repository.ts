@@ -20,6 +20,7 @@ const INSERT_NOTIFICATIONS = `
     "createdAt" timestamptz, "pushDueAt" timestamptz, "emailDueAt" timestamptz
   )
   ON CONFLICT (id) DO NOTHING`;
+const INSERT_LEASED_NOTIFICATIONS = selectLeasedMessages('push', INSERT_NOTIFICATIONS);
 
 @Injectable()
 export class NotificationsRepository {
@@ -29,7 +30,7 @@ export class NotificationsRepository {
 
   /** `row.pushDueAt` is the end of the caller's lease. Returns no message when `row.id` is already stored. */
   insertLeasedNotification(transaction: Transaction, row: NewNotificationRow): Promise<OutboxMessage[]> {
-    return transaction.query(selectLeasedMessages('push', INSERT_NOTIFICATIONS), [JSON.stringify([row])]);
+    return transaction.query(INSERT_LEASED_NOTIFICATIONS, [JSON.stringify([row])]);
   }
 
   listNotifications(

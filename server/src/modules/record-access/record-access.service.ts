@@ -35,8 +35,11 @@ export class RecordAccessService {
   }
 
   async listReaders(ownerId: string, petId: string): Promise<RecordReader[]> {
-    await this.pets.getOwnedPet(this.database, ownerId, petId);
-    return this.repository.listReaders(this.database, petId, this.clock.now());
+    const [, readers] = await Promise.all([
+      this.pets.getOwnedPet(this.database, ownerId, petId),
+      this.repository.listReaders(this.database, petId, this.clock.now()),
+    ]);
+    return readers;
   }
 
   async isRecordSharedWith(accountId: string, petId: string): Promise<boolean> {
