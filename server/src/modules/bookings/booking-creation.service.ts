@@ -35,24 +35,21 @@ export class BookingCreationService {
   ) {}
 
   /** Repeating a request with its `id` returns the stored booking. */
-  async createBooking(ownerId: string, request: CreateBookingRequest): Promise<Booking> {
-    try {
-      return await this.database.runInTransaction(async (transaction) => {
-        const [, vet] = await Promise.all([
-          this.pets.lockOwnedPet(transaction, ownerId, request.petId),
-          this.vets.lockVetProfile(transaction, request.vetId),
-        ]);
-        return this.bookSlot(transaction, vet, { ...request, ownerId });
-      });
-    } catch (error) {
-      // A request whose id is stored is always refused, at the latest by the insert.
-      const storedBooking =
-        error instanceof AppError && request.id && (await this.findStoredBooking(ownerId, request.id));
+  createBooking(ownerId: string, request: CreateBookingRequest): Promise<Booking> {
+    return this.database.runInTransaction(async (transaction) => {
+      const [, vet, storedBooking] = await Promise.all([
+        this.pets.lockOwnedPet(transaction, ownerId, request.petId),
+        this.vets.lockVetProfile(transaction, request.vetId),
+        request.id && this.repository.findBooking(transaction, request.id),
+      ]);
       if (!storedBooking) {
-        throw error;
+        return this.bookSlot(transaction, vet, { ...request, ownerId });
       }
-      return storedBooking;
-    }
+      if (storedBooking.ownerId !== ownerId) {
+        throw new AppError('id_conflict', `id ${storedBooking.id} is already used by another booking`);
+      }
+      return createBookingView(storedBooking, 'owner', this.clock.now());
+    });
   }
 
   /** The caller has locked the owner's account and `vet`, and has checked that the pet is the owner's. */
@@ -90,14 +87,6 @@ export class BookingCreationService {
     }
     await this.notifier.notifyParties(transaction, booking, composeCreationNotification(booking));
     return createBookingView(booking, 'owner', now);
-  }
-
-  private async findStoredBooking(ownerId: string, bookingId: string): Promise<Booking | undefined> {
-    const booking = await this.repository.findBooking(this.database, bookingId);
-    if (booking && booking.ownerId !== ownerId) {
-      throw new AppError('id_conflict', `id ${bookingId} is already used by another booking`);
-    }
-    return booking && createBookingView(booking, 'owner', this.clock.now());
   }
 }
 
