@@ -10,7 +10,7 @@ const MAX_FULL_HEIGHT = 3000;
 /** These rules are about web pages and hardware keyboards, and have no equivalent on a phone. */
 const BROWSER_ONLY_AXE_RULES = ['document-title', 'scrollable-region-focusable'];
 
-export function getLoadingIndicators(page: Page) {
+function getLoadingIndicators(page: Page) {
   return page.getByRole('progressbar', { name: /^Loading/ });
 }
 
