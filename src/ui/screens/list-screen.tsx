@@ -6,6 +6,7 @@ import { Spinner } from '../indicators/spinner';
 import { Divider } from '../layout/divider';
 import { Column } from '../layout/flex';
 import { spacing } from '../theme';
+import { ListCell } from './list-cell';
 import type { ScreenProps } from './screen';
 import { ScreenFooter } from './screen-footer';
 import { ScreenFrame } from './screen-frame';
@@ -52,6 +53,7 @@ export function ListScreen<Item>({
         data={items}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={getItemKey}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={separator === 'gap' ? ItemGap : Divider}
         ListHeaderComponent={listHeader ? <View style={styles.listHeader}>{listHeader}</View> : null}
         ListEmptyComponent={<View>{empty}</View>}
