@@ -35,39 +35,12 @@ interface Scenario extends DeviceOptions {
 type StateOpener = (scenario: Scenario, fixtures: Fixtures) => Promise<Page>;
 
 const STATE_OPENERS = {
-  content: (scenario, fixtures) => openSettledScreen(scenario, fixtures),
-
-  async loading(scenario, fixtures) {
-    const page = await openScreen(scenario, fixtures, (page) => stallRequests(page, fixtures.server.apiUrl));
-    await page
-      .getByRole('progressbar', { name: /^Loading(?! your account)/ })
-      .first()
-      .waitFor();
-    return page;
-  },
-
-  error: (scenario, fixtures) =>
-    openSettledScreen(scenario, fixtures, (page) => failRequests(page, fixtures.server.apiUrl)),
-
-  async offline(scenario, fixtures) {
-    const page = await openSettledScreen(scenario, fixtures);
-    await goOffline(page);
-    await waitUntilSettled(page);
-    return page;
-  },
-
-  small: (scenario, fixtures) =>
-    openSettledScreen(scenario, fixtures, async (page) => {
-      await page.setViewportSize(SMALL_VIEWPORT);
-      await lengthenNames(page, fixtures.server.apiUrl);
-    }),
-
-  async full(scenario, fixtures) {
-    const page = await openSettledScreen(scenario, fixtures);
-    await expandViewport(page);
-    await waitUntilSettled(page);
-    return page;
-  },
+  content: openSettledScreen,
+  loading: openLoadingScreen,
+  error: openErrorScreen,
+  offline: openOfflineScreen,
+  small: openSmallScreen,
+  full: openFullHeightScreen,
 } satisfies Record<string, StateOpener>;
 
 type ScreenState = keyof typeof STATE_OPENERS;
@@ -125,6 +98,40 @@ async function openSettledScreen(
   beforeLoad?: OpenAppOptions['beforeLoad'],
 ): Promise<Page> {
   const page = await openScreen(scenario, fixtures, beforeLoad);
+  await waitUntilSettled(page);
+  return page;
+}
+
+async function openLoadingScreen(scenario: Scenario, fixtures: Fixtures): Promise<Page> {
+  const page = await openScreen(scenario, fixtures, (page) => stallRequests(page, fixtures.server.apiUrl));
+  await page
+    .getByRole('progressbar', { name: /^Loading(?! your account)/ })
+    .first()
+    .waitFor();
+  return page;
+}
+
+function openErrorScreen(scenario: Scenario, fixtures: Fixtures): Promise<Page> {
+  return openSettledScreen(scenario, fixtures, (page) => failRequests(page, fixtures.server.apiUrl));
+}
+
+async function openOfflineScreen(scenario: Scenario, fixtures: Fixtures): Promise<Page> {
+  const page = await openSettledScreen(scenario, fixtures);
+  await goOffline(page);
+  await waitUntilSettled(page);
+  return page;
+}
+
+function openSmallScreen(scenario: Scenario, fixtures: Fixtures): Promise<Page> {
+  return openSettledScreen(scenario, fixtures, async (page) => {
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await lengthenNames(page, fixtures.server.apiUrl);
+  });
+}
+
+async function openFullHeightScreen(scenario: Scenario, fixtures: Fixtures): Promise<Page> {
+  const page = await openSettledScreen(scenario, fixtures);
+  await expandViewport(page);
   await waitUntilSettled(page);
   return page;
 }
