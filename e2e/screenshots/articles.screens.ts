@@ -1,11 +1,18 @@
 import { hidePost } from '../support/moderation';
-import { captureScreen, captureState, getDemoId } from './support';
+import {
+  captureScreen,
+  captureState,
+  getDemoId,
+  signInAsOwner,
+  signInAsPendingVet,
+  signInAsVet,
+} from './support';
 
 const ARTICLE_URL = `/articles/${getDemoId('article-changing-food')}`;
 
-captureScreen('articles', { actor: 'owner', url: '/articles' });
+captureScreen('articles', { signIn: signInAsOwner, url: '/articles' });
 captureState('articles-search', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/articles',
   preparePage: async (page) => {
     await page.getByRole('button', { name: 'Search' }).click();
@@ -14,7 +21,7 @@ captureState('articles-search', {
   },
 });
 captureState('articles-no-matches', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/articles',
   preparePage: async (page) => {
     await page.getByRole('button', { name: 'Search' }).click();
@@ -22,33 +29,33 @@ captureState('articles-no-matches', {
     await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
   },
 });
-captureScreen('reader', { actor: 'owner', url: ARTICLE_URL, isScrollable: true });
-captureScreen('articles-by-vet', { actor: 'owner', url: `/vets/${getDemoId('amara')}/articles` });
+captureScreen('reader', { signIn: signInAsOwner, url: ARTICLE_URL, isScrollable: true });
+captureScreen('articles-by-vet', { signIn: signInAsOwner, url: `/vets/${getDemoId('amara')}/articles` });
 
-captureScreen('own-articles', { actor: 'vet', url: '/articles' });
-captureState('own-articles-empty', { actor: 'pendingVet', url: '/articles' });
+captureScreen('own-articles', { signIn: signInAsVet, url: '/articles' });
+captureState('own-articles-empty', { signIn: signInAsPendingVet, url: '/articles' });
 captureScreen('editor', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `/articles/${getDemoId('article-fireworks')}/edit`,
 });
 captureState('editor-preview', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${ARTICLE_URL}/edit`,
   preparePage: (page) => page.getByRole('button', { name: 'Preview' }).click(),
 });
 captureState('editor-validation', {
-  actor: 'pendingVet',
+  signIn: signInAsPendingVet,
   url: '/articles/new',
   preparePage: (page) => page.getByRole('button', { name: 'Save draft' }).click(),
 });
 captureState('own-article-menu', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: ARTICLE_URL,
   preparePage: (page) => page.getByRole('button', { name: 'Options for' }).click(),
 });
 captureState('reader-hidden', {
   url: ARTICLE_URL,
-  actor: async ({ actors }) => {
+  signIn: async ({ actors }) => {
     await hidePost(actors, { targetType: 'article', targetId: getDemoId('article-changing-food') });
     return actors.signInAs('vet@tailwell.test');
   },

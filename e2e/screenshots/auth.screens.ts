@@ -1,11 +1,11 @@
 import { type Actors, goOffline } from '../support';
 import { enterCode, requestCode, searchCities } from '../support/sign-up';
-import { captureScreen, captureState } from './support';
+import { captureScreen, captureState, signInWithoutAccount } from './support';
 
 const EMAIL = 'maya.rossi@example.com';
 
-const welcome = { actor: null, url: '/welcome' };
-const roleChoice = { actor: ({ actors }: { actors: Actors }) => actors.signInAs(), url: '/setup' };
+const welcome = { url: '/welcome' };
+const roleChoice = { signIn: signInWithoutAccount, url: '/setup' };
 const ownerSetup = { ...roleChoice, url: '/setup/owner' };
 
 captureScreen('welcome', { ...welcome, states: ['content', 'small'] });

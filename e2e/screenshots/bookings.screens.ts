@@ -1,5 +1,12 @@
 import type { Actors } from '../support';
-import { captureScreen, captureState, getDemoId, pressButton } from './support';
+import {
+  captureScreen,
+  captureState,
+  getDemoId,
+  pressButton,
+  signInAsNewOwner,
+  signInAsOwner,
+} from './support';
 
 const FREE_SLOT = '2027-04-10T10:00:00.000Z';
 const BOOK_URL = `/book/${getDemoId('amara')}`;
@@ -16,21 +23,21 @@ async function bookAmara(actors: Actors, email: string, petKey: string) {
   });
 }
 
-captureScreen('book', { actor: 'owner', url: PREFILLED_BOOK_URL });
-captureState('book-instant', { actor: 'owner', url: `/book/${getDemoId('jonas')}` });
-captureState('book-other-zone', { actor: 'owner', url: `/book/${getDemoId('rachel')}` });
-captureState('book-no-pet', { actor: ({ actors }) => actors.createOwner(), url: BOOK_URL });
+captureScreen('book', { signIn: signInAsOwner, url: PREFILLED_BOOK_URL });
+captureState('book-instant', { signIn: signInAsOwner, url: `/book/${getDemoId('jonas')}` });
+captureState('book-other-zone', { signIn: signInAsOwner, url: `/book/${getDemoId('rachel')}` });
+captureState('book-no-pet', { signIn: signInAsNewOwner, url: BOOK_URL });
 captureState('book-day-off', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: PREFILLED_BOOK_URL,
   preparePage: (page) => page.getByRole('radio', { name: 'Sun 11, Off' }).click(),
 });
 captureState('book-within-2-hours', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BOOK_URL}?petId=${getDemoId('clover')}&startsAt=2027-04-05T08:30:00.000Z`,
 });
 captureState('book-slot-taken', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: PREFILLED_BOOK_URL,
   async preparePage(page, { actors }) {
     await page.getByRole('button', { name: /^Request/ }).waitFor();
@@ -39,63 +46,63 @@ captureState('book-slot-taken', {
   },
 });
 captureState('book-limit', {
-  async actor({ actors }) {
+  signIn: async ({ actors }) => {
     await bookAmara(actors, 'owner@tailwell.test', 'clover');
     return actors.signInAs('owner@tailwell.test');
   },
   url: BOOK_URL,
 });
 
-captureScreen('bookings', { actor: 'owner', url: '/bookings' });
+captureScreen('bookings', { signIn: signInAsOwner, url: '/bookings' });
 captureScreen('bookings-past', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/bookings',
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: 'Past' }).click(),
 });
-captureState('bookings-empty', { actor: ({ actors }) => actors.createOwner(), url: '/bookings' });
+captureState('bookings-empty', { signIn: signInAsNewOwner, url: '/bookings' });
 
-captureScreen('booking', { actor: 'owner', url: getBookingUrl('miso-requested') });
+captureScreen('booking', { signIn: signInAsOwner, url: getBookingUrl('miso-requested') });
 captureScreen('booking-completed', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: getBookingUrl('biscuit-completed'),
   states: ['full'],
 });
 captureState('booking-confirmed', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: getBookingUrl('biscuit-confirmed'),
   permissions: { notifications: 'undetermined' },
 });
-captureState('booking-rated', { actor: 'owner', url: getBookingUrl('clover-completed') });
-captureState('booking-declined', { actor: 'owner', url: getBookingUrl('miso-declined') });
-captureState('booking-expired', { actor: 'owner', url: getBookingUrl('clover-expired') });
+captureState('booking-rated', { signIn: signInAsOwner, url: getBookingUrl('clover-completed') });
+captureState('booking-declined', { signIn: signInAsOwner, url: getBookingUrl('miso-declined') });
+captureState('booking-expired', { signIn: signInAsOwner, url: getBookingUrl('clover-expired') });
 captureState('booking-within-2-hours', {
-  async actor({ actors, server }) {
+  signIn: async ({ actors, server }) => {
     await server.setTime('2027-04-06T08:30:00Z');
     return actors.signInAs('owner@tailwell.test');
   },
   url: getBookingUrl('biscuit-confirmed'),
 });
 captureScreen('booking-cancel', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: getBookingUrl('biscuit-confirmed'),
   states: ['content', 'small'],
   preparePage: (page) => pressButton(page, 'Cancel booking'),
 });
 
 captureScreen('reschedule', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: '14:30' }).click(),
 });
 captureScreen('reschedule-form', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,
   states: ['loading', 'error', 'offline'],
 });
 captureState('booking-moved', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${getBookingUrl('biscuit-confirmed')}/reschedule`,
   async preparePage(page) {
     await page.getByRole('radio', { name: '14:30' }).click();

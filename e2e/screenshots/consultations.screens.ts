@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { hidePost } from '../support/moderation';
-import { captureScreen, captureState, getDemoId } from './support';
+import {
+  captureScreen,
+  captureState,
+  getDemoId,
+  signInAsModerator,
+  signInAsOwner,
+  signInAsPendingVet,
+  signInAsVet,
+} from './support';
 
 const getQuestionUrl = (key: string) => `/questions/${getDemoId(`question-${key}`)}`;
 
@@ -11,52 +19,52 @@ async function fillQuestionForm(page: Page) {
   await page.getByRole('radio', { name: 'Nutrition' }).click();
 }
 
-captureScreen('feed', { actor: 'owner', url: '/consult' });
+captureScreen('feed', { signIn: signInAsOwner, url: '/consult' });
 captureState('feed-no-matches', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/consult',
   preparePage: async (page) => {
     await page.getByRole('searchbox').fill('axolotl');
     await page.getByText('No questions found').waitFor();
   },
 });
-captureState('my-questions', { actor: 'owner', url: '/consult?list=own' });
-captureState('my-questions-empty', { actor: 'moderator', url: '/consult?list=own' });
+captureState('my-questions', { signIn: signInAsOwner, url: '/consult?list=own' });
+captureState('my-questions-empty', { signIn: signInAsModerator, url: '/consult?list=own' });
 
-captureScreen('question', { actor: 'owner', url: getQuestionUrl('thirst') });
-captureState('question-open', { actor: 'owner', url: getQuestionUrl('left-alone') });
+captureScreen('question', { signIn: signInAsOwner, url: getQuestionUrl('thirst') });
+captureState('question-open', { signIn: signInAsOwner, url: getQuestionUrl('left-alone') });
 captureState('question-close-sheet', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: getQuestionUrl('left-alone'),
   preparePage: (page) => page.getByRole('button', { name: 'Close this question' }).click(),
 });
 captureState('question-hidden', {
   url: getQuestionUrl('left-alone'),
-  actor: async ({ actors }) => {
+  signIn: async ({ actors }) => {
     await hidePost(actors, { targetType: 'question', targetId: getDemoId('question-left-alone') });
     return actors.signInAs('owner@tailwell.test');
   },
 });
 captureScreen('question-of-another-owner', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: getQuestionUrl('night-pacing'),
   states: ['content'],
   isScrollable: true,
 });
 
 captureScreen('ask', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/questions/new',
   states: ['content', 'small'],
   isScrollable: true,
 });
 captureState('ask-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/questions/new',
   preparePage: (page) => page.getByRole('button', { name: 'Post question' }).click(),
 });
 captureState('ask-discard-sheet', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/questions/new',
   preparePage: async (page) => {
     await fillQuestionForm(page);
@@ -64,7 +72,7 @@ captureState('ask-discard-sheet', {
   },
 });
 captureState('ask-limit', {
-  actor: async ({ actors }) => {
+  signIn: async ({ actors }) => {
     const owner = await actors.createOwner();
     const body = { title: 'Sneezing', body: 'Since Monday.', category: 'diseases' } as const;
     await Promise.all(Array.from({ length: 5 }, () => owner.api.POST('/questions', { body })));
@@ -78,16 +86,16 @@ captureState('ask-limit', {
   },
 });
 
-captureScreen('vet-questions', { actor: 'vet', url: '/questions' });
-captureState('vet-questions-pending', { actor: 'pendingVet', url: '/questions' });
-captureState('vet-question', { actor: 'vet', url: getQuestionUrl('left-alone') });
-captureState('vet-question-pending', { actor: 'pendingVet', url: getQuestionUrl('seed-diet') });
+captureScreen('vet-questions', { signIn: signInAsVet, url: '/questions' });
+captureState('vet-questions-pending', { signIn: signInAsPendingVet, url: '/questions' });
+captureState('vet-question', { signIn: signInAsVet, url: getQuestionUrl('left-alone') });
+captureState('vet-question-pending', { signIn: signInAsPendingVet, url: getQuestionUrl('seed-diet') });
 captureScreen('answer', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${getQuestionUrl('seed-diet')}/answer`,
 });
 captureState('answer-validation', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${getQuestionUrl('seed-diet')}/answer`,
   preparePage: (page) => page.getByRole('button', { name: 'Post answer' }).click(),
 });

@@ -1,5 +1,5 @@
-import { captureScreen, captureState } from './support';
+import { captureScreen, captureState, signInAsNewOwner, signInAsOwner } from './support';
 
-captureScreen('home', { actor: 'owner', url: '/', isScrollable: true });
-captureState('home-empty', { actor: ({ actors }) => actors.createOwner(), url: '/' });
-captureState('home-first-pet', { actor: ({ actors }) => actors.createOwnerWithPet(), url: '/' });
+captureScreen('home', { signIn: signInAsOwner, url: '/', isScrollable: true });
+captureState('home-empty', { signIn: signInAsNewOwner, url: '/' });
+captureState('home-first-pet', { signIn: ({ actors }) => actors.createOwnerWithPet(), url: '/' });

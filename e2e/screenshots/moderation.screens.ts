@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { readData } from '../support';
-import { captureScreen, captureState, getDemoId } from './support';
+import { captureScreen, captureState, getDemoId, signInAsModerator } from './support';
 
-const MODERATION_TAB = { actor: 'moderator', url: '/moderation' } as const;
-const PENDING_VET = { actor: 'moderator', url: `/moderation/vets/${getDemoId('sam')}` } as const;
-const VERIFIED_VET = { actor: 'moderator', url: `/moderation/vets/${getDemoId('gareth')}` } as const;
-const VET_SEARCH = { actor: 'moderator', url: '/moderation/vets' } as const;
+const MODERATION_TAB = { signIn: signInAsModerator, url: '/moderation' };
+const PENDING_VET = { signIn: signInAsModerator, url: `/moderation/vets/${getDemoId('sam')}` };
+const VERIFIED_VET = { signIn: signInAsModerator, url: `/moderation/vets/${getDemoId('gareth')}` };
+const VET_SEARCH = { signIn: signInAsModerator, url: '/moderation/vets' };
 
 function openReports(page: Page) {
   return page.getByRole('radio', { name: 'Reports' }).click();
@@ -21,7 +21,7 @@ captureScreen('reports', { ...MODERATION_TAB, preparePage: openReports, isScroll
 captureScreen('history', { ...MODERATION_TAB, preparePage: openHistory, isScrollable: true });
 captureState('pending-vets-empty', {
   url: '/moderation',
-  actor: async ({ actors }) => {
+  signIn: async ({ actors }) => {
     const moderator = await actors.createModerator();
     await moderator.api.POST('/moderation/vets/{id}/verify', { params: { path: { id: getDemoId('sam') } } });
     await moderator.api.POST('/moderation/vets/{id}/verify', {
@@ -33,7 +33,7 @@ captureState('pending-vets-empty', {
 captureState('reports-empty', {
   url: '/moderation',
   preparePage: openReports,
-  actor: async ({ actors }) => {
+  signIn: async ({ actors }) => {
     const moderator = await actors.createModerator();
     const { items } = await readData(moderator.api.GET('/moderation/reported-posts'));
     await Promise.all(
@@ -56,7 +56,10 @@ captureState('hide-sheet', {
 
 captureScreen('submission', { ...PENDING_VET, isScrollable: true });
 captureState('submission-verified', VERIFIED_VET);
-captureState('submission-rejected', { actor: 'moderator', url: `/moderation/vets/${getDemoId('victor')}` });
+captureState('submission-rejected', {
+  signIn: signInAsModerator,
+  url: `/moderation/vets/${getDemoId('victor')}`,
+});
 captureState('reject-sheet', {
   ...PENDING_VET,
   preparePage: (page) => page.getByRole('button', { name: 'Reject' }).click(),

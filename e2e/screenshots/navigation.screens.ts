@@ -1,3 +1,3 @@
-import { captureScreen } from './support';
+import { captureScreen, signInAsOwner } from './support';
 
-captureScreen('not-found', { actor: 'owner', url: '/no-such-screen', states: ['content', 'small'] });
+captureScreen('not-found', { signIn: signInAsOwner, url: '/no-such-screen', states: ['content', 'small'] });

@@ -1,9 +1,9 @@
-import { captureScreen, captureState } from './support';
+import { captureScreen, captureState, signInAsNewOwner, signInAsOwner, signInAsVet } from './support';
 
-captureScreen('inbox', { actor: 'owner', url: '/notifications' });
-captureState('inbox-empty', { actor: ({ actors }) => actors.createOwner(), url: '/notifications' });
+captureScreen('inbox', { signIn: signInAsOwner, url: '/notifications' });
+captureState('inbox-empty', { signIn: signInAsNewOwner, url: '/notifications' });
 captureState('inbox-vet', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/notifications',
   permissions: { notifications: 'undetermined' },
 });

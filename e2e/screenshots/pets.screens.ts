@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { goOffline, pickDate, pickPhotos } from '../support';
-import { captureScreen, captureState, getDemoId, pressButton } from './support';
+import { captureScreen, captureState, getDemoId, pressButton, signInAsOwner } from './support';
 
 const BISCUIT_URL = `/pets/${getDemoId('biscuit')}`;
 const MISO_URL = `/pets/${getDemoId('miso')}`;
@@ -11,28 +11,28 @@ async function openDeleteSheet(page: Page) {
   await page.getByRole('menuitem', { name: 'Delete pet' }).click();
 }
 
-captureScreen('pet', { actor: 'owner', url: BISCUIT_URL, isScrollable: true });
-captureState('pet-without-photos', { actor: 'owner', url: MISO_URL });
+captureScreen('pet', { signIn: signInAsOwner, url: BISCUIT_URL, isScrollable: true });
+captureState('pet-without-photos', { signIn: signInAsOwner, url: MISO_URL });
 captureScreen('pet-without-records', {
-  actor: ({ actors }) => actors.signInAs('oliver@tailwell.test'),
+  signIn: ({ actors }) => actors.signInAs('oliver@tailwell.test'),
   url: `/pets/${getDemoId('sheldon')}`,
   permissions: { photos: 'blocked' },
   states: ['full'],
 });
 captureScreen('pet-long-names', {
-  actor: ({ actors }) => actors.signInAs('alexandria@tailwell.test'),
+  signIn: ({ actors }) => actors.signInAs('alexandria@tailwell.test'),
   url: `/pets/${getDemoId('bartholomew')}`,
   states: ['full'],
 });
 captureScreen('pet-vaccinations', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: BISCUIT_URL,
   states: ['small'],
   preparePage: (page) => page.getByRole('button', { name: /^Book Leptospirosis/ }).scrollIntoViewIfNeeded(),
 });
-captureState('pet-delete', { actor: 'owner', url: MISO_URL, preparePage: openDeleteSheet });
+captureState('pet-delete', { signIn: signInAsOwner, url: MISO_URL, preparePage: openDeleteSheet });
 captureState('pet-delete-refused', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: BISCUIT_URL,
   preparePage: async (page) => {
     await openDeleteSheet(page);
@@ -41,14 +41,14 @@ captureState('pet-delete-refused', {
   },
 });
 
-captureScreen('add-pet', { actor: 'owner', url: '/pets/new', states: ['content', 'small', 'full'] });
+captureScreen('add-pet', { signIn: signInAsOwner, url: '/pets/new', states: ['content', 'small', 'full'] });
 captureScreen('edit-pet', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/edit`,
   states: ['content', 'loading', 'error', 'small'],
 });
 captureState('edit-pet-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/edit`,
   preparePage: async (page) => {
     await pickDate(page.getByRole('button', { name: /^Birth date/ }), '2027-04-06');
@@ -56,7 +56,7 @@ captureState('edit-pet-validation', {
   },
 });
 captureState('edit-pet-offline', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/edit`,
   preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name' }).waitFor();
@@ -66,12 +66,12 @@ captureState('edit-pet-offline', {
 });
 
 captureState('photo-viewer', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: BISCUIT_URL,
   preparePage: (page) => pressButton(page, 'Photo 2'),
 });
 captureState('photo-upload-offline', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: MISO_URL,
   preparePage: async (page) => {
     await pressButton(page, 'Add photo');
@@ -82,54 +82,54 @@ captureState('photo-upload-offline', {
 });
 
 captureState('vaccination', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: BISCUIT_URL,
   preparePage: (page) => pressButton(page, /^Leptospirosis Due/),
 });
 captureScreen('vaccination-book', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/book/${getDemoId('biscuit-leptospirosis')}`,
 });
 captureScreen('vaccination-form', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/vaccinations/new?name=Rabies`,
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: '1 year' }).click(),
 });
 captureScreen('edit-vaccination', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/vaccinations/${getDemoId('biscuit-leptospirosis')}`,
 });
 
 captureState('prescription', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: BISCUIT_URL,
   preparePage: (page) => pressButton(page, /^Meloxicam.*Day 3/),
 });
 captureScreen('add-prescription', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/prescriptions/new`,
   states: ['content', 'small'],
 });
 captureState('add-prescription-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/prescriptions/new`,
   preparePage: (page) => pressButton(page, 'Save'),
 });
 captureScreen('prescription-form', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/prescriptions/${getDemoId('biscuit-meloxicam')}`,
   states: ['loading', 'error', 'offline', 'full'],
 });
 
-captureScreen('weights', { actor: 'owner', url: `${BISCUIT_URL}/weights` });
+captureScreen('weights', { signIn: signInAsOwner, url: `${BISCUIT_URL}/weights` });
 captureScreen('weight-form', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/weights/new`,
   states: ['content', 'offline', 'small'],
 });
 captureState('weight-form-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${BISCUIT_URL}/weights/new`,
   preparePage: (page) => pressButton(page, 'Save'),
 });

@@ -1,11 +1,18 @@
-import { captureScreen, captureState } from './support';
+import {
+  captureScreen,
+  captureState,
+  signInAsNewOwner,
+  signInAsOwner,
+  signInAsPendingVet,
+  signInAsVet,
+} from './support';
 
-captureScreen('owner-profile', { actor: 'owner', url: '/profile' });
-captureState('owner-profile-empty', { actor: ({ actors }) => actors.createOwner(), url: '/profile' });
-captureScreen('vet-profile', { actor: 'vet', url: '/profile', isScrollable: true });
-captureState('vet-profile-pending', { actor: 'pendingVet', url: '/profile' });
+captureScreen('owner-profile', { signIn: signInAsOwner, url: '/profile' });
+captureState('owner-profile-empty', { signIn: signInAsNewOwner, url: '/profile' });
+captureScreen('vet-profile', { signIn: signInAsVet, url: '/profile', isScrollable: true });
+captureState('vet-profile-pending', { signIn: signInAsPendingVet, url: '/profile' });
 captureState('sign-out', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/profile',
   preparePage: (page) => page.getByRole('button', { name: 'Sign out' }).click(),
 });

@@ -1,46 +1,50 @@
 import { goOffline } from '../support';
-import { captureScreen, captureState, getDemoId } from './support';
+import { captureScreen, captureState, getDemoId, signInAsNewOwner, signInAsOwner } from './support';
 
 const REMINDER_URL = `/reminders/${getDemoId('miso-rabies-reminder')}`;
 const DOSE_LOG_URL = `/doses/${getDemoId('biscuit-meloxicam')}`;
 
-captureScreen('reminders', { actor: 'owner', url: '/reminders' });
-captureState('reminders-empty', { actor: ({ actors }) => actors.createOwner(), url: '/reminders' });
+captureScreen('reminders', { signIn: signInAsOwner, url: '/reminders' });
+captureState('reminders-empty', { signIn: signInAsNewOwner, url: '/reminders' });
 captureState('reminders-permission-denied', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/reminders',
   permissions: { notifications: 'blocked' },
 });
-captureState('time-zone-question', { actor: 'owner', url: '/reminders', timeZone: 'America/New_York' });
+captureState('time-zone-question', {
+  signIn: signInAsOwner,
+  url: '/reminders',
+  timeZone: 'America/New_York',
+});
 
-captureScreen('reminder', { actor: 'owner', url: REMINDER_URL });
+captureScreen('reminder', { signIn: signInAsOwner, url: REMINDER_URL });
 captureState('delete-reminder', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: REMINDER_URL,
   preparePage: (page) => page.getByRole('button', { name: 'Delete reminder' }).click(),
 });
-captureScreen('edit-reminder', { actor: 'owner', url: `${REMINDER_URL}/edit` });
+captureScreen('edit-reminder', { signIn: signInAsOwner, url: `${REMINDER_URL}/edit` });
 
-captureScreen('add-reminder', { actor: 'owner', url: '/reminders/new', states: ['content', 'small'] });
+captureScreen('add-reminder', { signIn: signInAsOwner, url: '/reminders/new', states: ['content', 'small'] });
 captureState('add-reminder-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/reminders/new',
   permissions: { notifications: 'undetermined' },
   preparePage: (page) => page.getByRole('button', { name: 'Save' }).click(),
 });
 
-captureScreen('dose-log', { actor: 'owner', url: DOSE_LOG_URL });
+captureScreen('dose-log', { signIn: signInAsOwner, url: DOSE_LOG_URL });
 captureState('dose-log-missed', {
-  actor: ({ actors }) => actors.signInAs('alexandria@tailwell.test'),
+  signIn: ({ actors }) => actors.signInAs('alexandria@tailwell.test'),
   url: `/doses/${getDemoId('bartholomew-amoxicillin')}`,
 });
 captureState('dose-sheet', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: DOSE_LOG_URL,
   preparePage: (page) => page.getByRole('button', { name: 'Yesterday, 20:00 Given' }).click(),
 });
 captureState('todays-doses-outdated', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/',
   preparePage: async (page, { server }) => {
     await page.getByRole('heading', { name: "Today's doses" }).waitFor();

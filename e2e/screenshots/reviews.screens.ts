@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, captureState, getDemoId } from './support';
+import { captureScreen, captureState, getDemoId, signInAsOwner } from './support';
 
-const REVIEW_LIST = { actor: 'owner', url: `/vets/${getDemoId('amara')}/reviews` } as const;
+const REVIEW_LIST = { signIn: signInAsOwner, url: `/vets/${getDemoId('amara')}/reviews` };
 const REVIEW_FORM_URL = `/bookings/${getDemoId('biscuit-completed')}/review`;
 
 function openPostMenu(page: Page) {
@@ -15,24 +15,24 @@ async function selectMenuItem(page: Page, name: string) {
 }
 
 captureScreen('reviews', REVIEW_LIST);
-captureState('reviews-empty', { actor: 'owner', url: `/vets/${getDemoId('priya')}/reviews` });
+captureState('reviews-empty', { signIn: signInAsOwner, url: `/vets/${getDemoId('priya')}/reviews` });
 captureState('reviews-section', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `/vets/${getDemoId('amara')}`,
   preparePage: (page) => page.getByRole('button', { name: 'Rate your visit' }).scrollIntoViewIfNeeded(),
 });
 
 captureScreen('rate', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `${REVIEW_FORM_URL}?stars=5`,
 });
 captureState('rate-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: REVIEW_FORM_URL,
   preparePage: (page) => page.getByRole('button', { name: 'Post review' }).click(),
 });
 captureState('rate-already-rated', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `/bookings/${getDemoId('clover-completed')}/review`,
 });
 
@@ -46,7 +46,7 @@ captureState('block-toast', { ...REVIEW_LIST, preparePage: (page) => selectMenuI
 
 captureScreen('blocks', {
   url: '/settings/blocks',
-  actor: async ({ actors }) => {
+  signIn: async ({ actors }) => {
     const owner = await actors.createOwner();
     await owner.api.POST('/me/blocks', {
       body: { targetType: 'review', targetId: getDemoId('review-tomas-rufus') },
@@ -57,4 +57,4 @@ captureScreen('blocks', {
     return owner;
   },
 });
-captureState('blocks-empty', { actor: 'owner', url: '/settings/blocks' });
+captureState('blocks-empty', { signIn: signInAsOwner, url: '/settings/blocks' });

@@ -1,47 +1,47 @@
 import type { Page } from '@playwright/test';
 
 import { pickDate, pickTime } from '../support';
-import { captureScreen, captureState, pressButton } from './support';
+import { captureScreen, captureState, pressButton, signInAsPendingVet, signInAsVet } from './support';
 
 function pickToday(page: Page) {
   return pickDate(page.getByRole('button', { name: /^First day/ }), '2027-04-05');
 }
 
-captureScreen('schedule', { actor: 'vet', url: '/schedule', isScrollable: true });
-captureState('schedule-pending', { actor: 'pendingVet', url: '/schedule' });
-captureState('schedule-empty', { actor: ({ actors }) => actors.createVerifiedVet(), url: '/schedule' });
+captureScreen('schedule', { signIn: signInAsVet, url: '/schedule', isScrollable: true });
+captureState('schedule-pending', { signIn: signInAsPendingVet, url: '/schedule' });
+captureState('schedule-empty', { signIn: ({ actors }) => actors.createVerifiedVet(), url: '/schedule' });
 captureState('schedule-day-off', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/schedule',
   preparePage: (page) => page.getByRole('radio', { name: 'Mon 26' }).click(),
 });
 
-captureScreen('requests', { actor: 'vet', url: '/requests' });
-captureState('requests-empty', { actor: 'pendingVet', url: '/requests' });
+captureScreen('requests', { signIn: signInAsVet, url: '/requests' });
+captureState('requests-empty', { signIn: signInAsPendingVet, url: '/requests' });
 captureState('requests-decline', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/schedule',
   preparePage: (page) => pressButton(page, 'Decline'),
 });
 
-captureScreen('past-visits', { actor: 'vet', url: '/past-visits' });
-captureState('past-visits-empty', { actor: 'pendingVet', url: '/past-visits' });
+captureScreen('past-visits', { signIn: signInAsVet, url: '/past-visits' });
+captureState('past-visits-empty', { signIn: signInAsPendingVet, url: '/past-visits' });
 
-captureScreen('hours', { actor: 'vet', url: '/hours' });
-captureState('hours-empty', { actor: 'pendingVet', url: '/hours' });
+captureScreen('hours', { signIn: signInAsVet, url: '/hours' });
+captureState('hours-empty', { signIn: signInAsPendingVet, url: '/hours' });
 captureState('hours-conflicts', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/hours',
   preparePage: (page) => page.getByRole('switch', { name: 'Open on Thursday' }).click(),
 });
 captureScreen('hours-day', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/hours',
   states: ['content', 'small'],
   preparePage: (page) => pressButton(page, /^Monday/),
 });
 captureState('hours-day-validation', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/hours',
   preparePage: async (page) => {
     await pressButton(page, /^Monday/);
@@ -51,17 +51,17 @@ captureState('hours-day-validation', {
   },
 });
 
-captureScreen('time-off', { actor: 'vet', url: '/time-off' });
-captureState('time-off-empty', { actor: 'pendingVet', url: '/time-off' });
+captureScreen('time-off', { signIn: signInAsVet, url: '/time-off' });
+captureState('time-off-empty', { signIn: signInAsPendingVet, url: '/time-off' });
 captureScreen('add-time-off', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/time-off/new',
   states: ['content', 'small'],
   isScrollable: true,
   preparePage: pickToday,
 });
 captureState('add-time-off-message', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/time-off/new',
   preparePage: async (page) => {
     await pickToday(page);
@@ -69,7 +69,7 @@ captureState('add-time-off-message', {
   },
 });
 captureState('add-time-off-validation', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/time-off/new',
   preparePage: async (page) => {
     await page.getByRole('radio', { name: 'Part of a day' }).click();

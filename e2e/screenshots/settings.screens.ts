@@ -1,24 +1,24 @@
-import { captureScreen, captureState } from './support';
+import { captureScreen, captureState, signInAsOwner, signInAsPendingVet, signInAsVet } from './support';
 
 captureScreen('settings', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/settings',
   states: ['content', 'offline', 'small'],
   isScrollable: true,
 });
 captureState('settings-notifications-blocked', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/settings',
   permissions: { notifications: 'blocked' },
 });
 
 captureScreen('edit-details', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/profile/edit',
   states: ['content', 'offline', 'small'],
 });
 captureState('edit-details-validation', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/profile/edit',
   preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name' }).clear();
@@ -27,16 +27,16 @@ captureState('edit-details-validation', {
 });
 
 captureScreen('delete-owner', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: '/settings/delete-account',
   states: ['content', 'small'],
 });
-captureScreen('delete-vet', { actor: 'vet', url: '/settings/delete-account' });
+captureScreen('delete-vet', { signIn: signInAsVet, url: '/settings/delete-account' });
 captureState('delete-confirmation', {
-  actor: 'pendingVet',
+  signIn: signInAsPendingVet,
   url: '/settings/delete-account',
   preparePage: (page) => page.getByRole('button', { name: 'Delete my account' }).click(),
 });
 
-captureState('privacy-notice', { actor: null, url: '/privacy' });
-captureState('terms', { actor: null, url: '/terms' });
+captureState('privacy-notice', { url: '/privacy' });
+captureState('terms', { url: '/terms' });

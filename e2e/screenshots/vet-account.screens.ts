@@ -5,9 +5,9 @@ import {
   completePersonalStep,
   fillVetSetup,
 } from '../support/vet-setup';
-import { captureScreen, captureState } from './support';
+import { captureScreen, captureState, signInAsVet, signInWithoutAccount } from './support';
 
-const SETUP = { actor: ({ actors }: { actors: Actors }) => actors.signInAs(), url: '/setup/vet' };
+const SETUP = { signIn: signInWithoutAccount, url: '/setup/vet' };
 
 function signInAsRejectedVet({ actors }: { actors: Actors }) {
   return actors.signInAs('victor@tailwell.test');
@@ -43,17 +43,17 @@ captureScreen('setup-location', {
 });
 
 captureScreen('edit-profile', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/vet-profile/edit',
   isScrollable: true,
 });
 captureState('edit-profile-warning', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/vet-profile/edit',
   preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Dr Amara Lind');
     await page.getByRole('button', { name: 'Save' }).click();
   },
 });
-captureState('edit-profile-rejected', { actor: signInAsRejectedVet, url: '/vet-profile/edit' });
-captureState('status-rejected', { actor: signInAsRejectedVet, url: '/schedule' });
+captureState('edit-profile-rejected', { signIn: signInAsRejectedVet, url: '/vet-profile/edit' });
+captureState('status-rejected', { signIn: signInAsRejectedVet, url: '/schedule' });

@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, captureState, getDemoId } from './support';
+import {
+  captureScreen,
+  captureState,
+  getDemoId,
+  signInAsModerator,
+  signInAsOwner,
+  signInAsPendingVet,
+} from './support';
 
-const SEARCH = { actor: 'owner', url: '/vets' } as const;
+const SEARCH = { signIn: signInAsOwner, url: '/vets' };
 
 async function chooseWells(page: Page) {
   await page.getByRole('button', { name: /^Search area/ }).click();
@@ -48,11 +55,11 @@ captureState('location-denied', { ...SEARCH, permissions: { location: 'denied' }
 captureState('location-blocked', { ...SEARCH, permissions: { location: 'blocked' } });
 captureState('location-unavailable', { ...SEARCH, position: null });
 
-captureScreen('vet', { actor: 'owner', url: `/vets/${getDemoId('amara')}`, isScrollable: true });
-captureState('vet-new', { actor: 'owner', url: `/vets/${getDemoId('andre')}` });
-captureState('vet-long-names', { actor: 'owner', url: `/vets/${getDemoId('maximilian')}` });
-captureState('vet-unavailable', { actor: 'owner', url: `/vets/${getDemoId('victor')}` });
-captureState('vet-own-pending', { actor: 'pendingVet', url: `/vets/${getDemoId('sam')}` });
+captureScreen('vet', { signIn: signInAsOwner, url: `/vets/${getDemoId('amara')}`, isScrollable: true });
+captureState('vet-new', { signIn: signInAsOwner, url: `/vets/${getDemoId('andre')}` });
+captureState('vet-long-names', { signIn: signInAsOwner, url: `/vets/${getDemoId('maximilian')}` });
+captureState('vet-unavailable', { signIn: signInAsOwner, url: `/vets/${getDemoId('victor')}` });
+captureState('vet-own-pending', { signIn: signInAsPendingVet, url: `/vets/${getDemoId('sam')}` });
 
-captureScreen('my-vets', { actor: 'owner', url: '/my-vets' });
-captureState('my-vets-empty', { actor: 'moderator', url: '/my-vets' });
+captureScreen('my-vets', { signIn: signInAsOwner, url: '/my-vets' });
+captureState('my-vets-empty', { signIn: signInAsModerator, url: '/my-vets' });

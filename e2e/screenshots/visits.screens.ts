@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, captureState, getDemoId, pressButton } from './support';
+import { captureScreen, captureState, getDemoId, pressButton, signInAsOwner, signInAsVet } from './support';
 
 const CONFIRMED_URL = `/visits/${getDemoId('biscuit-confirmed')}`;
 const UNCLOSED_URL = `/visits/${getDemoId('rufus-unclosed')}`;
@@ -12,16 +12,16 @@ async function fillVaccination(page: Page) {
   await page.getByRole('radio', { name: '1 year' }).click();
 }
 
-captureScreen('visit', { actor: 'vet', url: CONFIRMED_URL, isScrollable: true });
-captureState('visit-requested', { actor: 'vet', url: `/visits/${getDemoId('miso-requested')}` });
-captureScreen('visit-to-close', { actor: 'vet', url: UNCLOSED_URL, states: ['content', 'small'] });
+captureScreen('visit', { signIn: signInAsVet, url: CONFIRMED_URL, isScrollable: true });
+captureState('visit-requested', { signIn: signInAsVet, url: `/visits/${getDemoId('miso-requested')}` });
+captureScreen('visit-to-close', { signIn: signInAsVet, url: UNCLOSED_URL, states: ['content', 'small'] });
 captureState('visit-no-show', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: UNCLOSED_URL,
   preparePage: (page) => pressButton(page, 'No-show'),
 });
 captureState('visit-starting-soon', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: CONFIRMED_URL,
   preparePage: async (page, { server }) => {
     await server.advanceClock({ days: 1, hours: 1 });
@@ -29,19 +29,19 @@ captureState('visit-starting-soon', {
     await page.getByText('Starts within 2 hours.').waitFor();
   },
 });
-captureState('visit-completed', { actor: 'vet', url: `/visits/${COMPLETED_BOOKING_ID}` });
+captureState('visit-completed', { signIn: signInAsVet, url: `/visits/${COMPLETED_BOOKING_ID}` });
 captureState('visit-without-summary', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/past-visits',
   preparePage: (page) => page.getByRole('button', { name: /^Pepper/ }).click(),
 });
 captureState('visit-missed', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: '/past-visits',
   preparePage: (page) => page.getByRole('button', { name: /No-show/ }).click(),
 });
 captureState('visit-record-closed', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: UNCLOSED_URL,
   preparePage: async (page, { server }) => {
     await server.advanceClock({ days: 8 });
@@ -51,7 +51,7 @@ captureState('visit-record-closed', {
 });
 
 captureScreen('completion', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${UNCLOSED_URL}/complete`,
   states: ['content', 'small'],
   preparePage: async (page) => {
@@ -60,28 +60,28 @@ captureScreen('completion', {
   },
 });
 captureScreen('completion-form', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${UNCLOSED_URL}/complete`,
   states: ['loading', 'error', 'offline'],
 });
 captureState('completion-vaccination', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${UNCLOSED_URL}/complete`,
   preparePage: fillVaccination,
 });
 captureState('completion-prescription', {
-  actor: 'vet',
+  signIn: signInAsVet,
   url: `${CONFIRMED_URL}/complete`,
   preparePage: (page) => pressButton(page, 'Add a prescription'),
 });
 
 captureScreen('owner-summary', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `/bookings/${COMPLETED_BOOKING_ID}`,
   states: ['content', 'small'],
 });
 captureState('owner-summary-applied', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `/bookings/${COMPLETED_BOOKING_ID}`,
   preparePage: async (page) => {
     await pressButton(page, 'Add to health record');
@@ -89,7 +89,7 @@ captureState('owner-summary-applied', {
   },
 });
 captureState('record-readers', {
-  actor: 'owner',
+  signIn: signInAsOwner,
   url: `/pets/${getDemoId('biscuit')}`,
   preparePage: (page) => page.getByRole('button', { name: /Last opened/ }).scrollIntoViewIfNeeded(),
 });

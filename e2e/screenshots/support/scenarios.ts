@@ -10,23 +10,15 @@ import { checkAccessibility, expandViewport, saveScreenshot, waitUntilSettled } 
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
-/** The test logins of dev/README.md. */
-const DEMO_EMAILS = {
-  owner: 'owner@tailwell.test',
-  vet: 'vet@tailwell.test',
-  pendingVet: 'pending@tailwell.test',
-  moderator: 'moderator@tailwell.test',
-};
-
-interface Fixtures {
+export interface Fixtures {
   server: TestServer;
   actors: Actors;
   openApp: OpenApp;
 }
 
 interface Scenario extends DeviceOptions {
-  /** A demo account, a function that creates an account and its data, or null for the signed-out app. */
-  actor: keyof typeof DEMO_EMAILS | ((fixtures: Fixtures) => Promise<Session>) | null;
+  /** Creates the session, with any data that the screen needs. Without it, the app opens signed out. */
+  signIn?: (fixtures: Fixtures) => Promise<Session>;
   url: string;
   /** Runs after the screen has opened, for example to open a sheet or to submit an invalid form. */
   preparePage?: (page: Page, fixtures: Fixtures) => Promise<unknown>;
@@ -80,14 +72,12 @@ function declareScreenshot(name: string, scenario: Scenario, openState: StateOpe
 }
 
 async function openScreen(
-  { actor, url, preparePage, ...deviceOptions }: Scenario,
+  { signIn, url, preparePage, ...deviceOptions }: Scenario,
   fixtures: Fixtures,
   beforeLoad?: OpenAppOptions['beforeLoad'],
 ): Promise<Page> {
-  const page = await fixtures.openApp(await createSession(actor, fixtures), url, {
-    ...deviceOptions,
-    beforeLoad,
-  });
+  const session = signIn ? await signIn(fixtures) : null;
+  const page = await fixtures.openApp(session, url, { ...deviceOptions, beforeLoad });
   await preparePage?.(page, fixtures);
   return page;
 }
@@ -134,9 +124,4 @@ async function openFullHeightScreen(scenario: Scenario, fixtures: Fixtures): Pro
   await expandViewport(page);
   await waitUntilSettled(page);
   return page;
-}
-
-async function createSession(actor: Scenario['actor'], fixtures: Fixtures): Promise<Session | null> {
-  if (actor === null) return null;
-  return typeof actor === 'string' ? fixtures.actors.signInAs(DEMO_EMAILS[actor]) : actor(fixtures);
 }
