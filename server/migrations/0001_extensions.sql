@@ -14,10 +14,3 @@ CREATE FUNCTION normalize_text(value text) RETURNS text
 CREATE FUNCTION to_earth_point(lat double precision, lng double precision) RETURNS cube
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN cube(cube(cube(earth() * cosd(lat) * cosd(lng)), earth() * cosd(lat) * sind(lng)), earth() * sind(lat));
-
--- The Socket.IO adapter stores here the messages that exceed the NOTIFY payload limit.
-CREATE TABLE socket_io_attachments (
-  id bigserial UNIQUE,
-  created_at timestamptz DEFAULT now(),
-  payload bytea
-);

@@ -14,10 +14,9 @@ CREATE TABLE cities (
   area_key text COLLATE "C" NOT NULL,
   time_zone text NOT NULL
 );
-
-CREATE INDEX cities_search_key_idx ON cities (search_key);
-CREATE INDEX cities_population_idx ON cities (population);
-CREATE INDEX cities_position_idx ON cities USING spgist (point(lng, lat));
+CREATE INDEX cities_by_search_key ON cities (search_key);
+CREATE INDEX cities_by_population ON cities (population);
+CREATE INDEX cities_by_position ON cities USING spgist (point(lng, lat));
 
 -- city_id has no foreign key: both tables are replaced together, and the check would slow the load.
 CREATE TABLE city_aliases (

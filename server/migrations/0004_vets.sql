@@ -30,6 +30,8 @@ CREATE TABLE vet_profiles (
 -- The included columns let a search filter the vets of a whole city without reading the table.
 CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point)
   INCLUDE (account_id, specialty, rating_avg, search_text) WHERE status = 'verified';
+CREATE INDEX vet_profiles_by_name_or_licence ON vet_profiles
+  USING gin ((search_text || ' ' || lower(licence_no)) gin_trgm_ops) WHERE status = 'verified';
 CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
 
 CREATE TABLE favourite_vets (

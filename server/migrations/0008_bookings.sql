@@ -22,9 +22,10 @@ CREATE TABLE bookings (
   closed_at timestamptz(3),
   -- The vet can read the pet's record before this instant. Null means no access.
   record_access_ends_at timestamptz(3),
-  next_reminder_at timestamptz(3),
+  next_reminder_at timestamptz(3) CHECK (next_reminder_at IS NULL OR status = 'accepted'),
   rescheduled_from_id uuid UNIQUE REFERENCES bookings ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL,
+  CHECK ((status IN ('requested', 'accepted')) = (closed_at IS NULL)),
   CHECK ((status = 'completed') = (completed_at IS NOT NULL)),
   CHECK ((status = 'cancelled') = (cancelled_by IS NOT NULL)),
   CONSTRAINT bookings_vet_overlap EXCLUDE USING gist (vet_id WITH =, tstzrange(starts_at, ends_at) WITH &&)

@@ -57,6 +57,7 @@ CREATE TABLE questions (
 );
 CREATE INDEX questions_by_asker ON questions (asker_id, created_at, id);
 CREATE INDEX questions_by_pet ON questions (pet_id);
+CREATE INDEX questions_by_helpful_answer ON questions (helpful_answer_id) WHERE helpful_answer_id IS NOT NULL;
 CREATE INDEX questions_by_photo ON questions USING gin (photo_paths);
 CREATE INDEX questions_open ON questions (created_at, id) WHERE status = 'open' AND NOT hidden;
 CREATE INDEX questions_answered ON questions (created_at, id) WHERE answer_count > 0 AND NOT hidden;
@@ -77,4 +78,5 @@ CREATE TABLE answers (
 CREATE INDEX answers_by_question ON answers (question_id, created_at, id);
 CREATE INDEX answers_by_vet ON answers (vet_id, created_at, question_id);
 
+-- The two tables refer to each other, so this key follows both.
 ALTER TABLE questions ADD FOREIGN KEY (helpful_answer_id) REFERENCES answers ON DELETE SET NULL;

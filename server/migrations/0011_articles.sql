@@ -13,7 +13,8 @@ CREATE TABLE articles (
   published_at timestamptz(3),
   updated_at timestamptz(3) NOT NULL,
   search_vector tsvector GENERATED ALWAYS AS (to_search_vector(title || ' ' || body)) STORED,
-  CHECK (status = 'draft' OR published_at IS NOT NULL)
+  CHECK (status = 'draft' OR published_at IS NOT NULL),
+  CHECK ((status = 'hidden') = (status_before_hidden IS NOT NULL))
 );
 CREATE INDEX articles_by_vet ON articles (vet_id, updated_at, id);
 CREATE INDEX articles_published ON articles (published_at, id) WHERE status = 'published';

@@ -40,6 +40,3 @@ CREATE TABLE rejection_reasons (
   reason text NOT NULL
 );
 CREATE INDEX rejection_reasons_by_vet ON rejection_reasons (vet_id, decision_id);
-
-CREATE INDEX vet_profiles_by_name_or_licence ON vet_profiles
-  USING gin ((search_text || ' ' || lower(licence_no)) gin_trgm_ops) WHERE status = 'verified';

@@ -1,4 +1,7 @@
 -- Up Migration
+-- HH:mm, as the API writes it.
+CREATE DOMAIN local_time AS text CHECK (VALUE ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$');
+
 CREATE TABLE reminders (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -7,9 +10,9 @@ CREATE TABLE reminders (
   -- A medication course has one daily reminder for each dose time.
   source_prescription_id uuid REFERENCES prescriptions ON DELETE CASCADE,
   title text NOT NULL,
-  -- Every occurrence is computed from the first local date and time (HH:mm).
+  -- Every occurrence is computed from the first local date and time.
   start_on date NOT NULL,
-  time_of_day text NOT NULL,
+  time_of_day local_time NOT NULL,
   time_zone text NOT NULL,
   repeat text NOT NULL CHECK (repeat IN ('none', 'daily', 'weekly', 'monthly', 'yearly')),
   end_on date CHECK (end_on >= start_on),
@@ -31,17 +34,8 @@ CREATE UNIQUE INDEX reminders_by_prescription ON reminders (source_prescription_
 CREATE TABLE doses (
   prescription_id uuid NOT NULL REFERENCES prescriptions ON DELETE CASCADE,
   due_on date NOT NULL,
-  time_of_day text NOT NULL,
+  time_of_day local_time NOT NULL,
   due_at timestamptz(3) NOT NULL,
   outcome text CHECK (outcome IN ('given', 'skipped')),
   PRIMARY KEY (prescription_id, due_on, time_of_day)
 );
-
--- These keys remove a notification with its subject, also when the deletion cascades from a pet.
-ALTER TABLE notifications
-  ADD reminder_id uuid GENERATED ALWAYS AS (CASE WHEN kind = 'reminder_due' THEN subject_id END) STORED
-    REFERENCES reminders ON DELETE CASCADE,
-  ADD prescription_id uuid GENERATED ALWAYS AS (CASE WHEN kind = 'dose_due' THEN subject_id END) STORED
-    REFERENCES prescriptions ON DELETE CASCADE;
-CREATE INDEX notifications_by_reminder ON notifications (reminder_id) WHERE reminder_id IS NOT NULL;
-CREATE INDEX notifications_by_prescription ON notifications (prescription_id) WHERE prescription_id IS NOT NULL;
