@@ -11,6 +11,7 @@ CREATE TABLE accounts (
   city_lat double precision,
   city_lng double precision,
   time_zone text NOT NULL,
+  locale text NOT NULL DEFAULT 'en-GB',
   push_enabled boolean NOT NULL DEFAULT true,
   email_enabled boolean NOT NULL DEFAULT true,
   created_at timestamptz(3) NOT NULL,

@@ -7,7 +7,7 @@ import { useRealtimeConnection } from './realtime/use-realtime-connection';
 import { createServices, ServicesContext } from './services';
 import { AccountProvider } from './session/account-context';
 import { useRevocationRetry } from './session/token-revocation';
-import { useTimeZoneSync } from './session/use-time-zone-sync';
+import { useTimeSettingsSync } from './session/use-time-settings-sync';
 
 /** Provides the API client, the query cache and the session, and keeps them in step with the server. */
 export function CoreProvider({ children }: PropsWithChildren): ReactElement {
@@ -34,7 +34,7 @@ export function CoreProvider({ children }: PropsWithChildren): ReactElement {
 function ServerSynchronization(): null {
   useRefetchTriggers();
   useRealtimeConnection();
-  useTimeZoneSync();
+  useTimeSettingsSync();
   useRevocationRetry();
   return null;
 }

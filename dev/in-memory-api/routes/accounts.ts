@@ -19,6 +19,7 @@ export function buildOwnerAccount(overrides: Partial<Account> = {}): Account {
     city: BRISTOL.label,
     cityLocation: findCityLocation(BRISTOL.label),
     timeZone: 'Europe/London',
+    locale: 'en-GB-u-hc-h23',
     pushEnabled: true,
     emailEnabled: true,
     createdAt: '2026-06-01T09:00:00.000Z',

@@ -48,11 +48,6 @@ export function getLocalTime(instant: Date, timeZone: string): string {
   return dayjs(instant).tz(timeZone).format('HH:mm');
 }
 
-/** Returns text such as "Wed 13 Jan, 10:30", for notifications and emails. */
-export function formatLocalDateTime(instant: Date, timeZone: string): string {
-  return dayjs(instant).tz(timeZone).format('ddd D MMM, HH:mm');
-}
-
 /**
  * Returns the instant at which `timeZone` shows `date` (YYYY-MM-DD) and `time` (HH:mm).
  * A time that a DST change skips moves forward by the gap; a repeated time is its first occurrence.

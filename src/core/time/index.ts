@@ -7,6 +7,7 @@ export {
   getToday,
   getWeekday,
 } from './calendar-date';
+export { getDateTimeLocale } from './date-time-locale';
 export { formatDate, formatRelativeDate, formatWeekday } from './format-date';
 export {
   formatDateTime,

@@ -8,7 +8,7 @@ type NewAccount = Pick<
 >;
 
 export const ACCOUNT_COLUMNS = `
-  accounts.id, accounts.auth_subject AS email, role, is_moderator, name, phone, city, time_zone,
+  accounts.id, accounts.auth_subject AS email, role, is_moderator, name, phone, city, time_zone, locale,
   push_enabled, email_enabled, created_at,
   CASE WHEN city_lat IS NOT NULL THEN json_build_object('lat', city_lat, 'lng', city_lng) END AS city_location,
   (SELECT status FROM vet_profiles WHERE account_id = accounts.id) AS vet_status`;
@@ -54,7 +54,7 @@ export class AccountsRepository {
     await transaction.query(
       `UPDATE accounts
        SET name = $2, phone = $3, city = $4, city_lat = $5, city_lng = $6, time_zone = $7,
-           push_enabled = $8, email_enabled = $9
+           push_enabled = $8, email_enabled = $9, locale = $10
        WHERE id = $1`,
       [
         account.id,
@@ -66,6 +66,7 @@ export class AccountsRepository {
         account.timeZone,
         account.pushEnabled,
         account.emailEnabled,
+        account.locale,
       ],
     );
   }

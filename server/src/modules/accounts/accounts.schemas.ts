@@ -5,7 +5,7 @@ import {
   createOptionalTextSchema,
   optionalPhoneSchema,
 } from '../../platform/validation/text.schemas.js';
-import { instantOutputSchema, timeZoneSchema } from '../../platform/validation/time.schemas.js';
+import { instantOutputSchema, localeSchema, timeZoneSchema } from '../../platform/validation/time.schemas.js';
 
 const roleSchema = z.enum(['owner', 'vet']).meta({ id: 'Role' });
 export const vetStatusSchema = z.enum(['pending', 'verified', 'rejected']).meta({ id: 'VetStatus' });
@@ -26,6 +26,7 @@ export const accountSchema = z
     city: z.string().nullable(),
     cityLocation: cityLocationSchema.nullable(),
     timeZone: z.string(),
+    locale: z.string().describe('The locale of the dates and times in notifications and emails.'),
     pushEnabled: z.boolean(),
     emailEnabled: z.boolean(),
     createdAt: instantOutputSchema,
@@ -49,7 +50,7 @@ export type CreateAccountRequest = z.output<typeof createAccountSchema>;
 
 export const updateAccountSchema = createAccountSchema
   .omit({ role: true })
-  .extend({ pushEnabled: z.boolean(), emailEnabled: z.boolean() })
+  .extend({ locale: localeSchema, pushEnabled: z.boolean(), emailEnabled: z.boolean() })
   .partial()
   .meta({ id: 'UpdateAccountRequest' });
 export type UpdateAccountRequest = z.output<typeof updateAccountSchema>;

@@ -1,4 +1,4 @@
-import { formatLocalDateTime } from '../../platform/local-time.js';
+import { formatLocalDateTime } from '../../platform/date-time-format.js';
 import { DELETED_ACCOUNT_NAME } from '../accounts/public-name.js';
 import type {
   NewNotification,
@@ -14,28 +14,26 @@ type MessageParts = Record<'ownerName' | 'vetName' | 'petName' | 'time', string>
 
 /** Tells the vet about a new or rescheduled booking. */
 export function composeCreationNotification(booking: BookingRow): NewNotification | undefined {
-  return composeNotification(booking, 'vet', composeCreationMessage(booking));
+  return composeNotification(booking, 'vet', composeCreationMessage);
 }
 
 /** Tells the party that did not make the latest transition. */
 export function composeTransitionNotification(booking: BookingRow): NewNotification | undefined {
-  return composeNotification(booking, getTransitionRecipient(booking), composeTransitionMessage(booking));
+  return composeNotification(booking, getTransitionRecipient(booking), composeTransitionMessage);
 }
 
 /** Names nobody, so that it outlives the deleted account. */
 export function composeDeletionNotification(booking: BookingRow): NewNotification | undefined {
-  const recipient = getTransitionRecipient(booking);
-  const deletedParty = recipient === 'vet' ? 'owner' : 'vet';
-  const notification = composeNotification(booking, recipient, {
-    kind: booking.status === 'declined' ? 'booking_declined' : 'booking_cancelled',
-    title: 'Booking cancelled',
-    body: `The visit on ${getMessageParts(booking).time} won't take place: the ${deletedParty} has left Tailwell.`,
-  });
+  const notification = composeNotification(booking, getTransitionRecipient(booking), composeDeletionMessage);
   return notification && { ...notification, mentionedAccountId: null };
 }
 
-export function composeBookingReminder(booking: BookingRow, fireAt: Date): ScheduledNotification {
-  const { vetName, petName, time } = getMessageParts(booking);
+export function composeBookingReminder(
+  booking: BookingRow,
+  fireAt: Date,
+  locale: string,
+): ScheduledNotification {
+  const { vetName, petName, time } = getMessageParts(booking, locale);
   return {
     id: getOccurrenceId(booking.id, fireAt),
     kind: 'booking_reminder',
@@ -46,11 +44,11 @@ export function composeBookingReminder(booking: BookingRow, fireAt: Date): Sched
   };
 }
 
-function composeCreationMessage(booking: BookingRow): Message {
-  const { ownerName, petName, time } = getMessageParts(booking);
+function composeCreationMessage(booking: BookingRow, locale: string): Message {
+  const { ownerName, petName, time } = getMessageParts(booking, locale);
   const isRequest = booking.status === 'requested';
   if (booking.rescheduledFromStartsAt) {
-    const previousTime = formatLocalDateTime(booking.rescheduledFromStartsAt, booking.timeZone);
+    const previousTime = formatLocalDateTime(booking.rescheduledFromStartsAt, booking.timeZone, locale);
     return {
       kind: 'booking_rescheduled',
       title: isRequest ? 'Visit moved: confirm the new time' : 'Visit moved',
@@ -71,8 +69,18 @@ function composeCreationMessage(booking: BookingRow): Message {
   };
 }
 
-function composeTransitionMessage(booking: BookingRow): Message {
-  const { vetName, petName, time } = getMessageParts(booking);
+function composeDeletionMessage(booking: BookingRow, locale: string): Message {
+  const { time } = getMessageParts(booking, locale);
+  const deletedParty = getTransitionRecipient(booking) === 'vet' ? 'owner' : 'vet';
+  return {
+    kind: booking.status === 'declined' ? 'booking_declined' : 'booking_cancelled',
+    title: 'Booking cancelled',
+    body: `The visit on ${time} won't take place: the ${deletedParty} has left Tailwell.`,
+  };
+}
+
+function composeTransitionMessage(booking: BookingRow, locale: string): Message {
+  const { vetName, petName, time } = getMessageParts(booking, locale);
   switch (booking.status) {
     case 'requested':
       throw new Error(`Booking ${booking.id} has status requested, which no transition sets`);
@@ -83,9 +91,13 @@ function composeTransitionMessage(booking: BookingRow): Message {
         body: `${vetName} will see ${petName} on ${time}.`,
       };
     case 'declined':
-      return composeDeclineMessage(booking);
+      return composeDeclineMessage(booking, locale);
     case 'cancelled':
-      return { kind: 'booking_cancelled', title: 'Booking cancelled', body: describeCancellation(booking) };
+      return {
+        kind: 'booking_cancelled',
+        title: 'Booking cancelled',
+        body: describeCancellation(booking, locale),
+      };
     case 'completed':
       return {
         kind: 'booking_completed',
@@ -101,8 +113,8 @@ function composeTransitionMessage(booking: BookingRow): Message {
   }
 }
 
-function composeDeclineMessage(booking: BookingRow): Message {
-  const { vetName, petName, time } = getMessageParts(booking);
+function composeDeclineMessage(booking: BookingRow, locale: string): Message {
+  const { vetName, petName, time } = getMessageParts(booking, locale);
   if (isExpired(booking)) {
     return {
       kind: 'booking_declined',
@@ -117,8 +129,8 @@ function composeDeclineMessage(booking: BookingRow): Message {
   };
 }
 
-function describeCancellation(booking: BookingRow): string {
-  const { ownerName, vetName, petName, time } = getMessageParts(booking);
+function describeCancellation(booking: BookingRow, locale: string): string {
+  const { ownerName, vetName, petName, time } = getMessageParts(booking, locale);
   if (booking.cancelledBy === 'moderator') {
     return `${petName}'s visit on ${time} won't take place: ${vetName} is no longer available on Tailwell.`;
   }
@@ -130,12 +142,12 @@ function appendReason(sentence: string, reason: string | null): string {
   return reason ? `${sentence} “${reason}”` : sentence;
 }
 
-function getMessageParts({ owner, vet, pet, startsAt, timeZone }: BookingRow): MessageParts {
+function getMessageParts({ owner, vet, pet, startsAt, timeZone }: BookingRow, locale: string): MessageParts {
   return {
     ownerName: owner?.name ?? DELETED_ACCOUNT_NAME,
     vetName: vet?.name ?? DELETED_ACCOUNT_NAME,
     petName: pet?.name ?? 'your pet',
-    time: formatLocalDateTime(startsAt, timeZone),
+    time: formatLocalDateTime(startsAt, timeZone, locale),
   };
 }
 
@@ -145,10 +157,15 @@ function getTransitionRecipient(booking: BookingRow): 'owner' | 'vet' {
 
 /** Returns undefined when the recipient's account has been deleted. */
 function composeNotification(
-  { id, ownerId, vetId }: BookingRow,
+  booking: BookingRow,
   recipient: 'owner' | 'vet',
-  message: Message,
+  composeMessage: (booking: BookingRow, locale: string) => Message,
 ): NewNotification | undefined {
+  const { id, ownerId, vetId } = booking;
   const [accountId, mentionedAccountId] = recipient === 'owner' ? [ownerId, vetId] : [vetId, ownerId];
-  return accountId ? { ...message, subjectId: id, accountId, mentionedAccountId } : undefined;
+  const account = booking[recipient];
+  if (!accountId || !account) {
+    return undefined;
+  }
+  return { ...composeMessage(booking, account.locale), subjectId: id, accountId, mentionedAccountId };
 }

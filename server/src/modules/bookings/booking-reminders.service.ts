@@ -35,7 +35,7 @@ export class BookingRemindersService {
       .map((booking) =>
         listReminderTimes(booking.startsAt)
           .filter((fireAt) => fireAt > now)
-          .map((fireAt) => composeBookingReminder(booking, fireAt)),
+          .map((fireAt) => composeBookingReminder(booking, fireAt, account.locale)),
       );
   }
 
@@ -63,11 +63,11 @@ export class BookingRemindersService {
 
 function findDueReminder(booking: BookingRow, now: Date): NewNotification | undefined {
   const fireAt = findDueReminderTime(booking.startsAt, now);
-  if (!fireAt || !booking.ownerId) {
+  if (!fireAt || !booking.ownerId || !booking.owner) {
     return undefined;
   }
   return {
-    ...composeBookingReminder(booking, fireAt),
+    ...composeBookingReminder(booking, fireAt, booking.owner.locale),
     accountId: booking.ownerId,
     mentionedAccountId: booking.vetId,
   };

@@ -4,13 +4,14 @@ const VET_JSON = `(
   SELECT json_build_object(
     'id', account_id, 'name', name, 'specialty', specialty, 'clinicName', clinic_name, 'photoPath', photo_path,
     'isVerified', vet_profiles.status = 'verified', 'address', address, 'lat', lat, 'lng', lng,
-    'clinicPhone', clinic_phone
+    'clinicPhone', clinic_phone, 'locale', locale
   )
   FROM vet_profiles JOIN accounts ON accounts.id = account_id WHERE account_id = bookings.vet_id
 )`;
 
 const OWNER_JSON = `(
-  SELECT json_build_object('name', name, 'phone', phone) FROM accounts WHERE accounts.id = bookings.owner_id
+  SELECT json_build_object('name', name, 'phone', phone, 'locale', locale)
+  FROM accounts WHERE accounts.id = bookings.owner_id
 )`;
 
 const PET_JSON = `(

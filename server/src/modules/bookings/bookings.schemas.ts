@@ -84,6 +84,8 @@ export type Booking = z.input<typeof bookingSchema>;
 
 /** A booking as it is stored, without the fields that depend on the viewer and the current time. */
 export interface BookingRow extends Omit<Booking, 'isExpired' | 'permissions'> {
+  owner: (Booking['owner'] & { locale: string }) | null;
+  vet: (Booking['vet'] & { locale: string }) | null;
   nextReminderAt: Date | null;
 }
 

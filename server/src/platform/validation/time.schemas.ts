@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isLocale } from '../date-time-format.js';
 import { isIanaTimeZone } from '../local-time.js';
 
 const MIN_YEAR = 1900;
@@ -27,6 +28,11 @@ export const timeZoneSchema = z
   .string()
   .max(64)
   .refine(isIanaTimeZone, 'must be an IANA time zone name such as Europe/London');
+
+export const localeSchema = z
+  .string()
+  .max(64)
+  .refine(isLocale, 'must be a BCP 47 language tag such as en-GB');
 
 function hasSupportedYear(isoText: string): boolean {
   const year = Number(isoText.slice(0, 4));
