@@ -34,7 +34,6 @@ export { useScreenInsets } from './layout/use-screen-insets';
 
 export { playSelectionHaptic, playWarningHaptic } from './motion/haptics';
 export { PressableScale } from './motion/pressable-scale';
-export { useDoubleTapGuard } from './motion/use-double-tap-guard';
 
 export { FloatingTabBar } from './navigation/floating-tab-bar';
 export { goBack } from './navigation/go-back';

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SheetTextInputContext, type SheetTextInput } from './fields/text-input-context';
+import { DoubleTapGuard } from './motion/double-tap-guard';
 import { SheetProvider } from './sheets/sheet-provider';
 import { ToastProvider } from './toast/toast-provider';
 
@@ -19,9 +20,11 @@ export function UiProvider({ sheetTextInput, children }: UiProviderProps): React
     <GestureHandlerRootView>
       <KeyboardProvider>
         <SheetTextInputContext value={sheetInputValue}>
-          <ToastProvider>
-            <SheetProvider>{children}</SheetProvider>
-          </ToastProvider>
+          <DoubleTapGuard>
+            <ToastProvider>
+              <SheetProvider>{children}</SheetProvider>
+            </ToastProvider>
+          </DoubleTapGuard>
         </SheetTextInputContext>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { useErrorToast } from '@/core/components';
 import { type Booking, useTransitionBooking } from '@/core/queries/bookings';
-import { useDoubleTapGuard, useToast } from '@/ui';
+import { useToast } from '@/ui';
 
 import { getPetName } from './booking-text';
 
@@ -15,12 +15,12 @@ export function useRequestAcceptance(): RequestAcceptance {
   const showErrorToast = useErrorToast();
   const transition = useTransitionBooking();
 
-  const acceptRequest = useDoubleTapGuard((booking: Booking) => {
+  function acceptRequest(booking: Booking): void {
     // The booking:updated event can unmount the caller first, which would drop the callbacks of `mutate`.
     transition
       .mutateAsync({ id: booking.id, status: 'accepted' })
       .then(() => showToast({ message: `${getPetName(booking)}'s visit is confirmed` }), showErrorToast);
-  });
+  }
 
   return { pendingId: transition.isPending ? transition.variables.id : null, acceptRequest };
 }

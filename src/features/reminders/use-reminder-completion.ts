@@ -1,7 +1,7 @@
 import { useErrorToast } from '@/core/components';
 import { type Reminder, useCompleteOccurrence, useReopenOccurrence } from '@/core/queries/reminders';
 import { formatRelativeDateTime } from '@/core/time';
-import { useDoubleTapGuard, useToast } from '@/ui';
+import { useToast } from '@/ui';
 
 export interface ReminderCompletion {
   /** The id of the reminder whose completion is in flight. */
@@ -17,12 +17,12 @@ export function useReminderCompletion(): ReminderCompletion {
   const { showToast } = useToast();
   const showError = useErrorToast();
 
-  const completeOccurrence = useDoubleTapGuard((reminder: Reminder) => {
+  function completeOccurrence(reminder: Reminder): void {
     const action = { label: 'Undo', onPress: () => reopenOccurrence(reminder) };
     completion
       .mutateAsync(reminder)
       .then((savedReminder) => showToast({ message: formatConfirmation(savedReminder), action }), showError);
-  });
+  }
 
   function reopenOccurrence(reminder: Reminder): void {
     reopening.mutateAsync(reminder).catch(showError);

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { PagedListScreen, useErrorToast } from '@/core/components';
 import { type Post, type ReportedPost, useDismissReports, useReportedPosts } from '@/core/queries/moderation';
-import { EmptyState, useDoubleTapGuard, useToast } from '@/ui';
+import { EmptyState, useToast } from '@/ui';
 
 import type { SegmentProps } from '../segment-props';
 import { HideSheet } from './hide-sheet';
@@ -18,12 +18,12 @@ export function ReportedPostList(screenProps: SegmentProps): ReactElement {
   const showErrorToast = useErrorToast();
   const [itemToHide, setItemToHide] = useState<ReportedPost | null>(null);
 
-  const dismissReports = useDoubleTapGuard((post: Post) => {
+  function dismissReports(post: Post): void {
     dismissal.mutate(post, {
       onSuccess: () => showToast({ message: `${postTypeLabels[post.type]} kept` }),
       onError: showErrorToast,
     });
-  });
+  }
 
   return (
     <>
