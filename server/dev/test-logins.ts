@@ -26,6 +26,6 @@ export function formatTestLogins(): string {
     `  Verified vet  ${TEST_LOGINS.vet}`,
     `  Pending vet   ${TEST_LOGINS.pendingVet}`,
     `  Moderator     ${TEST_LOGINS.moderator}`,
-    'Any other address starts an empty account; its code is printed here.',
+    'An address at another domain starts an empty account; its code is printed here.',
   ].join('\n');
 }

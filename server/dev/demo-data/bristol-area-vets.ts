@@ -104,7 +104,7 @@ export const BRISTOL_AREA_VETS: DemoVet[] = [
     feeNote: 'Visit from £38',
     bio: 'I have just opened a small clinic after six years in emergency care.',
     email: TEST_LOGINS.pendingVet,
-    status: 'pending',
+    submission: { status: 'pending', licenceNo: 'VR 7041208', hoursAgo: 8 },
   },
   {
     key: 'ingrid',
@@ -116,7 +116,7 @@ export const BRISTOL_AREA_VETS: DemoVet[] = [
     position: { lat: 51.3832, lng: -2.3554 },
     feeNote: 'Surgical assessment from £95',
     bio: 'A soft tissue surgeon with an interest in keyhole procedures.',
-    status: 'pending',
+    submission: { status: 'pending', licenceNo: 'VR 7041209', hoursAgo: 9 },
   },
   {
     key: 'victor',
@@ -128,6 +128,6 @@ export const BRISTOL_AREA_VETS: DemoVet[] = [
     position: { lat: 51.4809, lng: -2.5262 },
     feeNote: 'Visit from £36',
     bio: 'Dogs and cats of every age, with evening appointments for people who work.',
-    status: 'rejected',
+    submission: { status: 'rejected', licenceNo: 'VR 7041210', hoursAgo: 10 },
   },
 ];

@@ -3,7 +3,6 @@ import {
   QuestionsRepository,
   type StoredQuestion,
 } from '../../src/modules/consultations/questions.repository.js';
-import { PetsService } from '../../src/modules/pets/pets.service.js';
 import { getDemoId } from './demo-id.js';
 import type { DemoSeeder } from './demo-seeder.js';
 import { DEMO_QUESTIONS, type DemoQuestion } from './question-texts.js';
@@ -19,8 +18,7 @@ export async function seedConsultations(seeder: DemoSeeder): Promise<void> {
 
 async function seedQuestion(seeder: DemoSeeder, question: DemoQuestion): Promise<StoredQuestion> {
   const askerId = getDemoId(question.askerKey);
-  const petId = question.petKey ? getDemoId(question.petKey) : null;
-  const pet = petId ? await seeder.app.get(PetsService).getPet(seeder.transaction, petId) : null;
+  const pet = question.petKey ? await seeder.getPet(question.petKey) : null;
   const photoPaths: string[] = [];
   for (const fileName of question.photoFileNames ?? []) {
     photoPaths.push(await seeder.insertImage(askerId, 'question', fileName));
@@ -29,7 +27,7 @@ async function seedQuestion(seeder: DemoSeeder, question: DemoQuestion): Promise
     ...question,
     id: getDemoId(question.key),
     askerId,
-    petId,
+    petId: pet && pet.id,
     petSnapshot: pet && createPetSnapshot(pet, seeder.getDate(0)),
     photoPaths,
     createdAt: seeder.getInstantHoursAgo(question.hoursAgo),

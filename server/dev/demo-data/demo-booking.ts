@@ -1,7 +1,6 @@
 import { applyExpiry, applyTransition, getInitialState } from '../../src/modules/bookings/booking-state.js';
 import { BookingsRepository } from '../../src/modules/bookings/bookings.repository.js';
 import type { BookingRow, BookingStatus } from '../../src/modules/bookings/bookings.schemas.js';
-import { PetsService } from '../../src/modules/pets/pets.service.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/platform/clock.js';
 import { getDemoId } from './demo-id.js';
 import { DEMO_TIME_ZONE, type DemoSeeder } from './demo-seeder.js';
@@ -13,23 +12,22 @@ const BOOKING_LEAD_TIME_MS = DAY_MS - 72 * MINUTE_MS;
 export interface DemoBooking {
   /** Needed only when other demo data refers to the booking. */
   key?: string;
-  pet: string;
-  vet: string;
+  petKey: string;
+  vetKey: string;
   dayOffset: number;
   time: string;
   reason: string;
   /** A request that is old enough is stored as expired, and a completed visit that has not ended as accepted. */
-  status: BookingStatus;
-  /** The vet's reason for declining, or the owner's for cancelling. */
-  statusReason?: string;
+  status: Exclude<BookingStatus, 'cancelled'>;
+  declineReason?: string;
   createdHoursAgo?: number;
 }
 
 /** Replays the booking's history through the product's own state rules. */
 export async function insertDemoBooking(seeder: DemoSeeder, demo: DemoBooking): Promise<void> {
   const repository = seeder.app.get(BookingsRepository);
-  const pet = await seeder.app.get(PetsService).getPet(seeder.transaction, getDemoId(demo.pet));
-  const key = demo.key ?? `${demo.vet} ${demo.dayOffset} ${demo.time}`;
+  const pet = await seeder.getPet(demo.petKey);
+  const key = demo.key ?? `${demo.vetKey} ${demo.dayOffset} ${demo.time}`;
   const startsAt = seeder.getInstant(demo.dayOffset, demo.time);
   const slot = { startsAt, endsAt: addMilliseconds(startsAt, BOOKING_DURATION_MS) };
   const createdAt = demo.createdHoursAgo
@@ -41,7 +39,7 @@ export async function insertDemoBooking(seeder: DemoSeeder, demo: DemoBooking): 
     ...getInitialState(slot, false, createdAt),
     id: getDemoId(key),
     ownerId: pet.ownerId,
-    vetId: getDemoId(demo.vet),
+    vetId: getDemoId(demo.vetKey),
     petId: pet.id,
     timeZone: DEMO_TIME_ZONE,
     reason: demo.reason,
@@ -52,18 +50,13 @@ export async function insertDemoBooking(seeder: DemoSeeder, demo: DemoBooking): 
   await repository.updateState(seeder.transaction, applyHistory(request, demo, seeder.now));
 }
 
-function applyHistory(
-  request: BookingRow,
-  { status, statusReason: reason }: DemoBooking,
-  now: Date,
-): BookingRow {
+function applyHistory(request: BookingRow, { status, declineReason }: DemoBooking, now: Date): BookingRow {
   const respondedAt = addMilliseconds(request.createdAt, RESPONSE_DELAY_MS);
   if (status === 'requested') {
     return applyExpiry(request, now);
   }
-  if (status === 'declined' || status === 'cancelled') {
-    const actor = status === 'declined' ? 'vet' : 'owner';
-    return applyTransition(request, { status, actor, reason }, respondedAt);
+  if (status === 'declined') {
+    return applyTransition(request, { status, actor: 'vet', reason: declineReason }, respondedAt);
   }
   const booking = applyTransition(request, { status: 'accepted', actor: 'vet' }, respondedAt);
   if (status === 'accepted' || now < booking.endsAt) {

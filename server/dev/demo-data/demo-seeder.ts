@@ -4,9 +4,12 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { encodeImage } from '../../src/modules/images/encode-image.js';
 import { ImageStorage } from '../../src/modules/images/image-storage.js';
 import type { ImagePurpose } from '../../src/modules/images/images.schemas.js';
+import type { Pet } from '../../src/modules/pets/pets.schemas.js';
+import { PetsService } from '../../src/modules/pets/pets.service.js';
 import { addMilliseconds, HOUR_MS } from '../../src/platform/clock.js';
 import type { Transaction } from '../../src/platform/database/database.js';
 import { addDays, convertToInstant, getLocalDate } from '../../src/platform/local-time.js';
+import { getDemoId } from './demo-id.js';
 
 export const DEMO_TIME_ZONE = 'Europe/London';
 
@@ -40,6 +43,10 @@ export class DemoSeeder {
       created_at: this.now,
     });
     return path;
+  }
+
+  getPet(petKey: string): Promise<Pet> {
+    return this.app.get(PetsService).getPet(this.transaction, getDemoId(petKey));
   }
 
   /** Returns the calendar date `dayOffset` days from today. */

@@ -7,8 +7,8 @@ export interface DemoVet extends Pick<
   key: string;
   position: { lat: number; lng: number };
   email?: string;
-  /** Without it, the vet is verified. */
-  status?: 'pending' | 'rejected';
+  /** Without it, the vet is verified. `licenceNo` is the number shown in ./images/licence-<key>.png. */
+  submission?: { status: 'pending' | 'rejected'; licenceNo: string; hoursAgo: number };
   timeZone?: string;
   isAutoAcceptEnabled?: boolean;
 }

@@ -29,7 +29,7 @@ const VACCINATIONS: DemoRecord[] = [
   { key: 'biscuit-dhp', petKey: 'biscuit', dayOffsets: [-724, 371], columns: { name: 'DHP' } },
   { key: 'miso-rabies', petKey: 'miso', dayOffsets: [-350, -2], columns: { name: 'Rabies' } },
   { key: 'clover-myxomatosis', petKey: 'clover', dayOffsets: [-215, 150], columns: { name: 'Myxomatosis' } },
-  { key: 'pepper-cat-flu', petKey: 'pepper', dayOffsets: [-200, 165], columns: { name: 'Cat flu' } },
+  { key: 'pepper-cat-flu', petKey: 'pepper', dayOffsets: [-430, -65], columns: { name: 'Cat flu' } },
   { key: 'hazel-rhd', petKey: 'hazel', dayOffsets: [-362, 3], columns: { name: 'RHD' } },
   { key: 'rufus-dhp', petKey: 'rufus', dayOffsets: [-120, 975], columns: { name: 'DHP' } },
   {
@@ -79,14 +79,14 @@ export async function seedHealthRecords(seeder: DemoSeeder): Promise<void> {
     });
   }
   for (const { key, petKey, dayOffsets, columns, photoFileName } of PRESCRIPTIONS) {
+    const pet = await seeder.getPet(petKey);
     await seeder.insertRow('prescriptions', {
       id: getDemoId(key),
-      pet_id: getDemoId(petKey),
+      pet_id: pet.id,
       start_on: seeder.getDate(dayOffsets[0]),
       end_on: seeder.getDate(dayOffsets[1]),
       prescribed_by: VET_NAME,
-      photo_path:
-        photoFileName && (await seeder.insertImage(getDemoId('maya'), 'prescription', photoFileName)),
+      photo_path: photoFileName && (await seeder.insertImage(pet.ownerId, 'prescription', photoFileName)),
       ...columns,
     });
   }

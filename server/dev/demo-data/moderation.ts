@@ -18,9 +18,9 @@ interface DemoReportedPost {
   reasonsByReporter: Record<string, ReportReason>;
 }
 
-type DemoDecision = { moderator: string; hoursAgo: number } & (
-  | { vet: string; action: VetDecision['action']; reason?: string }
-  | { review: string; action: PostDecision['action']; reason?: ReportReason }
+type DemoDecision = { moderatorKey: string; hoursAgo: number } & (
+  | { vetKey: string; action: VetDecision['action']; reason?: string }
+  | { reviewKey: string; action: PostDecision['action']; reason?: ReportReason }
 );
 
 const HIDDEN_REVIEW_KEY = 'review-jonas-murphy';
@@ -54,24 +54,24 @@ const REPORTED_POSTS: DemoReportedPost[] = [
 
 /** Oldest first. */
 const DECISIONS: DemoDecision[] = [
-  { moderator: 'noor', hoursAgo: 9595, vet: 'priya', action: 'verify' },
+  { moderatorKey: 'noor', hoursAgo: 399 * 24, vetKey: 'priya', action: 'verify' },
   {
-    moderator: 'noor',
+    moderatorKey: 'noor',
     hoursAgo: 460,
-    review: 'review-tomas-mabel',
+    reviewKey: 'review-tomas-mabel',
     action: 'hide',
     reason: 'false_information',
   },
-  { moderator: 'morgan', hoursAgo: 440, review: 'review-tomas-mabel', action: 'restore' },
-  { moderator: 'noor', hoursAgo: 75, review: 'review-jonas-otis', action: 'dismiss' },
+  { moderatorKey: 'morgan', hoursAgo: 440, reviewKey: 'review-tomas-mabel', action: 'restore' },
+  { moderatorKey: 'noor', hoursAgo: 75, reviewKey: 'review-jonas-otis', action: 'dismiss' },
   {
-    moderator: 'morgan',
+    moderatorKey: 'morgan',
     hoursAgo: 26,
-    review: HIDDEN_REVIEW_KEY,
+    reviewKey: HIDDEN_REVIEW_KEY,
     action: 'hide',
     reason: 'personal_details',
   },
-  { moderator: 'noor', hoursAgo: 3, vet: 'victor', action: 'reject', reason: REJECTION_REASON },
+  { moderatorKey: 'noor', hoursAgo: 3, vetKey: 'victor', action: 'reject', reason: REJECTION_REASON },
 ];
 
 export async function seedModeration(seeder: DemoSeeder): Promise<void> {
@@ -105,20 +105,20 @@ async function insertReports(seeder: DemoSeeder, post: DemoReportedPost): Promis
 
 function insertDecision(seeder: DemoSeeder, decision: DemoDecision): Promise<void> {
   const repository = seeder.app.get(DecisionsRepository);
-  const moderatorId = getDemoId(decision.moderator);
+  const moderatorId = getDemoId(decision.moderatorKey);
   const createdAt = seeder.getInstantHoursAgo(decision.hoursAgo);
-  if ('vet' in decision) {
-    const { action, vet, reason = null } = decision;
+  if ('vetKey' in decision) {
+    const { action, vetKey, reason = null } = decision;
     return repository.insertVetDecision(
       seeder.transaction,
-      { moderatorId, action, vetId: getDemoId(vet), rejectionReason: reason },
+      { moderatorId, action, vetId: getDemoId(vetKey), rejectionReason: reason },
       createdAt,
     );
   }
-  const { action, review, reason } = decision;
+  const { action, reviewKey, reason } = decision;
   return repository.insertPostDecision(
     seeder.transaction,
-    { moderatorId, action, targetType: 'review', targetId: getDemoId(review), hideReason: reason },
+    { moderatorId, action, targetType: 'review', targetId: getDemoId(reviewKey), hideReason: reason },
     createdAt,
   );
 }

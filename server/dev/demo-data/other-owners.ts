@@ -1,31 +1,68 @@
 import { insertDemoAccount } from './accounts.js';
-import { getDemoId } from './demo-id.js';
 import type { DemoSeeder } from './demo-seeder.js';
+import { insertDemoPet } from './pets.js';
 
-/** Owners who only fill the vets' agendas and reviews. A key is the lower-cased first name or pet name. */
+/** Owners who only fill the vets' agendas and reviews. A pet's key is its lower-cased name. */
 const OTHER_OWNERS = [
-  { firstName: 'Harriet', lastName: 'Cole', petName: 'Mabel', species: 'dog', breed: 'Whippet' },
-  { firstName: 'Kwame', lastName: 'Mensah', petName: 'Nala', species: 'cat', breed: 'Bengal' },
-  { firstName: 'Sofia', lastName: 'Marques', petName: 'Tango', species: 'bird', breed: 'Cockatiel' },
-  { firstName: 'Liam', lastName: "O'Connell", petName: 'Murphy', species: 'dog', breed: 'Border Collie' },
-  { firstName: 'Yuki', lastName: 'Tanaka', petName: 'Mochi', species: 'rabbit', breed: 'Lionhead' },
-  { firstName: 'Grace', lastName: 'Whitfield', petName: 'Otis', species: 'dog', breed: 'Dachshund' },
-  { firstName: 'Imran', lastName: 'Siddiqui', petName: 'Saffron', species: 'cat', breed: 'Maine Coon' },
-  { firstName: 'Freya', lastName: 'Holm', petName: 'Juno', species: 'dog', breed: 'Cocker Spaniel' },
+  {
+    owner: { key: 'harriet', name: 'Harriet Cole' },
+    pet: { name: 'Mabel', species: 'dog', breed: 'Whippet', sex: 'female' },
+    ageInDays: 1910,
+    weightKg: 12.1,
+  },
+  {
+    owner: { key: 'kwame', name: 'Kwame Mensah' },
+    pet: { name: 'Nala', species: 'cat', breed: 'Bengal', sex: 'female' },
+    ageInDays: 3720,
+    weightKg: 3.9,
+  },
+  {
+    owner: { key: 'sofia', name: 'Sofia Marques' },
+    pet: { name: 'Tango', species: 'bird', breed: 'Cockatiel', sex: 'male' },
+    ageInDays: 1340,
+    weightKg: 0.092,
+  },
+  {
+    owner: { key: 'liam', name: "Liam O'Connell" },
+    pet: { name: 'Murphy', species: 'dog', breed: 'Border Collie', sex: 'male' },
+    ageInDays: 2480,
+    weightKg: 19.4,
+  },
+  {
+    owner: { key: 'yuki', name: 'Yuki Tanaka' },
+    pet: { name: 'Mochi', species: 'rabbit', breed: 'Lionhead', sex: 'female' },
+    ageInDays: 760,
+    weightKg: 1.4,
+  },
+  {
+    owner: { key: 'grace', name: 'Grace Whitfield' },
+    pet: { name: 'Otis', species: 'dog', breed: 'Dachshund', sex: 'male' },
+    ageInDays: 2230,
+    weightKg: 9.6,
+  },
+  {
+    owner: { key: 'imran', name: 'Imran Siddiqui' },
+    pet: { name: 'Saffron', species: 'cat', breed: 'Maine Coon', sex: 'female' },
+    ageInDays: 1490,
+    weightKg: 5.7,
+  },
+  {
+    owner: { key: 'freya', name: 'Freya Holm' },
+    pet: { name: 'Juno', species: 'dog', breed: 'Cocker Spaniel', sex: 'female' },
+    ageInDays: 1080,
+    weightKg: 12.8,
+  },
 ];
 
 export async function seedOtherOwners(seeder: DemoSeeder): Promise<void> {
-  for (const [index, { firstName, lastName, petName, species, breed }] of OTHER_OWNERS.entries()) {
-    const owner = { key: firstName.toLowerCase(), name: `${firstName} ${lastName}` };
+  for (const [index, { owner, pet, ageInDays, weightKg }] of OTHER_OWNERS.entries()) {
     await insertDemoAccount(seeder, owner, { role: 'owner', phone: `07700 900${451 + index}` });
-    await seeder.insertRow('pets', {
-      id: getDemoId(petName.toLowerCase()),
-      owner_id: getDemoId(owner.key),
-      name: petName,
-      species,
-      breed,
-      sex: 'unknown',
-      created_at: seeder.getInstant(-400, '12:00'),
+    await insertDemoPet(seeder, seeder.getInstant(-400, '12:00'), {
+      key: pet.name.toLowerCase(),
+      ownerKey: owner.key,
+      ageInDays,
+      columns: pet,
+      weights: [[-30, weightKg]],
     });
   }
 }

@@ -128,16 +128,20 @@ const PETS: DemoPet[] = [
 
 export async function seedPets(seeder: DemoSeeder): Promise<void> {
   for (const [index, pet] of PETS.entries()) {
-    await seeder.insertRow('pets', {
-      id: getDemoId(pet.key),
-      owner_id: getDemoId(pet.ownerKey),
-      birth_date: seeder.getDate(-pet.ageInDays),
-      created_at: seeder.getInstant(-380 + index, '12:00'),
-      ...pet.columns,
-    });
-    await seedWeights(seeder, pet);
-    await seedPhotos(seeder, pet);
+    await insertDemoPet(seeder, seeder.getInstant(-380 + index, '12:00'), pet);
   }
+}
+
+export async function insertDemoPet(seeder: DemoSeeder, createdAt: Date, pet: DemoPet): Promise<void> {
+  await seeder.insertRow('pets', {
+    id: getDemoId(pet.key),
+    owner_id: getDemoId(pet.ownerKey),
+    birth_date: seeder.getDate(-pet.ageInDays),
+    created_at: createdAt,
+    ...pet.columns,
+  });
+  await seedWeights(seeder, pet);
+  await seedPhotos(seeder, pet);
 }
 
 async function seedWeights(seeder: DemoSeeder, pet: DemoPet): Promise<void> {

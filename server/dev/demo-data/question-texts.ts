@@ -167,7 +167,7 @@ export const DEMO_QUESTIONS: DemoQuestion[] = [
     category: 'grooming',
     hoursAgo: 5,
     title: 'Does an overgrown beak need trimming?',
-    body: 'The top of his beak now hangs a few millimetres over the bottom. He still eats his weeds, but drops more than he used to.',
+    body: 'The top of his beak now hangs a few millimetres over the bottom. He goes to his weeds, but drops most of what he picks up.',
     answers: [],
   },
   {

@@ -95,14 +95,15 @@ async function insertReminder(
   reminder: DemoReminder,
   fields: Partial<NewReminder> = {},
 ): Promise<void> {
+  const pet = await seeder.getPet(reminder.petKey);
   const dueAt = seeder.getInstant(...reminder.firstDue);
   const state = { ...createInitialState(dueAt, reminder.repeat, DEMO_TIME_ZONE), ...fields };
   await seeder.app.get(RemindersRepository).insertReminder(seeder.transaction, {
     ...state,
     ...(dueAt <= seeder.now && markSent(state, seeder.now)),
     id: getDemoId(reminder.key),
-    ownerId: getDemoId(reminder.petKey === 'bartholomew' ? 'alexandria' : 'maya'),
-    petId: getDemoId(reminder.petKey),
+    ownerId: pet.ownerId,
+    petId: pet.id,
     sourceVaccinationId: reminder.vaccinationKey && getDemoId(reminder.vaccinationKey),
     title: reminder.title,
   });

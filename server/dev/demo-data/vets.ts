@@ -21,16 +21,17 @@ export async function seedVets(seeder: DemoSeeder): Promise<void> {
 }
 
 async function insertVetProfile(seeder: DemoSeeder, vet: DemoVet, index: number): Promise<void> {
+  const { submission } = vet;
   const vetId = getDemoId(vet.key);
   // A moderator compares the photo with the profile, so each unverified vet has a certificate in their name.
-  const licenceFileName = vet.status ? `licence-${vet.key}.png` : 'licence.png';
+  const licenceFileName = submission ? `licence-${vet.key}.png` : 'licence.png';
   await seeder.insertRow('vet_profiles', {
     account_id: vetId,
     specialty: vet.specialty,
-    licence_no: `VR ${7_041_200 + index}`,
+    licence_no: submission?.licenceNo ?? `VR ${7_041_200 + index}`,
     licence_photo_path: await seeder.insertImage(vetId, 'licence', licenceFileName),
-    status: vet.status ?? 'verified',
-    rejection_reason: vet.status === 'rejected' ? REJECTION_REASON : null,
+    status: submission?.status ?? 'verified',
+    rejection_reason: submission?.status === 'rejected' ? REJECTION_REASON : null,
     clinic_name: vet.clinicName,
     search_text: await normalizeText(seeder, `${vet.name} ${vet.clinicName}`),
     clinic_phone: vet.clinicPhone,
@@ -40,7 +41,9 @@ async function insertVetProfile(seeder: DemoSeeder, vet: DemoVet, index: number)
     fee_note: vet.feeNote,
     bio: vet.bio,
     is_auto_accept_enabled: vet.isAutoAcceptEnabled ?? false,
-    submitted_at: vet.status ? seeder.getInstantHoursAgo(index) : seeder.getInstant(-400, '12:00'),
+    submitted_at: submission
+      ? seeder.getInstantHoursAgo(submission.hoursAgo)
+      : seeder.getInstant(-400, '12:00'),
   });
 }
 
