@@ -109,6 +109,18 @@ describe('GET /me/schedule/conflicts', () => {
     ]);
   });
 
+  it('omits a booking that spans two adjacent ranges', async () => {
+    const { vet, owner } = await setUpParties(server);
+    await createAcceptedBooking(owner, vet, TUESDAY_10_AM);
+
+    await setAvailability(vet, [
+      ...createDailyRules({ end: '10:15' }),
+      ...createDailyRules({ start: '10:15' }),
+    ]);
+
+    expect((await vet.get('/me/schedule/conflicts')).body.items).toEqual([]);
+  });
+
   it('lists nothing when only the slot length changes', async () => {
     const { vet, owner } = await setUpParties(server);
     await createAcceptedBooking(owner, vet);

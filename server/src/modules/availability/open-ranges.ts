@@ -1,4 +1,5 @@
-import type { TimeRange } from './time-range.js';
+import { getLocalDate } from '../../platform/local-time.js';
+import { containsRange, type TimeRange } from './time-range.js';
 import { getBlockedRanges, getOpeningRanges, type VetCalendar } from './vet-calendar.js';
 
 /** Returns the opening hours of `date` without the blocked periods. Ranges that touch become one range. */
@@ -8,6 +9,11 @@ export function listOpenRanges(calendar: VetCalendar, date: string): TimeRange[]
     openRanges = openRanges.flatMap((range) => subtractRange(range, blockedRange));
   }
   return openRanges;
+}
+
+export function isWithinOpenRange(calendar: VetCalendar, range: TimeRange): boolean {
+  const date = getLocalDate(new Date(range.startMs), calendar.timeZone);
+  return listOpenRanges(calendar, date).some((openRange) => containsRange(openRange, range));
 }
 
 function mergeAdjacentRanges(sortedRanges: TimeRange[]): TimeRange[] {

@@ -14,7 +14,7 @@ export function convertToTimeRange(period: LocalPeriod, timeZone: string): TimeR
   };
 }
 
-export function hasOverlap(first: TimeRange, second: TimeRange): boolean {
+function hasOverlap(first: TimeRange, second: TimeRange): boolean {
   return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 

@@ -1,7 +1,7 @@
 import { addDays, getLocalDate } from '../../platform/local-time.js';
 import type { AvailabilityRule } from './availability.schemas.js';
 import type { LocalPeriod } from './blocked-periods.schemas.js';
-import { containsRange, convertToTimeRange, hasOverlap, type TimeRange } from './time-range.js';
+import { convertToTimeRange, type TimeRange } from './time-range.js';
 
 const BOOKABLE_DAY_COUNT = 30;
 
@@ -48,12 +48,4 @@ export function getOpeningRanges({ rules, timeZone }: VetCalendar, date: string)
 
 export function getBlockedRanges({ blockedPeriods, timeZone }: VetCalendar): TimeRange[] {
   return blockedPeriods.map((period) => convertToTimeRange(period, timeZone));
-}
-
-export function isWithinOpenRange(calendar: VetCalendar, range: TimeRange): boolean {
-  const openingRanges = getOpeningRanges(calendar, getLocalDate(new Date(range.startMs), calendar.timeZone));
-  return (
-    openingRanges.some((openingRange) => containsRange(openingRange, range)) &&
-    !getBlockedRanges(calendar).some((blockedRange) => hasOverlap(blockedRange, range))
-  );
 }
