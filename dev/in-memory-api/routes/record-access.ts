@@ -8,6 +8,7 @@ import { buildPet } from './pets';
 interface RecordAccessState {
   sharedRecords: SharedPetRecord[];
   readers: RecordReader[];
+  recordRequestCount: number;
 }
 
 export function buildSharedRecord(overrides: Partial<SharedPetRecord> = {}): SharedPetRecord {
@@ -23,9 +24,10 @@ export function buildSharedRecord(overrides: Partial<SharedPetRecord> = {}): Sha
 }
 
 export function registerRecordAccessRoutes(router: Router, bookings: Booking[]): RecordAccessState {
-  const state: RecordAccessState = { sharedRecords: [], readers: [] };
+  const state: RecordAccessState = { sharedRecords: [], readers: [], recordRequestCount: 0 };
 
   router.get('/bookings/{id}/pet-record', ({ params }) => {
+    state.recordRequestCount += 1;
     const { petId, recordAccessEndsAt } = getRecordById(bookings, params.id);
     const record = state.sharedRecords.find(({ pet }) => pet.id === petId);
     if (!record || recordAccessEndsAt === null) throw new RouteError(404, 'not_found');

@@ -18,7 +18,7 @@ export const queryKeys = {
   notifications: ['notifications'],
   /** Derived from reminders and bookings. It is invalidated with the reminders. */
   notificationSchedule: ['reminders', 'notificationSchedule'],
-  /** A vet's view of a booked pet's record. Never persisted. */
+  /** A vet's view of a booked pet's record. Never persisted. The booking decides whether it may be fetched. */
   sharedPetRecords: ['sharedPetRecords'],
   permissions: ['permissions'],
   pets: ['pets'],
@@ -38,7 +38,6 @@ export const BOOKING_DEPENDENT_KEYS = [
   queryKeys.bookings,
   queryKeys.notifications,
   queryKeys.notificationSchedule,
-  queryKeys.sharedPetRecords,
   queryKeys.recordAccess,
   queryKeys.slots,
   queryKeys.vets,

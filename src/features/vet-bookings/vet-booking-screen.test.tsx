@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPermissions } from '@dev/in-memory-api/routes/bookings';
 import { buildPrescription, buildVaccination } from '@dev/in-memory-api/routes/pet-records';
 import { buildPet } from '@dev/in-memory-api/routes/pets';
-import { flushRequests, readStoredText } from '@dev/testing';
+import { pressButton, readStoredText } from '@dev/testing';
 import { renderVetBookingRoute } from '@dev/testing/render-vet-booking-route';
 
 const pet = buildPet({ allergies: 'penicillin' });
@@ -53,6 +53,15 @@ describe('the record', () => {
     expect(screen.getByText(/Load the record to see which/)).toBeOnTheScreen();
   });
 
+  it('is not requested again after a transition ends the access', async () => {
+    const { api } = await renderVetBookingRoute('', { record });
+
+    await pressButton('No-show');
+    await pressButton('Mark as no-show');
+
+    expect(api.recordAccess.recordRequestCount).toBe(1);
+  });
+
   it('closes when the access window ends while the phone is offline', async () => {
     const { setOnline } = await renderVetBookingRoute('', {
       record,
@@ -70,10 +79,9 @@ describe('the record', () => {
 describe('the booking', () => {
   it('is confirmed by Accept', async () => {
     const permissions = buildPermissions({ canAccept: true, canDecline: true });
-    const { user } = await renderVetBookingRoute('', { booking: { status: 'requested', permissions } });
+    await renderVetBookingRoute('', { booking: { status: 'requested', permissions } });
 
-    await user.press(screen.getByRole('button', { name: 'Accept' }));
-    await flushRequests();
+    await pressButton('Accept');
 
     expect(screen.getByText('Confirmed')).toBeOnTheScreen();
   });
@@ -82,10 +90,9 @@ describe('the booking', () => {
     const permissions = buildPermissions({ canDecline: true });
     const { user, api } = await renderVetBookingRoute('', { booking: { status: 'requested', permissions } });
 
-    await user.press(screen.getByRole('button', { name: 'Decline' }));
+    await pressButton('Decline');
     await user.paste(screen.getByLabelText('Reason'), 'In surgery');
-    await user.press(screen.getByRole('button', { name: 'Decline request' }));
-    await flushRequests();
+    await pressButton('Decline request');
 
     expect(api.bookings).toMatchObject([{ status: 'declined', declineReason: 'In surgery' }]);
   });
@@ -95,41 +102,38 @@ describe('the booking', () => {
       booking: { permissions: buildPermissions({ canCancel: true }) },
     });
 
-    await user.press(screen.getByRole('button', { name: 'More options' }));
+    await pressButton('More options');
     await user.press(screen.getByRole('menuitem', { name: 'Cancel booking' }));
-    await user.press(screen.getByRole('button', { name: 'Cancel booking' }));
-    await flushRequests();
+    await pressButton('Cancel booking');
 
     expect(api.bookings).toMatchObject([{ status: 'cancelled' }]);
   });
 
   it('offers a call to the owner after the cancellation cutoff', async () => {
-    const { user, device } = await renderVetBookingRoute('', {
+    const { device } = await renderVetBookingRoute('', {
       booking: { permissions: buildPermissions() },
     });
 
-    await user.press(screen.getByRole('button', { name: 'Call' }));
+    await pressButton('Call');
 
     expect(device.links.callPhoneNumber).toHaveBeenCalledWith('07700 900123');
   });
 
   it('closes the record after a confirmed no-show', async () => {
-    const { user } = await renderVetBookingRoute('', { record });
+    await renderVetBookingRoute('', { record });
 
-    await user.press(screen.getByRole('button', { name: 'No-show' }));
-    await user.press(screen.getByRole('button', { name: 'Mark as no-show' }));
-    await flushRequests();
+    await pressButton('No-show');
+    await pressButton('Mark as no-show');
 
     expect(screen.getByText(/The visit didn't go ahead/)).toBeOnTheScreen();
   });
 
   it('is completed without the summary form when the record is closed', async () => {
-    const { user, api } = await renderVetBookingRoute('', { booking: { recordAccessEndsAt: null } });
+    const { api } = await renderVetBookingRoute('', { booking: { recordAccessEndsAt: null } });
 
-    await user.press(screen.getByRole('button', { name: 'Mark completed' }));
+    await pressButton('Mark completed');
     expect(screen.getByText('Complete this visit?')).toBeOnTheScreen();
-    await user.press(screen.getByRole('button', { name: 'Complete visit' }));
-    await flushRequests();
+    await pressButton('Complete visit');
 
     expect(api.bookings).toMatchObject([{ status: 'completed' }]);
   });

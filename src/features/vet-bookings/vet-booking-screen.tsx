@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { OfflineBanner, QueryView } from '@/core/components';
 import { useBooking } from '@/core/queries/bookings';
-import { BOOKING_DEPENDENT_KEYS } from '@/core/queries/query-keys';
+import { BOOKING_DEPENDENT_KEYS, queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { formatDateTime } from '@/core/time';
 import { DetailSkeleton, Screen, StackHeader } from '@/ui';
@@ -14,7 +14,7 @@ import { VetBookingSections } from './vet-booking-sections';
 
 export function VetBookingScreen({ bookingId }: { bookingId: string }): ReactElement {
   const query = useBooking(bookingId);
-  const refresh = useRefresh(...BOOKING_DEPENDENT_KEYS);
+  const refreshScreen = useRefresh(...BOOKING_DEPENDENT_KEYS, queryKeys.sharedPetRecords);
   const [statusToConfirm, setStatusToConfirm] = useState<FinalStatus | null>(null);
   const booking = query.data;
   const needsTransition = booking?.permissions.canDecline || booking?.permissions.canClose;
@@ -32,7 +32,7 @@ export function VetBookingScreen({ bookingId }: { bookingId: string }): ReactEle
       }
       banner={<OfflineBanner query={query} />}
       footer={needsTransition && <TransitionButtons booking={booking} onSelect={setStatusToConfirm} />}
-      onRefresh={refresh}
+      onRefresh={refreshScreen}
     >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(loadedBooking) => <VetBookingSections booking={loadedBooking} />}

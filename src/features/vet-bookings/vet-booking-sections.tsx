@@ -11,10 +11,10 @@ import { AllergyBanner } from '@/features/pets/allergy-banner';
 import { VetSummarySection } from '@/features/visit-summaries/vet-summary-section';
 import { Banner, EmptyState, ListSkeleton } from '@/ui';
 
+import { BookedPetHeading } from './booked-pet-heading';
 import { BookingRows } from './booking-rows';
 import { CancellationCutoffBanner } from './cancellation-cutoff-banner';
 import { openCompletionForm } from './open-completion-form';
-import { BookedPetHeading } from './booked-pet-heading';
 import { describeClosedRecord, hasRecordAccess } from './record-access';
 import { SharedRecordSections } from './shared-record-sections';
 
