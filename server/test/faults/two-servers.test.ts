@@ -66,11 +66,14 @@ it('delivers an event to a socket on the other server', async () => {
   expect(await event).toEqual({ bookingId: booking.id });
 });
 
-it('delivers an event to a socket on the other server after both lost their database connections', async () => {
+it('has a socket reconnect, and delivers events to it, after both servers lost their database connections', async () => {
   const { owner, vet, booking } = await setUpRequestedBooking(server);
-  const event = waitForEvent(await connectSocket(secondServer.redirectClient(owner)), 'notification:new');
+  const client = secondServer.redirectClient(owner);
+  const disconnection = waitForEvent(await connectSocket(client), 'disconnect');
   await terminateConnections(databaseUrl);
   await waitForListeners(databaseUrl, 2);
+  expect(await disconnection).toBe('transport close');
+  const event = waitForEvent(await connectSocket(client), 'notification:new');
 
   await transitionBooking(vet, booking.id, 'accepted');
 

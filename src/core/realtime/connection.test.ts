@@ -39,6 +39,7 @@ afterEach(async () => {
   connection.detachSocket();
   connection.queryClient.clear();
   await connection.server.close();
+  jest.useRealTimers();
 });
 
 it('sends the session token in the handshake', () => {
@@ -80,4 +81,18 @@ it('reconnects after the transport drops, and invalidates every query', async ()
   await waitForEvent(socket, 'connect');
 
   expect(queryClient.getQueryState(queryKeys.pets).isInvalidated).toBe(true);
+});
+
+it('connects again after a handshake is refused with service_unavailable', async () => {
+  const { server, socket } = connection;
+  const checkHandshake = jest.fn().mockReturnValueOnce(new Error('service_unavailable'));
+  server.use((_socket, next) => next(checkHandshake()));
+  socket.disconnect();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  await waitForEvent(socket.connect(), 'connect_error');
+
+  jest.advanceTimersByTime(5000);
+  await waitForEvent(socket, 'connect');
+
+  expect(checkHandshake).toHaveBeenCalledTimes(2);
 });

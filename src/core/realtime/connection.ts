@@ -6,6 +6,8 @@ import { queryKeys } from '@/core/queries/query-keys';
 
 import { realtimeEvents, type RealtimeListener } from './events';
 
+const HANDSHAKE_RETRY_DELAY_MS = 5000;
+
 /** Keeps the query cache current from the socket's events. Returns a function that closes the socket. */
 export function attachSocket(
   socket: RealtimeSocket,
@@ -20,6 +22,7 @@ export function attachSocket(
   }
   refetchAfterInterruption(socket, queryClient);
   checkSessionAfterRefusal(socket, queryClient);
+  const cancelRetry = retryFailedHandshake(socket);
 
   function reconnectSocket(isAvailable: boolean): void {
     if (isAvailable) socket.connect();
@@ -28,6 +31,7 @@ export function attachSocket(
   const unsubscribeFromNetwork = onlineManager.subscribe(reconnectSocket);
 
   return () => {
+    cancelRetry();
     unsubscribeFromFocus();
     unsubscribeFromNetwork();
     socket.disconnect();
@@ -59,4 +63,21 @@ function checkSessionAfterRefusal(socket: RealtimeSocket, queryClient: QueryClie
   socket.on('connect_error', (error) => {
     if (error instanceof Error && error.message === 'unauthenticated') refetchAccount();
   });
+}
+
+/**
+ * The server refuses a handshake while its database is down, and Socket.IO never repeats a refused one.
+ * Returns a function that cancels the pending retry.
+ */
+function retryFailedHandshake(socket: RealtimeSocket): () => void {
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  const cancelRetry = (): void => clearTimeout(timeoutId);
+
+  socket.on('connect_error', (error) => {
+    if (error instanceof Error && error.message === 'service_unavailable') {
+      cancelRetry();
+      timeoutId = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
+    }
+  });
+  return cancelRetry;
 }

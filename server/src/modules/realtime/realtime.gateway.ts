@@ -1,3 +1,4 @@
+import type { EventEmitter } from 'node:events';
 import { Logger } from '@nestjs/common';
 import { type OnGatewayInit, WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
 import { createAdapter } from '@socket.io/postgres-adapter';
@@ -20,6 +21,7 @@ export class RealtimeGateway implements OnGatewayInit<Server> {
   ) {}
 
   afterInit(server: Server): void {
+    this.reconnectClientsAfterOutage(server);
     server.adapter(createAdapter(this.database.pool, { errorHandler: (error) => this.logger.warn(error) }));
     server.use((socket, next) => {
       this.joinRooms(socket).then(
@@ -51,6 +53,21 @@ export class RealtimeGateway implements OnGatewayInit<Server> {
 
   disconnectAccount(accountId: string): void {
     this.server.in(getAccountRoom(accountId)).disconnectSockets(true);
+  }
+
+  /**
+   * While the adapter's LISTEN connection is down, the other servers' events are lost. The adapter does not
+   * report its reconnection, but it adds a 'notification' listener to the new connection. A client whose
+   * transport is closed then authenticates again and refetches its data.
+   */
+  private reconnectClientsAfterOutage(server: Server): void {
+    this.database.pool.on('connect', (connection: EventEmitter) => {
+      connection.on('newListener', (eventName) => {
+        if (eventName === 'notification') {
+          server.sockets.sockets.forEach((socket) => socket.conn.close());
+        }
+      });
+    });
   }
 
   private emitToRooms(rooms: string[], event: keyof RealtimeEvents, payload: object): void {
