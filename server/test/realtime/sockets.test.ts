@@ -44,3 +44,19 @@ it('does not broadcast the message of an account that has no device', async () =
 
   expect(await firstMessage).toMatchObject({ title: 'For this account' });
 });
+
+it("sends each of two concurrent messages to its own account's device", async () => {
+  const firstOwner = await createTestOwner(server);
+  const secondOwner = await createTestOwner(server);
+  await firstOwner.put('/me/device-token', { deviceToken: 'first phone' });
+  await secondOwner.put('/me/device-token', { deviceToken: 'second phone' });
+  const firstMessage = waitForEvent(await connectSocket(firstOwner), 'push:message');
+  const secondMessage = waitForEvent(await connectSocket(secondOwner), 'push:message');
+
+  await Promise.all([
+    pushSender.send(firstOwner.id, 'First', '', {}),
+    pushSender.send(secondOwner.id, 'Second', '', {}),
+  ]);
+
+  expect([await firstMessage, await secondMessage]).toMatchObject([{ title: 'First' }, { title: 'Second' }]);
+});

@@ -29,13 +29,20 @@ export class SessionsRepository {
     return { id: sessionId, email: sessionEmail, lastUsedAt, account: account.id === null ? null : account };
   }
 
-  async listDeviceSessionIds(database: Queryable, accountId: string, usedAfter: Date): Promise<string[]> {
-    const rows = await database.query<{ id: string }>(
-      `SELECT sessions.id FROM accounts JOIN sessions USING (auth_subject)
-       WHERE accounts.id = $1 AND device_token IS NOT NULL AND last_used_at > $2`,
-      [accountId, usedAfter],
+  async listDeviceSessionIds(
+    database: Queryable,
+    accountIds: readonly string[],
+    usedAfter: Date,
+  ): Promise<string[][]> {
+    const rows = await database.query<{ sessionIds: string[] }>(
+      `SELECT ARRAY(
+         SELECT sessions.id FROM accounts JOIN sessions USING (auth_subject)
+         WHERE accounts.id = account_id AND device_token IS NOT NULL AND last_used_at > $2
+       ) AS session_ids
+       FROM unnest($1::uuid[]) WITH ORDINALITY AS input (account_id, ordinal) ORDER BY ordinal`,
+      [accountIds, usedAfter],
     );
-    return rows.map((row) => row.id);
+    return rows.map((row) => row.sessionIds);
   }
 
   async updateLastUse(database: Queryable, sessionId: string, now: Date): Promise<void> {

@@ -42,8 +42,9 @@ export class SessionsService {
     );
   }
 
-  listDeviceSessionIds(accountId: string): Promise<string[]> {
-    return this.repository.listDeviceSessionIds(this.database, accountId, this.getIdleCutoff());
+  /** Returns one list for each of `accountIds`, in the same order. */
+  listDeviceSessionIds(accountIds: readonly string[]): Promise<string[][]> {
+    return this.repository.listDeviceSessionIds(this.database, accountIds, this.getIdleCutoff());
   }
 
   revokeSession(sessionId: string): Promise<void> {
