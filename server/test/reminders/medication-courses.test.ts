@@ -114,6 +114,16 @@ describe('the schedule', () => {
     expect(await course.listDoses()).toEqual([{ dueAt: FIRST_DOSE_AT, status: 'given' }]);
   });
 
+  it('lists the old doses months after an endless course lost its dose times', async () => {
+    const course = await createCourse(FIRST_DOSE_AT);
+    await course.recordDose(FIRST_DOSE_AT, 'given');
+    await course.updateFields({ endOn: null, doseTimes: [] });
+
+    server.clock.setTime('2027-06-20T06:00:00Z');
+
+    expect(await course.listDoses()).toEqual([{ dueAt: FIRST_DOSE_AT, status: 'given' }]);
+  });
+
   it('does not repeat a given dose after a change of time zone', async () => {
     const course = await createCourse(FIRST_DOSE_AT);
     await course.recordDose(FIRST_DOSE_AT, 'given');

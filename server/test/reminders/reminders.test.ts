@@ -105,6 +105,16 @@ describe('PATCH /reminders/{id}', () => {
     expect(response.body).toMatchObject({ occurrenceAt: REMINDER_DUE_AT, dueAt: '2027-04-13T06:00:00.000Z' });
   });
 
+  it('moves a done reminder to its next occurrence when it starts to repeat', async () => {
+    const owner = await createTestOwner(server);
+    const { id } = await createTestReminder(owner);
+    await owner.post(`/reminders/${id}/complete`, { occurrenceAt: REMINDER_DUE_AT });
+
+    const response = await owner.patch(`/reminders/${id}`, { repeat: 'weekly' });
+
+    expect(response.body).toMatchObject({ status: 'active', occurrenceAt: '2027-04-13T06:00:00.000Z' });
+  });
+
   it("returns 404 for another owner's reminder", async () => {
     const { id } = await createTestReminder(await createTestOwner(server));
     const otherOwner = await createTestOwner(server);

@@ -1,6 +1,6 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../platform/clock.js';
 import { addDays, convertToInstant, getLocalDate } from '../../platform/local-time.js';
-import type { Course, Dose, DoseOutcome } from './doses.schemas.js';
+import type { CourseRow, Dose, DoseOutcome } from './doses.schemas.js';
 import type { Recurrence } from './recurrence.js';
 
 /** A dose without an outcome counts as missed this long after its time. It can still be recorded. */
@@ -68,8 +68,8 @@ export function getTodayPeriod(now: Date, timeZone: string): DosePeriod {
 }
 
 /** A course can last for years, so its log covers the weeks around the day of the course nearest to `now`. */
-export function getLogPeriod({ startOn, endOn }: Course, now: Date): DosePeriod {
-  const endMs = endOn === null ? Infinity : Date.parse(endOn);
+export function getLogPeriod({ startOn, lastDoseOn }: CourseRow, now: Date): DosePeriod {
+  const endMs = lastDoseOn === null ? Infinity : Date.parse(lastDoseOn);
   const nearestMs = Math.min(Math.max(now.getTime(), Date.parse(startOn)), endMs);
   return { from: new Date(nearestMs - LOG_HISTORY_MS), to: new Date(nearestMs + LOG_LOOKAHEAD_MS) };
 }

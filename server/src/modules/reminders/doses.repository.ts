@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable, Transaction } from '../../platform/database/database.js';
 import type { CourseDose } from './dose-schedule.js';
-import type { Course } from './doses.schemas.js';
+import type { CourseRow } from './doses.schemas.js';
 
 interface DoseFilter {
   prescriptionId: string;
@@ -9,11 +9,16 @@ interface DoseFilter {
   lastDate: string;
 }
 
-// A prescription whose dose times were removed keeps its log.
+/** A condition on `prescriptions`. A prescription whose dose times were removed keeps its log. */
+export const HAS_DOSE_LOG =
+  "(dose_times <> '{}' OR EXISTS (SELECT FROM doses WHERE prescription_id = prescriptions.id))";
+
 const SELECT_COURSES = `
-  SELECT prescriptions.id AS prescription_id, pet_id, pets.name AS pet_name, drug, dose, start_on, end_on
+  SELECT prescriptions.id AS prescription_id, pet_id, pets.name AS pet_name, drug, dose, start_on, end_on,
+         CASE WHEN dose_times <> '{}' THEN end_on
+              ELSE (SELECT max(due_on) FROM doses WHERE prescription_id = prescriptions.id) END AS last_dose_on
   FROM prescriptions JOIN pets ON pets.id = pet_id
-  WHERE (dose_times <> '{}' OR EXISTS (SELECT FROM doses WHERE prescription_id = prescriptions.id))`;
+  WHERE ${HAS_DOSE_LOG}`;
 
 @Injectable()
 export class DosesRepository {
@@ -21,22 +26,22 @@ export class DosesRepository {
     database: Queryable,
     ownerId: string,
     prescriptionId: string,
-  ): Promise<Course | undefined> {
-    const [course] = await database.query<Course>(
+  ): Promise<CourseRow | undefined> {
+    const [course] = await database.query<CourseRow>(
       `${SELECT_COURSES} AND prescriptions.id = $1 AND owner_id = $2`,
       [prescriptionId, ownerId],
     );
     return course;
   }
 
-  listOwnerCourses(database: Queryable, ownerId: string, minimumEndOn: string): Promise<Course[]> {
+  listOwnerCourses(database: Queryable, ownerId: string, minimumEndOn: string): Promise<CourseRow[]> {
     return database.query(
       `${SELECT_COURSES} AND owner_id = $1 AND coalesce(end_on, 'infinity') >= $2 ORDER BY start_on, prescriptions.id`,
       [ownerId, minimumEndOn],
     );
   }
 
-  listPetCourses(database: Queryable, petId: string): Promise<Course[]> {
+  listPetCourses(database: Queryable, petId: string): Promise<CourseRow[]> {
     return database.query(`${SELECT_COURSES} AND pet_id = $1 ORDER BY start_on DESC, prescriptions.id`, [
       petId,
     ]);

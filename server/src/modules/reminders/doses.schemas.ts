@@ -16,6 +16,11 @@ const courseSchema = z.object({
 });
 export type Course = z.input<typeof courseSchema>;
 
+export interface CourseRow extends Course {
+  /** `endOn`, or the last logged date when the dose times were removed. */
+  lastDoseOn: string | null;
+}
+
 const doseSchema = z
   .object({
     dueAt: instantOutputSchema,

@@ -16,7 +16,7 @@ import {
   listCourseDoses,
 } from './dose-schedule.js';
 import { DosesRepository } from './doses.repository.js';
-import type { Course, DoseLog, RecordDoseRequest } from './doses.schemas.js';
+import type { CourseRow, DoseLog, RecordDoseRequest } from './doses.schemas.js';
 import { findNextOccurrence } from './recurrence.js';
 import { RemindersRepository, type StoredReminder } from './reminders.repository.js';
 
@@ -92,7 +92,7 @@ export class DosesService {
     database: Queryable,
     ownerId: string,
     prescriptionId: string,
-  ): Promise<Course> {
+  ): Promise<CourseRow> {
     const course = await this.repository.findOwnedCourse(database, ownerId, prescriptionId);
     if (!course) {
       throw createNotFoundError('Medication course', prescriptionId);
@@ -102,8 +102,8 @@ export class DosesService {
 
   /** Omits a course that has no dose in its period. */
   private async loadLogs(
-    courses: Course[],
-    getPeriod: (course: Course, now: Date) => DosePeriod,
+    courses: CourseRow[],
+    getPeriod: (course: CourseRow, now: Date) => DosePeriod,
   ): Promise<DoseLog[]> {
     if (courses.length === 0) {
       return [];

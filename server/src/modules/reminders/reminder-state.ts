@@ -22,13 +22,17 @@ export function createInitialState(dueAt: Date, repeat: ReminderRepeat, timeZone
   };
 }
 
-/** Repeats from the current occurrence, without sending that occurrence a second time. */
+/** Repeats from the current occurrence, which is neither sent a second time nor reopened. */
 export function changeRepeat(state: ReminderState, repeat: ReminderRepeat): StateChanges {
   const newState = {
     ...createInitialState(state.occurrenceAt, repeat, state.timeZone),
     lastSentAt: state.lastSentAt,
   };
-  return { ...newState, ...moveToOccurrence(newState, state.occurrenceAt) };
+  const changes =
+    state.status === 'done'
+      ? completeOccurrence(newState, state.occurrenceAt)
+      : moveToOccurrence(newState, state.occurrenceAt);
+  return { ...newState, ...changes };
 }
 
 /** Moves to the latest occurrence that is due, so that downtime causes one notification. */
