@@ -22,6 +22,17 @@ export function getTimeOfDay(instant: Instant, timeZone = getDeviceTimeZone()): 
   return format24HourTime(instant, 'en-GB', timeZone);
 }
 
+/**
+ * The instant at which the phone's zone shows `date` and `timeOfDay` (`HH:mm`). It avoids the local time of
+ * `Date`, because Hermes keeps the previous zone's offset after the user travels.
+ */
+export function convertToInstant(date: CalendarDate, timeOfDay: string): Date {
+  const localMs = Date.parse(`${date}T${timeOfDay}:00Z`);
+  // Near a DST transition, the offset at `localMs` can differ from the offset at the result.
+  const estimatedMs = localMs - getUtcOffsetMs(new Date(localMs));
+  return new Date(localMs - getUtcOffsetMs(new Date(estimatedMs)));
+}
+
 export function getToday(timeZone?: string): CalendarDate {
   return getCalendarDate(new Date(), timeZone);
 }
@@ -43,4 +54,8 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 /** Monday is 1 and Sunday is 7, as in availability rules. */
 export function getWeekday(date: CalendarDate): number {
   return dayjs(date).day() || 7;
+}
+
+function getUtcOffsetMs(instant: Date): number {
+  return Date.parse(`${getCalendarDate(instant)}T${getTimeOfDay(instant)}:00Z`) - instant.getTime();
 }

@@ -27,7 +27,8 @@ describe('formatTimeAgo', () => {
     ['2027-01-12T09:00:20Z', 'just now'],
     ['2027-01-12T08:55:00Z', '5 min ago'],
     ['2027-01-12T06:30:00Z', '2 h ago'],
-    ['2027-01-09T08:00:00Z', '3 days ago'],
+    ['2027-01-11T20:00:00Z', '13 h ago'],
+    ['2027-01-09T20:00:00Z', '3 days ago'],
     ['2026-11-02T08:00:00Z', '2 Nov 2026'],
   ])('formats %s as "%s"', (instant, expectedText) => {
     expect(formatTimeAgo(instant, NOW)).toBe(expectedText);

@@ -45,12 +45,13 @@ export function formatRelativeDateTime(instant: Instant, now: Date, timeZone?: s
 export function formatTimeAgo(instant: Instant, now: Date): string {
   const minuteCount = dayjs(now).diff(instant, 'minute');
   const hourCount = Math.floor(minuteCount / 60);
-  const dayCount = Math.floor(hourCount / 24);
   if (minuteCount < 1) return 'just now';
   if (hourCount < 1) return `${minuteCount} min ago`;
-  if (dayCount < 1) return `${hourCount} h ago`;
+  const date = getCalendarDate(instant);
+  const dayCount = countDaysBetween(date, getCalendarDate(now));
+  if (hourCount < 24 || dayCount < 1) return `${hourCount} h ago`;
   if (dayCount < 30) return `${formatCount(dayCount, 'day')} ago`;
-  return formatDate(getCalendarDate(instant));
+  return formatDate(date);
 }
 
 /** "New York time", or null when the phone's zone has the same offset as `timeZone` at `instant`. */

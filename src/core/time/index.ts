@@ -1,6 +1,7 @@
 export {
   addToDate,
   type CalendarDate,
+  convertToInstant,
   countDaysBetween,
   getCalendarDate,
   getTimeOfDay,

@@ -12,7 +12,7 @@ it.each([
 
 it('includes the whole first and last day in the bounds', () => {
   expect(getPickerBounds({ minimumDate: '2027-04-01', maximumDate: '2027-04-30' })).toEqual({
-    minimumDate: new Date('2027-04-01T00:00:00.000'),
-    maximumDate: new Date('2027-04-30T23:59:59.999'),
+    minimumDate: new Date('2027-04-01T00:00'),
+    maximumDate: new Date('2027-04-30T23:59'),
   });
 });

@@ -1,13 +1,12 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { limits, type Schemas } from '@/core/api';
 import { createRequiredTextSchema } from '@/core/forms';
 import type { ReminderRepeat } from '@/core/queries/reminders';
-import { getDeviceTimeZone, getToday } from '@/core/time';
+import { convertToInstant, getCalendarDate, getDeviceTimeZone, getTimeOfDay, getToday } from '@/core/time';
 
 const fieldsSchema = z.object({
-  title: createRequiredTextSchema(limits.CreateReminderRequest.title, 'Enter what to remind you about.'),
+  title: createRequiredTextSchema(limits.CreateReminderRequest.title, 'Give the reminder a title.'),
   petId: z.string().nullable(),
   date: z.string(),
   time: z.string(),
@@ -21,7 +20,8 @@ type LocalDateTime = Pick<ReminderFormValues, 'date' | 'time'>;
 /** An overdue reminder can be edited without moving it, so only a changed time has to be in the future. */
 export function createReminderFormSchema(defaultValues: ReminderFormValues): typeof fieldsSchema {
   return fieldsSchema.superRefine((values, context) => {
-    if (isSameDateTime(values, defaultValues) || new Date(getDueFields(values).dueAt) > new Date()) return;
+    if (isSameDateTime(values, defaultValues) || convertToInstant(values.date, values.time) > new Date())
+      return;
     if (values.date < getToday()) {
       context.addIssue({ code: 'custom', path: ['date'], message: 'Choose today or a later date.' });
     } else {
@@ -38,13 +38,13 @@ export function isSameDateTime(first: LocalDateTime, second: LocalDateTime): boo
   return first.date === second.date && first.time === second.time;
 }
 
-export function getLocalDateTime(instant: dayjs.ConfigType): LocalDateTime {
-  return { date: dayjs(instant).format('YYYY-MM-DD'), time: dayjs(instant).format('HH:mm') };
+export function getLocalDateTime(instant: string): LocalDateTime {
+  return { date: getCalendarDate(instant), time: getTimeOfDay(instant) };
 }
 
 export function getDueFields({
   date,
   time,
 }: LocalDateTime): Pick<Schemas['CreateReminderRequest'], 'dueAt' | 'timeZone'> {
-  return { dueAt: dayjs(`${date}T${time}`).toISOString(), timeZone: getDeviceTimeZone() };
+  return { dueAt: convertToInstant(date, time).toISOString(), timeZone: getDeviceTimeZone() };
 }
