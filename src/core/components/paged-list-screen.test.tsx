@@ -4,15 +4,16 @@ import { Text } from 'react-native';
 import { ApiError, OfflineError } from '@/core/api';
 import { queryKeys } from '@/core/queries/query-keys';
 import { usePagedQuery } from '@/core/queries/use-paged-query';
-import { buildOwnerAccount, renderApp } from '@dev/testing';
+import { buildOwnerAccount, pressButton, renderApp } from '@dev/testing';
 
 import { PagedListScreen } from './paged-list-screen';
 
+const FIRST_PAGE = { items: ['Miso'], nextCursor: 'after-miso' };
 const LAST_PAGE = { items: ['Biscuit'], nextCursor: null };
 
-function renderList(fetchPage) {
+function renderList(fetchPage, queryOptions = {}) {
   function ExampleList() {
-    const query = usePagedQuery({ queryKey: [...queryKeys.bookings, 'example'], fetchPage });
+    const query = usePagedQuery({ queryKey: [...queryKeys.bookings, 'example'], fetchPage, ...queryOptions });
     return (
       <PagedListScreen
         query={query}
@@ -32,15 +33,37 @@ it('shows the empty state for an empty page', async () => {
 });
 
 it('requests the next page with the cursor when the end is in view', async () => {
-  const fetchPage = jest
-    .fn()
-    .mockResolvedValueOnce({ items: ['Miso'], nextCursor: 'after-miso' })
-    .mockResolvedValue(LAST_PAGE);
+  const fetchPage = jest.fn().mockResolvedValueOnce(FIRST_PAGE).mockResolvedValue(LAST_PAGE);
 
   await renderList(fetchPage);
 
   expect(await screen.findByText('Biscuit')).toBeOnTheScreen();
   expect(fetchPage).toHaveBeenLastCalledWith('after-miso');
+});
+
+it('requests the next page when the end comes into view during a refetch', async () => {
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 500, FIRST_PAGE));
+  const fetchPage = jest.fn().mockImplementationOnce(respondSlowly).mockResolvedValue(LAST_PAGE);
+
+  await renderList(fetchPage, {
+    initialData: { pages: [FIRST_PAGE], pageParams: [null] },
+    initialDataUpdatedAt: 1,
+  });
+
+  expect(await screen.findByText('Biscuit')).toBeOnTheScreen();
+});
+
+it('repeats a failed request for the next page on "Load more"', async () => {
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(FIRST_PAGE)
+    .mockRejectedValueOnce(new OfflineError())
+    .mockResolvedValue(LAST_PAGE);
+  await renderList(fetchPage);
+
+  await pressButton('Load more');
+
+  expect(screen.getByText('Biscuit')).toBeOnTheScreen();
 });
 
 it('loads the items on Retry after a failure', async () => {

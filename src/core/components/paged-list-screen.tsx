@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { isUnavailableError } from '@/core/api';
 import type { PagedQuery } from '@/core/queries/use-paged-query';
-import { CardSkeleton, ListScreen, type ListScreenProps } from '@/ui';
+import { Button, CardSkeleton, ListScreen, type ListScreenProps } from '@/ui';
 
 import { OfflineBanner } from './offline-banner';
 import { QueryView } from './query-view';
@@ -18,10 +18,14 @@ export function PagedListScreen<Item>({
   skeleton = <CardSkeleton />,
   banner,
   empty,
+  listFooter,
   ...listProps
 }: PagedListScreenProps<Item>): ReactElement {
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // The list reports its end only once, so the request waits for a running refetch instead of being dropped.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -39,6 +43,14 @@ export function PagedListScreen<Item>({
         <QueryView query={query} skeleton={skeleton}>
           {() => empty}
         </QueryView>
+      }
+      listFooter={
+        <>
+          {query.isFetchNextPageError && !query.isFetching && (
+            <Button label="Load more" variant="soft" size="small" onPress={loadNextPage} />
+          )}
+          {listFooter}
+        </>
       }
       onEndReached={loadNextPage}
       isLoadingMore={query.isFetchingNextPage}

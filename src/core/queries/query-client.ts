@@ -1,5 +1,7 @@
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { limitUnobservedPages } from './page-limit';
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
@@ -16,7 +18,7 @@ const GARBAGE_COLLECTION_TIME_MS = 21 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(): QueryClient {
   // With networkMode "always", an offline request fails at once instead of pausing behind a spinner.
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -28,6 +30,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  queryClient.getQueryCache().subscribe(limitUnobservedPages);
+  return queryClient;
 }
 
 /** Marks the queries under each key as stale, and resolves when the visible ones have refetched. */

@@ -1,6 +1,7 @@
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { ApiError, OfflineError } from '@/core/api';
+import { MAX_RETAINED_PAGE_COUNT } from '@/core/queries/page-limit';
 import { createQueryClient } from '@/core/queries/query-client';
 import { createFakeDevice } from '@dev/testing/fake-device';
 
@@ -52,6 +53,16 @@ it('drops the data when a refetch returned 404', async () => {
   await failRefetch(queryClient, new ApiError(404, { code: 'not_found', message: 'Pet was not found' }));
 
   expect(await readAfterRestart(queryClient)).toBeUndefined();
+});
+
+it('stores only the first pages of a long list', async () => {
+  const queryClient = createQueryClient();
+  const pages = [1, 2, 3, 4, 5];
+  await queryClient.prefetchQuery({ ...PET_QUERY, queryFn: () => ({ pages, pageParams: pages }) });
+
+  const { data } = await readAfterRestart(queryClient);
+
+  expect(data.pages).toHaveLength(MAX_RETAINED_PAGE_COUNT);
 });
 
 it('discards a cache that another app version wrote', async () => {

@@ -9,6 +9,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { isUnavailableError } from '@/core/api';
 import type { KeyValueStore } from '@/core/device/types/storage';
+import { limitPages } from '@/core/queries/page-limit';
 
 import { appVersion } from './app-version';
 import { createDeferredWriter } from './deferred-writer';
@@ -55,7 +56,7 @@ function createPersister(keyValueStore: KeyValueStore): Persister {
   // A write serializes the whole cache, so a burst of responses must cause only one.
   const writer = createDeferredWriter((client: PersistedClient) => {
     const hasChanged = getFingerprint(client) !== getFingerprint(store.getState().persistedClient);
-    if (hasChanged) store.setState({ persistedClient: omitErrors(client) });
+    if (hasChanged) store.setState({ persistedClient: prepareForStorage(client) });
   });
   return {
     restoreClient: () => store.getState().persistedClient,
@@ -73,10 +74,16 @@ function getFingerprint(client: PersistedClient | undefined): string {
 }
 
 /** An Error does not survive JSON, so each query is stored in the state of its last success. */
-function omitErrors(client: PersistedClient): PersistedClient {
+function prepareForStorage(client: PersistedClient): PersistedClient {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success' as const, error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: limitPages(query.state.data),
+      status: 'success' as const,
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return { ...client, clientState: { ...client.clientState, queries } };
 }
