@@ -1,5 +1,5 @@
 import { expect, getPositionAtDistance, test } from './support';
-import { createAcceptedBooking, transitionBooking } from './support/bookings';
+import { createCompletedBooking } from './support/bookings';
 
 test('the nearest verified vet is listed first and a pending vet is absent', async ({ actors, openApp }) => {
   await actors.createVerifiedVet({ name: 'Dr Tomas Lind', ...getPositionAtDistance(8) });
@@ -10,8 +10,8 @@ test('the nearest verified vet is listed first and a pending vet is absent', asy
   await page.getByRole('tab', { name: 'Vets' }).click();
 
   await expect(page.getByRole('button', { name: /^Dr / })).toHaveText([
-    /Dr Amara Okafor.* 2 km/,
-    /Dr Tomas Lind.* 8 km/,
+    /Dr Amara Okafor.* 2\skm/,
+    /Dr Tomas Lind.* 8\skm/,
   ]);
 });
 
@@ -57,9 +57,7 @@ test('Book again opens the form with the pet of the last visit', async ({ actors
   const vet = await actors.createVerifiedVet();
   const owner = await actors.createOwnerWithPet({ name: 'Miso', species: 'cat' });
   await owner.api.POST('/pets', { body: { name: 'Biscuit', species: 'dog' } });
-  const booking = await createAcceptedBooking(owner, vet);
-  await server.setTime(booking.endsAt);
-  await transitionBooking(vet, booking.id, 'completed');
+  await createCompletedBooking(server, owner, vet);
   const page = await openApp(owner, '/my-vets');
 
   await page.getByRole('button', { name: 'Book again with Dr Amara Okafor' }).click();

@@ -30,11 +30,11 @@ describe('formatWeight', () => {
 
 describe('formatDistance', () => {
   it.each([
-    [0, '50 m'],
-    [0.34, '350 m'],
-    [0.99, '1 km'],
-    [1.24, '1.2 km'],
-    [23.6, '24 km'],
+    [0, '50\u00a0m'],
+    [0.34, '350\u00a0m'],
+    [0.99, '1\u00a0km'],
+    [1.24, '1.2\u00a0km'],
+    [23.6, '24\u00a0km'],
   ])('formats %d as "%s"', (distanceKm, expectedText) => {
     expect(formatDistance(distanceKm)).toBe(expectedText);
   });

@@ -3,6 +3,7 @@ import { deviceLocale } from './locale';
 const GRAMS_PER_KG = 1000;
 const METRES_PER_KM = 1000;
 const DISTANCE_STEP_METRES = 50;
+const NO_BREAK_SPACE = '\u00a0';
 const WEIGHT_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)\s*(kg)?$/i;
 
 const weightFormat = new Intl.NumberFormat(deviceLocale, { maximumFractionDigits: 3 });
@@ -26,6 +27,6 @@ export function parseWeight(text: string): number | null {
 export function formatDistance(distanceKm: number): string {
   const stepCount = Math.max(1, Math.round((distanceKm * METRES_PER_KM) / DISTANCE_STEP_METRES));
   const distanceMetres = stepCount * DISTANCE_STEP_METRES;
-  if (distanceMetres < METRES_PER_KM) return `${distanceMetres} m`;
-  return `${distanceFormat.format(distanceKm < 10 ? distanceKm : Math.round(distanceKm))} km`;
+  if (distanceMetres < METRES_PER_KM) return `${distanceMetres}${NO_BREAK_SPACE}m`;
+  return `${distanceFormat.format(distanceKm < 10 ? distanceKm : Math.round(distanceKm))}${NO_BREAK_SPACE}km`;
 }
