@@ -5,6 +5,8 @@ import type { FavouriteVet, NearbyVet, Vet } from '@/core/queries/vets';
 import { getRecordById } from '../route-error';
 import type { Router } from '../route-types';
 
+const PAGE_SIZE = 20;
+
 /** One record serves the search, the profile and My vets. Its distance and slots are fixture data. */
 export type VetRecord = Vet & NearbyVet & FavouriteVet;
 
@@ -40,16 +42,20 @@ export function buildVet(overrides: Partial<VetRecord> = {}): VetRecord {
 export function registerVetRoutes(router: Router): VetRecord[] {
   const vets: VetRecord[] = [];
 
-  router.get('/vets', ({ query: { radius, specialty, minRating = '0', name = '' } }) => ({
-    items: vets.filter(
+  router.get('/vets', ({ query: { radius, specialty, minRating = '0', name = '', cursor = '0' } }) => {
+    const matchingVets = vets.filter(
       (vet) =>
         vet.distanceKm <= Number(radius) &&
         (specialty === undefined || vet.specialty === specialty) &&
         (vet.ratingAvg ?? 0) >= Number(minRating) &&
         vet.name.includes(name),
-    ),
-    nextCursor: null,
-  }));
+    );
+    const endIndex = Number(cursor) + PAGE_SIZE;
+    return {
+      items: matchingVets.slice(Number(cursor), endIndex),
+      nextCursor: endIndex < matchingVets.length ? String(endIndex) : null,
+    };
+  });
 
   router.get('/vets/{id}', ({ params }) => getRecordById(vets, params.id));
 

@@ -1,4 +1,5 @@
 export { DeleteSheet } from './delete-sheet';
+export { LoadMoreButton } from './load-more-button';
 export { OfflineBanner } from './offline-banner';
 export { PagedListScreen } from './paged-list-screen';
 export { QueryView } from './query-view';

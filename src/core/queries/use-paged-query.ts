@@ -3,6 +3,7 @@ import {
   type keepPreviousData,
   type QueryKey,
   type QueryMeta,
+  skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -17,7 +18,8 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  /** Undefined disables the query, while one of its parameters is unknown. */
+  fetchPage: ((cursor: string | undefined) => Promise<Page<Item>>) | undefined;
   meta?: QueryMeta;
   enabled?: boolean;
   initialData?: InfiniteData<Page<Item>, string | null>;
@@ -28,7 +30,7 @@ interface PagedQueryOptions<Item> {
 export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
     ...options,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam ?? undefined) : skipToken,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,

@@ -14,12 +14,14 @@ export type NearbyVet = Schemas['NearbyVet'];
 export type FavouriteVet = Schemas['FavouriteVet'];
 export type VetFilters = Omit<operations['searchVets']['parameters']['query'], keyof Position | 'cursor'>;
 
-export function useNearbyVets(origin: Position, filters: VetFilters): PagedQuery<NearbyVet> {
+/** Fetches nothing without `origin`. */
+export function useNearbyVets(origin: Position | undefined, filters: VetFilters): PagedQuery<NearbyVet> {
   const api = useApi();
   return usePagedQuery({
     queryKey: [...queryKeys.vets, 'nearby', origin, filters],
-    fetchPage: (cursor) =>
-      readData(api.GET('/vets', { params: { query: { ...origin, ...filters, cursor } } })),
+    fetchPage:
+      origin &&
+      ((cursor) => readData(api.GET('/vets', { params: { query: { ...origin, ...filters, cursor } } }))),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,23 +1,32 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSlot } from '@dev/in-memory-api/routes/slots';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
-function openFavouriteVets(vet) {
+function renderFavouriteVets(vet) {
   const api = createInMemoryApi();
   api.vets.push(vet);
-  return renderApp({ url: '/my-vets', api, account: buildOwnerAccount() });
+  return renderApp({ url: '/my-vets', api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
 }
 
 it('offers Book again for a vet with a completed booking', async () => {
-  await openFavouriteVets(buildVet({ lastBookingAt: '2026-11-03T10:00:00Z' }));
+  await renderFavouriteVets(buildVet({ lastBookingAt: '2026-11-03T10:00:00Z' }));
 
   expect(screen.getByText('3 Nov 2026')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Book again with Dr Amara Okafor' })).toBeOnTheScreen();
 });
 
+it('skips a cached slot that has passed', async () => {
+  const nextSlots = [buildSlot('2027-01-11T16:30:00Z'), buildSlot('2027-01-13T09:00:00Z')];
+
+  await renderFavouriteVets(buildVet({ isSaved: true, nextSlots }));
+
+  expect(screen.getByText('Tomorrow, 09:00')).toBeOnTheScreen();
+});
+
 it('shows the empty state after the only saved vet is removed', async () => {
-  const { user } = await openFavouriteVets(buildVet({ isSaved: true }));
+  const { user } = await renderFavouriteVets(buildVet({ isSaved: true }));
 
   await user.press(screen.getByRole('button', { name: /^Remove Dr Amara Okafor/ }));
 
@@ -25,7 +34,7 @@ it('shows the empty state after the only saved vet is removed', async () => {
 });
 
 it('restores a removed vet on Undo', async () => {
-  const { user } = await openFavouriteVets(buildVet({ isSaved: true }));
+  const { user } = await renderFavouriteVets(buildVet({ isSaved: true }));
   await user.press(screen.getByRole('button', { name: /^Remove Dr Amara Okafor/ }));
   await flushRequests();
 

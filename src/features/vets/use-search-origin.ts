@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import type { Account } from '@/core/api';
@@ -9,7 +8,7 @@ import type { PermissionStatus } from '@/core/device/types/permissions';
 import { usePermission } from '@/core/device/use-permission';
 import { queryKeys } from '@/core/queries/query-keys';
 import { useAccount } from '@/core/session';
-import { useStoredValue } from '@/core/storage/use-stored-value';
+import { useStoredState } from '@/core/storage/use-stored-state';
 
 const POSITION_STALE_TIME_MS = 5 * 60_000;
 
@@ -27,31 +26,28 @@ export interface SearchOriginState {
   /** Null while locating, and when there is neither a position nor a city. */
   origin: SearchOrigin | null;
   isLocating: boolean;
-  /** Why the device's position is not used. Null when it is, or when the user has chosen a city. */
+  /** Why the device's position is not used. Null when it is, or when the user has selected a city. */
   fallbackReason: Exclude<PermissionStatus, 'granted'> | 'unavailable' | null;
   selectCity: (city: Position & { label: string }) => void;
   /** Resolves to false when the user refuses the permission prompt. */
   selectDevicePosition: () => Promise<boolean>;
 }
 
-/** Distances are measured from the chosen city, else the device's position, else the account's city. */
+/** Distances are measured from the selected city, else the device's position, else the account's city. */
 export function useSearchOrigin(): SearchOriginState {
   const account = useAccount();
   const { location } = useAdapters();
   const { status, requestPermission, openSettings } = usePermission('location');
-  const storedCity = useStoredValue('search-city', originSchema);
-  const [chosenCity, setChosenCity] = useState(storedCity.readValue);
+  const [selectedCity, setSelectedCity] = useStoredState('searchCity', originSchema);
   const positionQuery = useQuery({
     queryKey: queryKeys.devicePosition,
     queryFn: location.getCurrentPosition,
-    enabled: status === 'granted' && !chosenCity,
+    enabled: status === 'granted' && !selectedCity,
     staleTime: POSITION_STALE_TIME_MS,
   });
 
   function selectCity({ lat, lng, label }: Position & { label: string }): void {
-    const city = { position: { lat, lng }, cityLabel: label };
-    storedCity.writeValue(city);
-    setChosenCity(city);
+    setSelectedCity({ position: { lat, lng }, cityLabel: label });
   }
 
   async function selectDevicePosition(): Promise<boolean> {
@@ -59,13 +55,12 @@ export function useSearchOrigin(): SearchOriginState {
     else if ((await requestPermission()) === 'granted') void positionQuery.refetch();
     else return false;
 
-    storedCity.clearValue();
-    setChosenCity(undefined);
+    setSelectedCity(undefined);
     return true;
   }
 
   const state = { isLocating: false, fallbackReason: null, selectCity, selectDevicePosition };
-  if (chosenCity) return { ...state, origin: chosenCity };
+  if (selectedCity) return { ...state, origin: selectedCity };
   if (status === undefined) return { ...state, origin: null, isLocating: true };
   if (status !== 'granted') return { ...state, origin: getAccountOrigin(account), fallbackReason: status };
   if (positionQuery.data) return { ...state, origin: getDeviceOrigin(positionQuery.data) };

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAccount } from '@/core/session';
 import { EmptyState } from '@/ui';
 
-const SEARCH_ACTION = { label: 'Find another vet', onPress: () => router.dismissTo('/vets') };
+import { openVetSearch } from './open-vet-search';
+
+const SEARCH_ACTION = { label: 'Find another vet', onPress: openVetSearch };
 
 export function VetUnavailableState(): ReactElement {
   const isOwner = useAccount().role === 'owner';
@@ -12,7 +13,7 @@ export function VetUnavailableState(): ReactElement {
     <EmptyState
       artwork="search"
       title="This vet isn't available"
-      message="They aren't taking bookings on Tailwell at the moment."
+      message="They aren't taking bookings right now."
       action={isOwner ? SEARCH_ACTION : undefined}
     />
   );

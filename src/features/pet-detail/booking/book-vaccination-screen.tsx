@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { OfflineBanner, QueryView } from '@/core/components';
+import { LoadMoreButton, OfflineBanner, QueryView } from '@/core/components';
 import { type Pet, usePetRecord } from '@/core/queries/pets';
 import { queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
@@ -46,7 +46,8 @@ export function BookVaccinationScreen({ petId, vaccinationId }: BookVaccinationS
 }
 
 function VetChoiceSections({ pet, vaccination }: { pet: Pet; vaccination: Vaccination }): ReactElement {
-  const { data: favouriteVets = [] } = useFavouriteVets();
+  const favouritesQuery = useFavouriteVets();
+  const favouriteVets = favouritesQuery.data ?? [];
 
   function bookVet(vetId: string): void {
     openBookingForm({ vetId, petId: pet.id, reason: `Vaccination: ${vaccination.name}` });
@@ -65,6 +66,7 @@ function VetChoiceSections({ pet, vaccination }: { pet: Pet; vaccination: Vaccin
       {favouriteVets.length > 0 && (
         <Section title="My vets">
           <VetRows vets={favouriteVets} onSelect={bookVet} />
+          <LoadMoreButton query={favouritesQuery} label="Show more of my vets" />
         </Section>
       )}
       <NearbyVetsSection excludedVetIds={favouriteVets.map(({ id }) => id)} onSelect={bookVet} />

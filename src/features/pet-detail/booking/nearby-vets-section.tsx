@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { QueryView } from '@/core/components';
-import type { Position } from '@/core/device/types/location';
+import { LoadMoreButton, QueryView } from '@/core/components';
 import { type NearbyVet, useNearbyVets } from '@/core/queries/vets';
+import { NoOriginState } from '@/features/vets/search/no-origin-state';
 import { OriginSheet } from '@/features/vets/search/origin-sheet';
 import { useSearchOrigin } from '@/features/vets/use-search-origin';
 import { EmptyState, ListSkeleton, Section, useSheetState } from '@/ui';
@@ -17,42 +17,17 @@ interface NearbyVetsSectionProps {
   onSelect: (vetId: string) => void;
 }
 
-export function NearbyVetsSection(props: NearbyVetsSectionProps): ReactElement {
+export function NearbyVetsSection({ excludedVetIds, onSelect }: NearbyVetsSectionProps): ReactElement {
   const originState = useSearchOrigin();
   const originSheet = useSheetState();
   const { origin, isLocating } = originState;
+  const query = useNearbyVets(origin?.position, { radius: SEARCH_RADIUS_KM });
 
-  return (
-    <Section
-      title={`Near ${origin?.cityLabel ?? 'you'}`}
-      action={{ label: 'Change', accessibilityLabel: 'Change the search area', onPress: originSheet.open }}
-    >
-      {origin && <NearbyVetRows {...props} position={origin.position} />}
-      {isLocating && <ListSkeleton />}
-      {!origin && !isLocating && (
-        <EmptyState
-          variant="compact"
-          artwork="search"
-          title="Where should we look?"
-          message="Choose a city, or use your phone's location."
-          action={{ label: 'Choose where to search', onPress: originSheet.open }}
-        />
-      )}
-      <OriginSheet {...originSheet.props} originState={originState} />
-    </Section>
-  );
-}
-
-function NearbyVetRows({
-  position,
-  excludedVetIds,
-  onSelect,
-}: NearbyVetsSectionProps & { position: Position }): ReactElement {
-  const query = useNearbyVets(position, { radius: SEARCH_RADIUS_KM });
-
-  function renderVets(nearbyVets: NearbyVet[]): ReactElement {
+  function renderVets(nearbyVets: NearbyVet[]): ReactElement | null {
+    if (query.isPlaceholderData) return <ListSkeleton />;
     const vets = nearbyVets.filter(({ id }) => !excludedVetIds.includes(id));
     if (vets.length > 0) return <VetRows vets={vets} onSelect={onSelect} />;
+    if (query.hasNextPage) return null;
     return (
       <EmptyState
         variant="compact"
@@ -64,8 +39,19 @@ function NearbyVetRows({
   }
 
   return (
-    <QueryView query={query} variant="compact" skeleton={<ListSkeleton />}>
-      {renderVets}
-    </QueryView>
+    <Section
+      title={`Near ${origin?.cityLabel ?? 'you'}`}
+      action={{ label: 'Change', accessibilityLabel: 'Change the search area', onPress: originSheet.open }}
+    >
+      {origin === null && !isLocating ? (
+        <NoOriginState variant="compact" onChooseCity={originSheet.open} />
+      ) : (
+        <QueryView query={query} variant="compact" skeleton={<ListSkeleton />}>
+          {renderVets}
+        </QueryView>
+      )}
+      <LoadMoreButton query={query} label="Show more vets" />
+      <OriginSheet {...originSheet.props} originState={originState} />
+    </Section>
   );
 }

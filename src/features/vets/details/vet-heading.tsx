@@ -11,7 +11,7 @@ const MIN_TEXT_WIDTH = 200;
 
 export function VetHeading({ vet }: { vet: Vet }): ReactElement {
   return (
-    <Row gap="lg" isWrapping>
+    <Row gap="lg" align="flex-start" isWrapping>
       <VetAvatar vet={vet} size="xxl" />
       <Column style={styles.text}>
         <Row gap="xs">
@@ -32,5 +32,5 @@ export function VetHeading({ vet }: { vet: Vet }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, alignSelf: 'center' },
 });

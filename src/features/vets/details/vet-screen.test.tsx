@@ -3,20 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import { buildOwnerAccount, buildVetAccount, createInMemoryApi, renderApp } from '@dev/testing';
 
-function openVet(vet, account = buildOwnerAccount()) {
+function renderVet(vet, account = buildOwnerAccount()) {
   const api = createInMemoryApi();
   api.vets.push(vet);
   return renderApp({ url: `/vets/${vet.id}`, api, account });
 }
 
 it('shows "New" for a vet without reviews', async () => {
-  await openVet(buildVet());
+  await renderVet(buildVet());
 
   expect(screen.getByText('New')).toBeOnTheScreen();
 });
 
 it('calls the clinic phone', async () => {
-  const { user, device } = await openVet(buildVet({ clinicPhone: '0117 496 0142' }));
+  const { user, device } = await renderVet(buildVet({ clinicPhone: '0117 496 0142' }));
 
   await user.press(screen.getByRole('button', { name: 'Call' }));
 
@@ -24,7 +24,7 @@ it('calls the clinic phone', async () => {
 });
 
 it('opens directions to the pin', async () => {
-  const { user, device } = await openVet(buildVet({ lat: 51.46, lng: -2.6 }));
+  const { user, device } = await renderVet(buildVet({ lat: 51.46, lng: -2.6 }));
 
   await user.press(screen.getByRole('button', { name: 'Directions' }));
 
@@ -32,7 +32,7 @@ it('opens directions to the pin', async () => {
 });
 
 it('reports a save that fails offline', async () => {
-  const { user, setOnline } = await openVet(buildVet());
+  const { user, setOnline } = await renderVet(buildVet());
   await setOnline(false);
 
   await user.press(screen.getByRole('button', { name: 'Save Dr Amara Okafor' }));
@@ -41,14 +41,14 @@ it('reports a save that fails offline', async () => {
 });
 
 it('offers neither Book nor Save to a vet', async () => {
-  await openVet(buildVet(), buildVetAccount());
+  await renderVet(buildVet(), buildVetAccount());
 
   expect(screen.getByRole('heading', { name: 'Dr Amara Okafor' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Book|Save)/ })).not.toBeOnTheScreen();
 });
 
 it('explains why an unverified vet has no Book button', async () => {
-  await openVet(buildVet({ isVerified: false }));
+  await renderVet(buildVet({ isVerified: false }));
 
   expect(screen.getByText(/takes no new bookings/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book' })).not.toBeOnTheScreen();

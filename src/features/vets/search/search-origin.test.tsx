@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import {
@@ -9,7 +9,7 @@ import {
   renderApp,
 } from '@dev/testing';
 
-function openSearch(device, account = buildOwnerAccount()) {
+function renderSearch(device, account = buildOwnerAccount()) {
   const api = createInMemoryApi();
   api.vets.push(buildVet());
   return renderApp({ url: '/vets', api, account, device });
@@ -20,14 +20,14 @@ function getOriginButton() {
 }
 
 it("lists vets from the account's city without a permission prompt", async () => {
-  const { device } = await openSearch(createFakeDevice({ location: 'undetermined' }));
+  const { device } = await renderSearch(createFakeDevice({ location: 'undetermined' }));
 
   expect(screen.getByText('Dr Amara Okafor')).toBeOnTheScreen();
   expect(device.permissions.requestPermission).not.toHaveBeenCalled();
 });
 
 it('searches from the device position once the permission is granted', async () => {
-  const { user } = await openSearch(createFakeDevice({ location: 'undetermined' }));
+  const { user } = await renderSearch(createFakeDevice({ location: 'undetermined' }));
 
   await user.press(screen.getByRole('button', { name: 'Use my location' }));
   await flushRequests();
@@ -36,7 +36,7 @@ it('searches from the device position once the permission is granted', async () 
 });
 
 it('asks for a city when the prompt is refused', async () => {
-  const { user, device } = await openSearch(createFakeDevice({ location: 'undetermined' }));
+  const { user, device } = await renderSearch(createFakeDevice({ location: 'undetermined' }));
   device.permissions.statuses.location = 'denied';
 
   await user.press(screen.getByRole('button', { name: 'Use my location' }));
@@ -46,13 +46,13 @@ it('asks for a city when the prompt is refused', async () => {
 });
 
 it('offers a city while the permission is denied', async () => {
-  await openSearch(createFakeDevice({ location: 'denied' }));
+  await renderSearch(createFakeDevice({ location: 'denied' }));
 
   expect(screen.getByRole('button', { name: 'Choose a city' })).toBeOnTheScreen();
 });
 
 it('links to the system settings while the permission is blocked', async () => {
-  const { user, device } = await openSearch(createFakeDevice({ location: 'blocked' }));
+  const { user, device } = await renderSearch(createFakeDevice({ location: 'blocked' }));
 
   await user.press(screen.getByRole('button', { name: 'Open settings' }));
 
@@ -63,13 +63,26 @@ it("falls back to the account's city when no position arrives", async () => {
   const device = createFakeDevice();
   device.location.getCurrentPosition.mockResolvedValue(null);
 
-  await openSearch(device);
+  await renderSearch(device);
 
   expect(getOriginButton()).toHaveTextContent(/^Bristol/);
 });
 
+it('keeps the name field mounted, and so the keyboard open, when the position arrives', async () => {
+  const device = createFakeDevice();
+  let resolvePosition;
+  device.location.getCurrentPosition.mockReturnValue(new Promise((resolve) => (resolvePosition = resolve)));
+  await renderSearch(device);
+  const nameField = screen.getByLabelText('Vet or clinic name');
+
+  await act(async () => resolvePosition({ lat: 51.45, lng: -2.59 }));
+  await screen.findByText('Dr Amara Okafor');
+
+  expect(nameField).toBeOnTheScreen();
+});
+
 it('asks where to search without a position or an account city', async () => {
-  await openSearch(
+  await renderSearch(
     createFakeDevice({ location: 'denied' }),
     buildOwnerAccount({ city: null, cityLocation: null }),
   );
@@ -78,7 +91,7 @@ it('asks where to search without a position or an account city', async () => {
 });
 
 it('keeps a chosen city after a restart, although the permission is granted', async () => {
-  const { user, restartApp } = await openSearch(createFakeDevice());
+  const { user, restartApp } = await renderSearch(createFakeDevice());
   await user.press(getOriginButton());
   await user.paste(screen.getByLabelText('Town or city'), 'wells');
   await user.press(await screen.findByRole('button', { name: /^Wells/ }));

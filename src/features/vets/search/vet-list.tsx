@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedListScreen } from '@/core/components';
+import { queryKeys } from '@/core/queries/query-keys';
 import type { PagedQuery } from '@/core/queries/use-paged-query';
+import { useRefresh } from '@/core/queries/use-refresh';
 import type { NearbyVet } from '@/core/queries/vets';
 import { useNow } from '@/core/time';
 
@@ -27,10 +29,12 @@ export function VetList({
   ...filterProps
 }: SearchViewProps & { onShowMap: () => void }): ReactElement {
   const now = useNow();
+  const refreshVets = useRefresh(queryKeys.vets);
   return (
     <PagedListScreen
       isTab
       query={query}
+      onRefresh={refreshVets}
       header={<SearchHeader originState={originState} onChooseCity={onChooseCity} onShowMap={onShowMap} />}
       listHeader={
         <>

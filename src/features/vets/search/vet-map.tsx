@@ -1,8 +1,9 @@
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner, QueryView } from '@/core/components';
+import { LoadMoreButton, OfflineBanner, QueryView } from '@/core/components';
 import { useAdapters } from '@/core/device/adapters';
 import { formatDistance } from '@/core/format';
 import type { NearbyVet } from '@/core/queries/vets';
@@ -13,6 +14,7 @@ import { VetCardSkeleton } from '../vet-card-skeleton';
 import { VetProfileLink } from '../vet-profile-link';
 import { FilterChips, NameSearchField } from './filter-controls';
 import { NoVetsState } from './no-vets-state';
+import { findNextOverlappingVet } from './overlapping-vets';
 import { RatingMarker } from './rating-marker';
 import { VetCard } from './vet-card';
 import type { SearchViewProps } from './vet-list';
@@ -36,6 +38,7 @@ export function VetMap({
 
   const vets = query.data ?? [];
   const selectedVet = vets.find((vet) => vet.id === selectedVetId) ?? vets[0];
+  const overlappingVet = selectedVet && findNextOverlappingVet(vets, selectedVet);
   const markers = vets.map((vet) => ({
     id: vet.id,
     position: { lat: vet.lat, lng: vet.lng },
@@ -44,6 +47,12 @@ export function VetMap({
     isSelected: vet === selectedVet,
     onPress: () => setSelectedVetId(vet.id),
   }));
+
+  function renderCard(): ReactElement {
+    if (query.isPlaceholderData) return <VetCardSkeleton count={1} />;
+    if (selectedVet) return <SelectedVetCard vet={selectedVet} isCompact={isCompact} />;
+    return <NoVetsState {...filterProps} variant="compact" onChooseCity={onChooseCity} />;
+  }
 
   return (
     <View style={styles.screen}>
@@ -76,24 +85,20 @@ export function VetMap({
         <OfflineBanner query={query} />
       </Column>
       <Column gap="sm" padding="md" style={[styles.overlay, { bottom: insets.tabBar }]}>
-        {query.hasNextPage && (
-          <Button
-            label="Show more vets"
-            variant="outline"
-            size="small"
-            align="center"
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
+        <Row gap="sm" justify="center" isWrapping style={styles.buttons}>
+          <LoadMoreButton query={query} label="Show more vets" />
+          {overlappingVet && (
+            <Button
+              label="Next vet here"
+              icon={UsersIcon}
+              variant="outline"
+              size="small"
+              onPress={() => setSelectedVetId(overlappingVet.id)}
+            />
+          )}
+        </Row>
         <QueryView query={query} variant="compact" skeleton={<VetCardSkeleton count={1} />}>
-          {() =>
-            selectedVet ? (
-              <SelectedVetCard vet={selectedVet} isCompact={isCompact} />
-            ) : (
-              <NoVetsState {...filterProps} variant="compact" onChooseCity={onChooseCity} />
-            )
-          }
+          {renderCard}
         </QueryView>
       </Column>
     </View>
@@ -114,5 +119,6 @@ function SelectedVetCard({ vet, isCompact }: { vet: NearbyVet; isCompact: boolea
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surfaceMuted },
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  buttons: { pointerEvents: 'box-none' },
   filters: { paddingHorizontal: sizes.pageMargin },
 });

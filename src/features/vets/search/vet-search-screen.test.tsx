@@ -4,14 +4,14 @@ import { buildSlot } from '@dev/in-memory-api/routes/slots';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
-function openSearch(vets) {
+function renderSearch(vets) {
   const api = createInMemoryApi();
   api.vets.push(...vets);
   return renderApp({ url: '/vets', api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
 }
 
 it('widens the radius from the empty state', async () => {
-  const { user } = await openSearch([buildVet({ distanceKm: 18 })]);
+  const { user } = await renderSearch([buildVet({ distanceKm: 18 })]);
 
   await user.press(screen.getByRole('button', { name: 'Search within 25 km' }));
 
@@ -19,7 +19,10 @@ it('widens the radius from the empty state', async () => {
 });
 
 it('lists only vets of the chosen specialty', async () => {
-  const { user } = await openSearch([buildVet(), buildVet({ name: 'Dr Priya Nair', specialty: 'exotics' })]);
+  const { user } = await renderSearch([
+    buildVet(),
+    buildVet({ name: 'Dr Priya Nair', specialty: 'exotics' }),
+  ]);
 
   await user.press(screen.getByRole('button', { name: 'Specialty' }));
   await user.press(screen.getByRole('radio', { name: 'Exotics' }));
@@ -29,7 +32,7 @@ it('lists only vets of the chosen specialty', async () => {
 });
 
 it('clears a name that matches no vet', async () => {
-  const { user } = await openSearch([buildVet()]);
+  const { user } = await renderSearch([buildVet()]);
   await user.paste(screen.getByLabelText('Vet or clinic name'), 'Dolittle');
 
   await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
@@ -38,7 +41,7 @@ it('clears a name that matches no vet', async () => {
 });
 
 it('names the day of a slot that is later than the first day', async () => {
-  await openSearch([
+  await renderSearch([
     buildVet({ nextSlots: [buildSlot('2027-01-12T16:30:00Z'), buildSlot('2027-01-13T09:00:00Z')] }),
   ]);
 
@@ -46,7 +49,7 @@ it('names the day of a slot that is later than the first day', async () => {
 });
 
 it("labels slot times when the clinic's zone differs from the phone's", async () => {
-  await openSearch([
+  await renderSearch([
     buildVet({ timeZone: 'America/New_York', nextSlots: [buildSlot('2027-01-12T14:00:00Z')] }),
   ]);
 
@@ -56,7 +59,7 @@ it("labels slot times when the clinic's zone differs from the phone's", async ()
 
 it('removes a slot that was taken while another tab was open', async () => {
   const vet = buildVet({ nextSlots: [buildSlot('2027-01-12T16:30:00Z')] });
-  const { user } = await openSearch([vet]);
+  const { user } = await renderSearch([vet]);
   await user.press(screen.getByRole('tab', { name: 'Home' }));
   vet.nextSlots = [];
   await act(() => jest.advanceTimersByTimeAsync(15_000));
@@ -67,16 +70,25 @@ it('removes a slot that was taken while another tab was open', async () => {
 });
 
 it('marks a vet with auto-accept as "Instant confirmation"', async () => {
-  await openSearch([buildVet({ isAutoAcceptEnabled: true })]);
+  await renderSearch([buildVet({ isAutoAcceptEnabled: true })]);
 
   expect(screen.getByText('Instant confirmation')).toBeOnTheScreen();
 });
 
 it('shows the card of the pressed map marker', async () => {
-  const { user } = await openSearch([buildVet(), buildVet({ name: 'Dr Priya Nair' })]);
+  const { user } = await renderSearch([buildVet(), buildVet({ name: 'Dr Priya Nair' })]);
   await user.press(screen.getByRole('button', { name: 'Map' }));
 
   await user.press(screen.getByRole('button', { name: /^Show Dr Priya Nair/ }));
+
+  expect(screen.getByText(/^Dr /)).toHaveTextContent('Dr Priya Nair');
+});
+
+it('shows the card of a vet whose marker is covered by the selected one', async () => {
+  const { user } = await renderSearch([buildVet(), buildVet({ name: 'Dr Priya Nair' })]);
+  await user.press(screen.getByRole('button', { name: 'Map' }));
+
+  await user.press(screen.getByRole('button', { name: 'Next vet here' }));
 
   expect(screen.getByText(/^Dr /)).toHaveTextContent('Dr Priya Nair');
 });
