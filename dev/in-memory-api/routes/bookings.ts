@@ -140,8 +140,11 @@ export function registerBookingRoutes(router: Router, slots: VetSlots): Booking[
   router.post('/bookings', ({ body }) => {
     const storedBooking = bookings.find(({ id }) => id === body.id);
     if (storedBooking) return storedBooking;
-    if (bookings.filter(isActive).length >= MAX_ACTIVE_BOOKING_COUNT)
-      throw new RouteError(409, 'booking_limit_reached');
+    const activeBookings = bookings.filter(isActive);
+    if (activeBookings.length >= MAX_ACTIVE_BOOKING_COUNT) throw new RouteError(409, 'booking_limit_reached');
+    if (activeBookings.some(({ petId, startsAt }) => petId === body.petId && startsAt === body.startsAt)) {
+      throw new RouteError(409, 'pet_already_booked');
+    }
     return insertRequest(body, body.startsAt);
   });
   router.post('/bookings/{id}/transition', ({ account, params, body }) =>

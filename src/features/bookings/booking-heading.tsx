@@ -22,15 +22,15 @@ export function BookingHeading({
 }: BookingHeadingProps): ReactElement {
   const timeZoneLabel = formatTimeZoneLabel(booking.startsAt, booking.timeZone);
   return (
-    <Column gap="xxs">
-      <Row gap="xs" justify="space-between" isWrapping>
+    <Column gap="xs">
+      <Row gap="sm" justify="space-between" isWrapping>
         <AppText variant="titleSmall" color="onPrimary">
           {title}
         </AppText>
         {!timeZoneLabel && badge}
       </Row>
       {timeZoneLabel && (
-        <Row gap="xs" justify="space-between" isWrapping>
+        <Row gap="sm" justify="space-between" isWrapping>
           <AppText variant="captionBold" color="onPrimary">
             {timeZoneLabel}
           </AppText>

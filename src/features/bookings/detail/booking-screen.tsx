@@ -4,14 +4,14 @@ import { OfflineBanner, QueryView } from '@/core/components';
 import { useBooking } from '@/core/queries/bookings';
 import { BOOKING_DEPENDENT_KEYS } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
-import { Column, Screen, Skeleton, SkeletonGroup, StackHeader } from '@/ui';
+import { FocusCardSkeleton, Screen, StackHeader } from '@/ui';
 
 import { BookingMenu } from './booking-menu';
 import { BookingSections } from './booking-sections';
 
 export function BookingScreen({ bookingId }: { bookingId: string }): ReactElement {
   const query = useBooking(bookingId);
-  const refresh = useRefresh(...BOOKING_DEPENDENT_KEYS);
+  const refreshScreen = useRefresh(...BOOKING_DEPENDENT_KEYS);
   const vet = query.data?.vet;
   return (
     <Screen
@@ -19,23 +19,11 @@ export function BookingScreen({ bookingId }: { bookingId: string }): ReactElemen
         <StackHeader title="Booking" fallbackHref="/bookings" actions={vet && <BookingMenu vet={vet} />} />
       }
       banner={<OfflineBanner query={query} />}
-      onRefresh={refresh}
+      onRefresh={refreshScreen}
     >
-      <QueryView query={query} skeleton={<BookingSkeleton />}>
+      <QueryView query={query} skeleton={<FocusCardSkeleton />}>
         {(booking) => <BookingSections booking={booking} />}
       </QueryView>
     </Screen>
-  );
-}
-
-function BookingSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup>
-      <Column gap="lg">
-        <Skeleton height={132} radius="focusCard" />
-        <Skeleton height={128} radius="card" />
-        <Skeleton height={196} radius="card" />
-      </Column>
-    </SkeletonGroup>
   );
 }

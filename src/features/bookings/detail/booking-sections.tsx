@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
+import { openVetSearch } from '@/features/vets/open-vet-search';
 import { OwnerSummarySection } from '@/features/visit-summaries/owner-summary-section';
 import { Button, ListRow, RowGroup, Stars, useSheetState } from '@/ui';
 
@@ -29,9 +29,9 @@ export function BookingSections({ booking }: { booking: Booking }): ReactElement
     <>
       <StatusCard booking={booking} />
       <BookingOutcomeBanner booking={booking} />
-      {status === 'requested' && <NotificationPermissionBanner reason="Get an alert when the vet replies." />}
+      {status === 'requested' && <NotificationPermissionBanner trigger="when the vet replies" />}
       {status === 'accepted' && permissions.canCancel && (
-        <NotificationPermissionBanner reason="Get a reminder before the visit." />
+        <NotificationPermissionBanner trigger="before the visit" />
       )}
       {vet?.isVerified && needsReplacement(booking) && (
         <ReplacementSection booking={booking} vetId={vet.id} />
@@ -61,5 +61,5 @@ function RebookButton({ booking }: { booking: Booking }): ReactElement | null {
   if (vet?.isVerified && !needsReplacement(booking)) {
     return <Button label="Book again" variant="soft" onPress={() => openRebookingForm(booking, vet.id)} />;
   }
-  return <Button label="Find another vet" variant="soft" onPress={() => router.dismissTo('/vets')} />;
+  return <Button label="Find another vet" variant="soft" onPress={openVetSearch} />;
 }

@@ -3,14 +3,16 @@ import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { formatDateTime } from '@/core/time';
-import { Column, FocusCard, IconLabel, Row } from '@/ui';
+import { Column, FocusCard, IconLabel, Row, useHasLargeText, useIsShortWindow } from '@/ui';
 
+import { BookingHeading } from '../booking-heading';
 import { BookingPetAvatar } from '../booking-pet-avatar';
 import { BookingStatusBadge } from '../booking-status-badge';
-import { BookingHeading } from '../booking-heading';
 
 export function StatusCard({ booking }: { booking: Booking }): ReactElement {
   const { startsAt, timeZone, rescheduledFromStartsAt } = booking;
+  const hasLargeText = useHasLargeText();
+  const isShortWindow = useIsShortWindow();
   return (
     <FocusCard>
       <BookingStatusBadge booking={booking} />
@@ -18,7 +20,7 @@ export function StatusCard({ booking }: { booking: Booking }): ReactElement {
         <Column flex={1}>
           <BookingHeading booking={booking} title={formatDateTime(startsAt, timeZone)} />
         </Column>
-        <BookingPetAvatar booking={booking} size="lg" />
+        {!hasLargeText && !isShortWindow && <BookingPetAvatar booking={booking} size="lg" />}
       </Row>
       {rescheduledFromStartsAt && (
         <IconLabel

@@ -21,6 +21,18 @@ async function renderBookScreen({
   return renderApp({ url: `/book/${vet.id}?${query}`, api, account: buildOwnerAccount(), now });
 }
 
+async function submitPetForm(user, name: string) {
+  await user.paste(screen.getByLabelText('Name'), name);
+  await user.press(screen.getByRole('radio', { name: 'Cat' }));
+  await pressButton('Save');
+}
+
+it("shows the vet's fee note", async () => {
+  await renderBookScreen({ vet: buildVet({ feeNote: 'Visit from £42' }) });
+
+  expect(screen.getByText('Visit from £42')).toBeOnTheScreen();
+});
+
 describe('choosing a pet', () => {
   it('preselects the only pet', async () => {
     await renderBookScreen();
@@ -42,21 +54,20 @@ describe('choosing a pet', () => {
     expect(screen.getByRole('radio', { name: 'Miso' })).toBeChecked();
   });
 
-  it('lets an owner with a pet add another', async () => {
-    const { getPathname } = await renderBookScreen();
+  it('selects a pet that is added from the form', async () => {
+    const { user } = await renderBookScreen();
 
     await pressButton('Add pet');
+    await submitPetForm(user, 'Miso');
 
-    expect(getPathname()).toBe('/pets/new');
+    expect(screen.getByRole('radio', { name: 'Miso' })).toBeChecked();
   });
 
   it('keeps the slot while the owner adds a first pet', async () => {
     const { user } = await renderBookScreen({ pets: [] });
 
-    await pressButton(/A name and a species/);
-    await user.paste(screen.getByLabelText('Name'), 'Miso');
-    await user.press(screen.getByRole('radio', { name: 'Cat' }));
-    await pressButton('Save');
+    await pressButton('Add your pet to continue');
+    await submitPetForm(user, 'Miso');
 
     expect(screen.getByRole('button', { name: SUBMIT_LABEL })).toBeEnabled();
   });
@@ -199,6 +210,32 @@ describe('submitting', () => {
       { status: 'cancelled' },
       { status: 'requested', startsAt: '2027-01-13T14:00:00.000Z' },
     ]);
+  });
+});
+
+describe('a pet with another booking at the same time', () => {
+  async function submitOverlappingBooking() {
+    const api = createInMemoryApi();
+    const pet = buildPet();
+    api.bookings.push(buildBooking({ petId: pet.id, startsAt: STARTS_AT }));
+    const app = await renderBookScreen({ api, pets: [pet, buildPet({ name: 'Miso' })] });
+    await app.user.press(screen.getByRole('radio', { name: 'Biscuit' }));
+    await pressButton(SUBMIT_LABEL);
+    return app;
+  }
+
+  it('is refused with an explanation', async () => {
+    await submitOverlappingBooking();
+
+    expect(screen.getByText(/This pet already has a visit/)).toBeOnTheScreen();
+  });
+
+  it('is no longer reported once another pet is selected', async () => {
+    const { user } = await submitOverlappingBooking();
+
+    await user.press(screen.getByRole('radio', { name: 'Miso' }));
+
+    expect(screen.queryByText(/This pet already has a visit/)).toBeNull();
   });
 });
 

@@ -1,15 +1,15 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 
-import type { Pet } from '@/core/queries/pets';
 import type { Vet } from '@/core/queries/vets';
-import { IconLabel } from '@/ui';
+import { Button, IconLabel } from '@/ui';
 
 import { DisabledSubmitButton, SlotSubmitButton } from './slot-submit-button';
+import type { PetSelection } from './use-pet-selection';
 
 interface BookingFooterProps {
   vet: Vet;
-  pet: Pet | undefined;
+  petSelection: PetSelection;
   startsAt: string | null;
   isLimitReached: boolean;
   isLoading: boolean;
@@ -18,13 +18,14 @@ interface BookingFooterProps {
 
 export function BookingFooter({
   vet,
-  pet,
+  petSelection: { pet, isFirstPetNeeded, openPetForm },
   startsAt,
   isLimitReached,
   isLoading,
   onSubmit,
 }: BookingFooterProps): ReactElement {
   if (isLimitReached) return <DisabledSubmitButton label="Booking limit reached" />;
+  if (isFirstPetNeeded) return <Button label="Add your pet to continue" onPress={openPetForm} />;
   if (!pet) return <DisabledSubmitButton label="Choose a pet" />;
   return (
     <>

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { hasErrorCode, limits } from '@/core/api';
 import { createOptionalTextSchema, FormTextField, UnsavedChangesGuard } from '@/core/forms';
 import { type Booking, useCreateBooking, useUpcomingBookings } from '@/core/queries/bookings';
-import { usePets } from '@/core/queries/pets';
 import { FormScreen, playWarningHaptic, useToast } from '@/ui';
 
 import { BookingFooter } from './booking-footer';
@@ -16,6 +15,7 @@ import { PetSection } from './pet-section';
 import { SlotErrorBanner } from './slot-error-banner';
 import { SlotPicker } from './slot-picker';
 import type { SlotFormProps } from './slots-loader';
+import { usePetSelection } from './use-pet-selection';
 import { useSlotSelection } from './use-slot-selection';
 import { VetSummary } from './vet-summary';
 
@@ -33,7 +33,6 @@ export function BookingForm({
   slots,
   defaults,
 }: SlotFormProps & { defaults: BookingDefaults }): ReactElement {
-  const { data: pets = [] } = usePets();
   const { data: upcomingBookings = [] } = useUpcomingBookings();
   const createBooking = useCreateBooking();
   const { showToast } = useToast();
@@ -41,19 +40,22 @@ export function BookingForm({
     resolver: zodResolver(formSchema),
     defaultValues: { reason: defaults.reason ?? '' },
   });
-  const selection = useSlotSelection(slots.days, createBooking, {
+  const slotSelection = useSlotSelection(slots.days, createBooking, {
     preferredStartsAt: defaults.startsAt,
     isPreselected: true,
   });
-  const [petId, setPetId] = useState(defaults.petId);
+  const petSelection = usePetSelection(defaults.petId);
 
-  const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
   // After an attempt, the upcoming bookings may include the one that it created.
   const isLimitReached = createBooking.isIdle && upcomingBookings.length >= MAX_ACTIVE_BOOKING_COUNT;
+  const isErrorForOtherPet =
+    hasErrorCode(createBooking.error, 'pet_already_booked') &&
+    createBooking.variables?.petId !== petSelection.pet?.id;
+  const error = isErrorForOtherPet ? null : createBooking.error;
 
   function openBooking(booking: Booking): void {
     showToast({
-      message: booking.status === 'accepted' ? 'Your visit is booked' : 'Your request is with the vet',
+      message: booking.status === 'accepted' ? 'Your visit is booked' : 'Request sent to the vet',
     });
     router.replace(`/bookings/${booking.id}`);
   }
@@ -71,26 +73,26 @@ export function BookingForm({
     <FormScreen
       header={header}
       banner={
-        isLimitReached || hasErrorCode(createBooking.error, 'booking_limit_reached') ? (
+        isLimitReached || hasErrorCode(error, 'booking_limit_reached') ? (
           <BookingLimitBanner />
         ) : (
-          <SlotErrorBanner isSlotTaken={selection.isSlotTaken} error={createBooking.error} />
+          <SlotErrorBanner isSlotTaken={slotSelection.isSlotTaken} error={error} />
         )
       }
       footer={
         <BookingFooter
           vet={vet}
-          pet={pet}
-          startsAt={selection.startsAt}
+          petSelection={petSelection}
+          startsAt={slotSelection.startsAt}
           isLimitReached={isLimitReached}
           isLoading={createBooking.isPending}
           onSubmit={submitForm}
         />
       }
     >
-      <VetSummary vet={vet} selection={selection} />
-      <PetSection selectedPetId={pet?.id ?? null} onSelect={setPetId} />
-      <SlotPicker slots={slots} selection={selection} />
+      <VetSummary vet={vet} selection={slotSelection} />
+      <PetSection selection={petSelection} />
+      <SlotPicker slots={slots} selection={slotSelection} />
       <FormTextField
         control={form.control}
         name="reason"

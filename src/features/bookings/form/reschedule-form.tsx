@@ -29,7 +29,7 @@ export function RescheduleForm({
 
   function openReplacement(replacement: Booking): void {
     showToast({
-      message: replacement.status === 'accepted' ? 'Your visit is moved' : 'Your new time is with the vet',
+      message: replacement.status === 'accepted' ? 'Your visit is moved' : 'New time sent to the vet',
     });
     router.dismissTo(`/bookings/${replacement.id}`);
   }
@@ -62,7 +62,7 @@ export function RescheduleForm({
         <ListRow
           icon={CalendarBlankIcon}
           title={formatDateTime(booking.startsAt, booking.timeZone)}
-          subtitle={`${getPetName(booking)}'s current time`}
+          subtitle={`${getPetName(booking)}'s current booking`}
         />
       </RowGroup>
       <SlotPicker slots={slots} selection={selection} />

@@ -36,12 +36,14 @@ export function convertToDayStripItems(days: SlotDay[]): DayStripItem[] {
     date: day.date,
     weekdayLabel: dayIndex === 0 ? 'Today' : formatDate(day.date, 'weekdayShort'),
     dayLabel: formatDate(day.date, 'day'),
-    caption: formatDayAvailability(day),
+    caption: formatDayAvailability(day, dayIndex === 0),
     isMuted: !hasFreeSlot(day),
   }));
 }
 
-function formatDayAvailability(day: SlotDay): string {
+function formatDayAvailability(day: SlotDay, isToday: boolean): string {
   if (hasFreeSlot(day)) return `${day.slots.length} free`;
-  return day.isClosed ? 'Off' : 'Full';
+  if (!day.isClosed) return 'Full';
+  // Today is also closed from an hour before its last slot, while the vet is still working.
+  return isToday ? 'None' : 'Off';
 }

@@ -19,7 +19,7 @@ export function SlotErrorBanner({ isSlotTaken, error }: SlotErrorBannerProps): R
         tone="warning"
         icon={WifiSlashIcon}
         lead="You're offline."
-        message="Booking needs a connection. Your choices stay here until you're back online."
+        message="Your choices stay here until you can book."
       />
     );
   }

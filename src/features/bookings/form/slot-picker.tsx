@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAdapters } from '@/core/device/adapters';
 import type { VetSlots } from '@/core/queries/slots';
 import { formatDate } from '@/core/time';
+import { openVetSearch } from '@/features/vets/open-vet-search';
 import { DayStrip, EmptyState, Section, useSheetState } from '@/ui';
 
 import { NoSlotsCard } from './no-slots-card';
@@ -28,7 +28,7 @@ export function SlotPicker({ slots: { days, timeZone }, selection }: SlotPickerP
         artwork="bookings"
         title="No free times"
         message="This vet has nothing free in the next 30 days."
-        action={{ label: 'Find another vet', onPress: () => router.dismissTo('/vets') }}
+        action={{ label: 'Find another vet', onPress: openVetSearch }}
       />
     );
   }

@@ -13,8 +13,8 @@ export function VetSummary({ vet, selection }: { vet: Vet; selection: SlotSelect
   const daySlots = selection.day?.slots ?? [];
   const slot = daySlots.find(({ startsAt }) => startsAt === selection.startsAt) ?? daySlots[0];
   return (
-    <Row gap="md">
-      <VetAvatar vet={vet} />
+    <Row gap="md" align="flex-start">
+      <VetAvatar vet={vet} size="lg" />
       <Column flex={1}>
         <AppText variant="subheading" numberOfLines={2}>
           {vet.name}
@@ -22,6 +22,11 @@ export function VetSummary({ vet, selection }: { vet: Vet; selection: SlotSelect
         <AppText variant="caption" color="textMuted">
           {joinDetails(vet.clinicName, slot && formatSlotDuration(slot))}
         </AppText>
+        {vet.feeNote !== null && (
+          <AppText variant="caption" color="textMuted">
+            {vet.feeNote}
+          </AppText>
+        )}
         {vet.isAutoAcceptEnabled && <InstantConfirmationLabel />}
       </Column>
     </Row>

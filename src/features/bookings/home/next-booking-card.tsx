@@ -9,8 +9,8 @@ import { VetAvatar } from '@/features/photos/vet-avatar';
 import { useClinicLinks } from '@/features/vets/use-clinic-links';
 import { AppText, Column, Divider, FocusCard, IconButton, PressableScale, Row, spacing } from '@/ui';
 
-import { BookingStatusBadge } from '../booking-status-badge';
 import { BookingHeading } from '../booking-heading';
+import { BookingStatusBadge } from '../booking-status-badge';
 
 export function NextBookingCard({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   const openBooking = (): void => router.navigate(`/bookings/${booking.id}`);

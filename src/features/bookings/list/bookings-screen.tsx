@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
+import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { type ReactElement, useState } from 'react';
 
 import { PagedListScreen } from '@/core/components';
 import { type BookingPeriod, usePastBookings, useUpcomingBookings } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
-import { EmptyState, ListSkeleton, SegmentedControl, StackHeader } from '@/ui';
+import { openVetSearch } from '@/features/vets/open-vet-search';
+import { Button, EmptyState, ListSkeleton, SegmentedControl, StackHeader } from '@/ui';
 
 import { BookingCard } from './booking-card';
 
@@ -24,13 +25,20 @@ const EMPTY_TEXT_BY_PERIOD = {
 export function BookingsScreen(): ReactElement {
   const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const queries = { upcoming: useUpcomingBookings(), past: usePastBookings() };
+  const query = queries[period];
+  const hasBookings = query.data !== undefined && query.data.length > 0;
   const now = useNow();
   return (
     <PagedListScreen
-      query={queries[period]}
+      query={query}
       header={<StackHeader title="My bookings" fallbackHref="/" />}
       listHeader={
         <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+      }
+      footer={
+        hasBookings && (
+          <Button label="Book a visit" icon={CalendarPlusIcon} variant="soft" onPress={openVetSearch} />
+        )
       }
       renderItem={(booking) => <BookingCard booking={booking} now={now} />}
       getItemKey={(booking) => booking.id}
@@ -39,7 +47,7 @@ export function BookingsScreen(): ReactElement {
         <EmptyState
           artwork="bookings"
           {...EMPTY_TEXT_BY_PERIOD[period]}
-          action={{ label: 'Find a vet', onPress: () => router.dismissTo('/vets') }}
+          action={{ label: 'Find a vet', onPress: openVetSearch }}
         />
       }
     />
