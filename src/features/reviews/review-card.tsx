@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '@/core/format';
 import type { Review } from '@/core/queries/reviews';
-import { formatTimeAgo, useNow } from '@/core/time';
+import { formatTimeAgo } from '@/core/time';
 import { PostMenu } from '@/features/reports/post-menu';
 import { AppText, Card, Row, spacing, Stars } from '@/ui';
 
-export function ReviewCard({ review }: { review: Review }): ReactElement {
-  const now = useNow();
+export function ReviewCard({ review, now }: { review: Review; now: Date }): ReactElement {
   return (
     <Card gap="sm">
       <Row gap="md">

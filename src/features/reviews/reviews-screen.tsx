@@ -4,6 +4,7 @@ import { PagedListScreen } from '@/core/components';
 import { queryKeys } from '@/core/queries/query-keys';
 import { useReviews, useReviewSummary } from '@/core/queries/reviews';
 import { useRefresh } from '@/core/queries/use-refresh';
+import { useNow } from '@/core/time';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
 import { StackHeader } from '@/ui';
 
@@ -15,6 +16,7 @@ export function ReviewsScreen({ vetId }: { vetId: string }): ReactElement {
   const query = useReviews(vetId);
   const { data: summary } = useReviewSummary(vetId);
   const refreshReviews = useRefresh(queryKeys.reviews);
+  const now = useNow();
   useMarkSubjectRead(vetId);
 
   return (
@@ -24,7 +26,7 @@ export function ReviewsScreen({ vetId }: { vetId: string }): ReactElement {
       onRefresh={refreshReviews}
       listHeader={summary && <RatingSummary summary={summary} />}
       getItemKey={(review) => review.id}
-      renderItem={(review) => <ReviewCard review={review} />}
+      renderItem={(review) => <ReviewCard review={review} now={now} />}
       empty={<NoReviewsState ratingCount={summary?.ratingCount} />}
     />
   );

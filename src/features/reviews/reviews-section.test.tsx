@@ -5,13 +5,13 @@ import { buildReview } from '@dev/in-memory-api/routes/reviews';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
-function openVet(api, vet = buildVet()) {
+function renderVet(api, vet = buildVet()) {
   api.vets.push(vet);
   return renderApp({ url: `/vets/${vet.id}`, api, account: buildOwnerAccount() });
 }
 
 it('shows the empty state for a vet without reviews', async () => {
-  await openVet(createInMemoryApi());
+  await renderVet(createInMemoryApi());
 
   expect(await screen.findByText('No reviews yet')).toBeOnTheScreen();
 });
@@ -25,7 +25,7 @@ it("shows each star value's share of the reviews", async () => {
   api.reviews.rating = { ratingAvg: 4.8, ratingCount: 4, distribution };
   api.reviews.items.push(buildReview());
 
-  await openVet(api);
+  await renderVet(api);
 
   expect(await screen.findByRole('progressbar', { name: '5 stars: 3 reviews' })).toHaveAccessibilityValue({
     now: 75,
@@ -37,7 +37,7 @@ it('opens the review form of an unrated booking', async () => {
   const vet = buildVet();
   const booking = buildBooking({ vetId: vet.id, permissions: buildPermissions({ canReview: true }) });
   api.bookings.push(booking);
-  const { user, getPathname } = await openVet(api, vet);
+  const { user, getPathname } = await renderVet(api, vet);
 
   await user.press(await screen.findByRole('button', { name: 'Rate your visit' }));
   await flushRequests();

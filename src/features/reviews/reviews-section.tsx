@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import { useReviewSummary } from '@/core/queries/reviews';
+import { useNow } from '@/core/time';
 import { CardSkeleton, Section } from '@/ui';
 
 import { NoReviewsState } from './no-reviews-state';
@@ -11,6 +12,7 @@ import { ReviewCard } from './review-card';
 
 export function ReviewsSection({ vetId }: { vetId: string }): ReactElement {
   const query = useReviewSummary(vetId);
+  const now = useNow();
   const hasReviews = query.data !== undefined && query.data.latestReviews.length > 0;
   const seeAllAction = {
     label: 'See all',
@@ -26,7 +28,7 @@ export function ReviewsSection({ vetId }: { vetId: string }): ReactElement {
             {!hasReviews && <NoReviewsState ratingCount={summary.ratingCount} variant="compact" />}
             <RatingSummary summary={summary} />
             {summary.latestReviews.map((review) => (
-              <ReviewCard key={review.id} review={review} />
+              <ReviewCard key={review.id} review={review} now={now} />
             ))}
           </>
         )}
