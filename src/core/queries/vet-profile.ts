@@ -20,7 +20,7 @@ export function useSaveVetProfile(): ApiMutation<VetProfile, Schemas['SaveVetPro
   return useApiMutation({
     mutationFn: (body) => readData(api.PUT('/me/vet-profile', { body })),
     onSuccess: (profile) => queryClient.setQueryData(queryKeys.vetProfile, profile),
-    invalidatedKeys: [queryKeys.account, queryKeys.articles, queryKeys.vets],
+    invalidatedKeys: [queryKeys.account, queryKeys.articles, queryKeys.bookings, queryKeys.vets],
   });
 }
 

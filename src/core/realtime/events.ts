@@ -7,7 +7,10 @@ export const realtimeEvents = [
   { name: 'booking:updated', invalidatedKeys: BOOKING_DEPENDENT_KEYS },
   { name: 'answer:new', invalidatedKeys: [queryKeys.questions] },
   { name: 'question:updated', invalidatedKeys: [queryKeys.questions] },
-  { name: 'account:updated', invalidatedKeys: [queryKeys.account, queryKeys.vetProfile, queryKeys.reviews] },
+  {
+    name: 'account:updated',
+    invalidatedKeys: [queryKeys.account, queryKeys.bookings, queryKeys.vetProfile, queryKeys.reviews],
+  },
   { name: 'notification:new', invalidatedKeys: [queryKeys.notifications] },
   { name: 'push:message', invalidatedKeys: [queryKeys.notifications, queryKeys.reminders] },
 ] as const satisfies { name: string; invalidatedKeys: QueryKey[] }[];
