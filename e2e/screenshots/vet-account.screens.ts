@@ -14,11 +14,17 @@ function signInAsRejectedVet({ actors }: { actors: Actors }) {
 }
 
 captureScreen('setup-personal', { ...SETUP, states: ['content', 'small'] });
+captureState('setup-resumed', { ...SETUP, signIn: ({ actors }) => actors.createVetWithoutProfile() });
 captureState('setup-validation', {
   ...SETUP,
   preparePage: (page) => page.getByRole('button', { name: 'Continue' }).click(),
 });
 captureState('setup-licence', { ...SETUP, preparePage: completePersonalStep });
+captureState('setup-photos-denied', {
+  ...SETUP,
+  permissions: { photos: 'blocked' },
+  preparePage: completePersonalStep,
+});
 captureState('setup-clinic', {
   ...SETUP,
   preparePage: async (page) => {
@@ -53,6 +59,14 @@ captureState('edit-profile-warning', {
   preparePage: async (page) => {
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Dr Amara Lind');
     await page.getByRole('button', { name: 'Save' }).click();
+  },
+});
+captureState('edit-profile-new-address', {
+  signIn: signInAsVet,
+  url: '/vet-profile/edit',
+  preparePage: async (page) => {
+    await page.getByRole('textbox', { name: 'Clinic address' }).fill('3 Milsom Street, Bath');
+    await page.getByRole('button', { name: /^Move it to/ }).scrollIntoViewIfNeeded();
   },
 });
 captureState('edit-profile-rejected', { signIn: signInAsRejectedVet, url: '/vet-profile/edit' });

@@ -17,7 +17,7 @@ export function AutoAcceptRow(): ReactElement {
       subtitle="Auto-accept new requests"
       isOn={update.isPending ? update.variables : profile?.isAutoAcceptEnabled === true}
       isDisabled={profile === undefined || update.isPending}
-      onChange={(isEnabled) => update.mutate(isEnabled, { onError: showErrorToast })}
+      onChange={(isEnabled) => update.mutateAsync(isEnabled).catch(showErrorToast)}
     />
   );
 }

@@ -43,7 +43,7 @@ function EditVetProfileForm({ profile }: { profile: VetProfile }): ReactElement 
     warningSheet.close();
     submitProfile.mutate(values, {
       onSuccess: ({ status }) => {
-        showToast({ message: status === 'pending' ? 'Profile sent for review' : 'Profile saved' });
+        showToast({ message: status === profile.status ? 'Profile saved' : 'Profile sent for review' });
         goBack('/profile');
       },
       onError: (error) => showFieldErrors(form, error),

@@ -69,12 +69,19 @@ function PinPreview({ pin }: { pin: ClinicPin }): ReactElement {
     <Card style={styles.placeholder}>
       <Artwork name="search" width={ARTWORK_WIDTH} />
       <AppText variant="bodySmall" color="textMuted" align="center" aria-live="polite">
-        {pin.isAddressUnmatched
-          ? "We can't place this address yet. Add the town, use your location or choose the nearest city."
-          : 'The map appears when you type the address.'}
+        {getPlaceholderText(pin)}
       </AppText>
     </Card>
   );
+}
+
+function getPlaceholderText({ hasLookupFailed, isAddressUnmatched }: ClinicPin): string {
+  if (hasLookupFailed)
+    return "We couldn't look up this address. Check your connection, or use your location.";
+  if (isAddressUnmatched) {
+    return "We can't place this address yet. Add the town, use your location or choose the nearest city.";
+  }
+  return 'The map appears when you type the address.';
 }
 
 function getPinHint({ position, followedMatch }: ClinicPin): string | undefined {

@@ -15,6 +15,7 @@ export interface ClinicPin {
   /** The address's match, when the address was edited after the vet placed the pin. */
   suggestedMatch: GeocodeMatch | null;
   isAddressUnmatched: boolean;
+  hasLookupFailed: boolean;
   setPinPosition: (position: Position) => void;
 }
 
@@ -23,7 +24,7 @@ export function useClinicPin({ control, getValues, setValue }: VetProfileForm): 
   const { field, fieldState } = useController({ control, name: 'position' });
   const address = useDebouncedValue(useWatch({ control, name: 'address' }).trim());
   const [addressAtPlacement, setAddressAtPlacement] = useState(field.value ? address : null);
-  const { data: match = null, isPending } = useGeocodeMatch(address);
+  const { data: match = null, isSuccess, isError } = useGeocodeMatch(address);
 
   const isPositionManual = addressAtPlacement !== null;
   const followedMatch = isPositionManual ? null : match;
@@ -47,7 +48,8 @@ export function useClinicPin({ control, getValues, setValue }: VetProfileForm): 
     error: fieldState.error?.message,
     followedMatch,
     suggestedMatch: isPositionManual && address !== addressAtPlacement ? match : null,
-    isAddressUnmatched: address !== '' && !isPending && match === null,
+    isAddressUnmatched: address !== '' && isSuccess && match === null,
+    hasLookupFailed: isError,
     setPinPosition,
   };
 }

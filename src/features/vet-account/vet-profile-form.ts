@@ -6,6 +6,7 @@ import { limits } from '@/core/api';
 import { createOptionalTextSchema, createRequiredTextSchema, optionalPhoneSchema } from '@/core/forms';
 import { listOptions, specialtyLabels } from '@/core/format';
 import type { VetProfile } from '@/core/queries/vet-profile';
+import { useOptionalAccount } from '@/core/session';
 import { convertToPhoto, getPhotoKey, photoSchema } from '@/features/photos/photo';
 
 /** Keeps an error from appearing while a valid value is still being typed. */
@@ -40,15 +41,16 @@ export type VetProfileInput = z.input<typeof vetProfileSchema>;
 export type VetProfileValues = z.output<typeof vetProfileSchema>;
 export type VetProfileForm = UseFormReturn<VetProfileInput, unknown, VetProfileValues>;
 
-/** Without `profile`, the form starts empty. */
+/** Without `profile`, the form starts with only the name of an existing account. */
 export function useVetProfileForm(profile?: VetProfile): VetProfileForm {
+  const account = useOptionalAccount();
   return useForm<VetProfileInput, unknown, VetProfileValues>({
     resolver: zodResolver(vetProfileSchema),
     // Setup validates each step without submitting, and those errors must clear on the next change.
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
     defaultValues: {
-      name: profile?.name ?? '',
+      name: profile?.name ?? account?.name ?? '',
       specialty: profile?.specialty ?? null,
       bio: profile?.bio ?? '',
       photo: convertToPhoto(profile?.photoPath),

@@ -73,6 +73,15 @@ it('removes the pin of an earlier match when the address no longer matches', asy
   expect(await screen.findByText(/We can't place this address yet/)).toBeOnTheScreen();
 });
 
+it('reports a failed lookup of the address', async () => {
+  const { api, user } = await openLocationStep();
+  api.setCondition('serverError');
+
+  await user.paste(screen.getByLabelText('Clinic address'), '82 Chandos Lane, Bristol');
+
+  expect(await screen.findByText(/We couldn't look up this address/)).toBeOnTheScreen();
+});
+
 it('uses the device position for an address without a match', async () => {
   const { api, user } = await openLocationStep();
   await user.paste(screen.getByLabelText('Clinic address'), 'The Old Barn');

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 
 import { WriteErrorBanner } from '@/core/components';
-import { showFieldErrors, useFormDraft } from '@/core/forms';
+import { showFieldErrors, useFormDraft, useInvalidFormToast } from '@/core/forms';
 import { Button, FormScreen, StepHeading, useToast } from '@/ui';
 
 import { SetupHeader } from './setup-header';
@@ -15,6 +15,7 @@ export function VetSetupScreen(): ReactElement {
   const { clearDraft } = useFormDraft('vet-setup', form);
   const submitProfile = useSubmitVetProfile();
   const { showToast } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
   const [step, setStep] = useState(SETUP_STEPS[0]);
 
   const stepIndex = SETUP_STEPS.indexOf(step);
@@ -37,8 +38,9 @@ export function VetSetupScreen(): ReactElement {
   );
 
   async function completeStep(): Promise<void> {
-    if (!(await form.trigger(step.fieldNames, { shouldFocus: true }))) return;
-    if (nextStep) setStep(nextStep);
+    const isStepValid = await form.trigger(step.fieldNames, { shouldFocus: true });
+    if (!isStepValid) showInvalidFormToast();
+    else if (nextStep) setStep(nextStep);
     else await submitForm();
   }
 
