@@ -17,7 +17,7 @@ test('a vet changes weekly hours and sees the booking that falls outside them', 
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: 'Tuesday, 12:00 – 17:00' })).toBeVisible();
-  await expect(page.getByText('1 visit is still booked outside your hours.')).toBeVisible();
+  await expect(page.getByText('1 visit outside your hours')).toBeVisible();
 });
 
 test("time off cancels a booking, and the owner's notice leads to other slots", async ({

@@ -1,10 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { pickDate, pickTime } from '../support';
-import { captureScreen, captureState, pressButton, signInAsPendingVet, signInAsVet } from './support';
+import { pickDate, pickTime, readData } from '../support';
+import {
+  captureScreen,
+  captureState,
+  type Fixtures,
+  pressButton,
+  signInAsPendingVet,
+  signInAsVet,
+} from './support';
 
 function pickToday(page: Page) {
   return pickDate(page.getByRole('button', { name: /^First day/ }), '2027-04-05');
+}
+
+async function signInWithThursdayClosed(fixtures: Fixtures) {
+  const vet = await signInAsVet(fixtures);
+  const { rules } = await readData(vet.api.GET('/me/availability'));
+  await vet.api.PUT('/me/availability', { body: { rules: rules.filter(({ weekday }) => weekday !== 4) } });
+  return vet;
 }
 
 captureScreen('schedule', { signIn: signInAsVet, url: '/schedule', isScrollable: true });
@@ -14,6 +28,16 @@ captureState('schedule-day-off', {
   signIn: signInAsVet,
   url: '/schedule',
   preparePage: (page) => page.getByRole('radio', { name: 'Mon 26' }).click(),
+});
+captureState('schedule-mid-morning', {
+  signIn: signInAsVet,
+  url: '/schedule',
+  timeZone: 'Europe/Berlin',
+  preparePage: async (page, { server }) => {
+    await server.advanceClock({ hours: 2, minutes: 40 });
+    await page.reload();
+    await page.getByText('Now', { exact: true }).waitFor();
+  },
 });
 
 captureScreen('requests', { signIn: signInAsVet, url: '/requests' });
@@ -51,8 +75,21 @@ captureState('hours-day-validation', {
   },
 });
 
+captureScreen('conflicts', { signIn: signInWithThursdayClosed, url: '/conflicts' });
+captureState('conflicts-empty', { signIn: signInAsVet, url: '/conflicts' });
+
 captureScreen('time-off', { signIn: signInAsVet, url: '/time-off' });
 captureState('time-off-empty', { signIn: signInAsPendingVet, url: '/time-off' });
+captureState('time-off-remove', {
+  signIn: signInWithThursdayClosed,
+  url: '/time-off',
+  preparePage: (page) => pressButton(page, /^Remove 24 Apr/),
+});
+captureState('add-time-off-empty', {
+  signIn: signInAsVet,
+  url: '/time-off/new',
+  preparePage: (page) => pickDate(page.getByRole('button', { name: /^First day/ }), '2027-04-15'),
+});
 captureScreen('add-time-off', {
   signIn: signInAsVet,
   url: '/time-off/new',

@@ -1,4 +1,4 @@
 export { getDemoId } from '../../../server/dev/demo-data/demo-id';
 export { pressButton } from './press-button';
-export { captureScreen, captureState } from './scenarios';
+export { captureScreen, captureState, type Fixtures } from './scenarios';
 export * from './sign-in';

@@ -78,6 +78,7 @@ const ROUTES = [
 
   ['(vet)/articles/[articleId]/edit', vet, 'Edit article'],
   ['(vet)/articles/new', vet, 'New article'],
+  ['(vet)/conflicts', vet, 'Outside your hours'],
   ['(vet)/hours', vet, 'Weekly hours'],
   ['(vet)/past-visits', vet, 'Past visits'],
   ['(vet)/questions/[questionId]/answer', vet, 'Write an answer'],

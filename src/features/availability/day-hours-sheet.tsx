@@ -55,7 +55,7 @@ export function DayHoursSheet({ rules, weekday, onClose }: DayHoursSheetProps): 
     <Sheet
       isOpen
       onClose={onClose}
-      isDismissible={hours === initialHours}
+      isDismissible={hours === initialHours && copyWeekdays.length === 0}
       title={formatWeekday(weekday)}
       titleTrailing={isValid && <Badge tone="primary" label={formatCount(countSlots(hours), 'slot')} />}
       footer={

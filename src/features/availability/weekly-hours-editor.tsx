@@ -19,12 +19,13 @@ export function WeeklyHoursEditor({ savedRules }: { savedRules: AvailabilityRule
   const [editedWeekday, setEditedWeekday] = useState<number | null>(null);
   const rules = replaceRules.isPending ? replaceRules.variables : savedRules;
 
+  // The toast outlives the screen, and `mutate` would drop its callbacks once the screen has unmounted.
   function saveWithUndo(newRules: AvailabilityRule[], message: string): void {
-    const restoreRules = (): void => replaceRules.mutate(rules, { onError: showErrorToast });
-    replaceRules.mutate(newRules, {
-      onSuccess: () => showToast({ message, action: { label: 'Undo', onPress: restoreRules } }),
-      onError: showErrorToast,
-    });
+    const undoAction = {
+      label: 'Undo',
+      onPress: () => replaceRules.mutateAsync(rules).catch(showErrorToast),
+    };
+    replaceRules.mutateAsync(newRules).then(() => showToast({ message, action: undoAction }), showErrorToast);
   }
 
   function clearWeekday(weekday: number): void {
@@ -34,7 +35,11 @@ export function WeeklyHoursEditor({ savedRules }: { savedRules: AvailabilityRule
 
   return (
     <>
-      {rules.length === 0 && <DefaultHoursCard onApply={() => saveWithUndo(DEFAULT_RULES, 'Hours saved')} />}
+      {rules.length === 0 ? (
+        <DefaultHoursCard onApply={() => saveWithUndo(DEFAULT_RULES, 'Hours saved')} />
+      ) : (
+        <AppText color="textMuted">Tap a day to change its hours.</AppText>
+      )}
       <RowGroup>
         {WEEKDAYS.map((weekday) => (
           <WeekdayRow

@@ -89,12 +89,24 @@ it('restores the hours of a closed day on Undo', async () => {
   expect(api.availability.rules).toEqual([MONDAY_RULE]);
 });
 
-it('shows the bookings that a change leaves outside the hours', async () => {
+it('reports a failed Undo after the vet has left the screen', async () => {
   const { api, user } = await renderHours();
-  api.schedule.conflictingBookings.push(buildBooking());
-
   await user.press(screen.getByRole('switch', { name: 'Open on Monday' }));
   await flushRequests();
+  await pressButton('Back');
+  api.setCondition('serverError');
 
-  expect(screen.getByText(/1 visit is still booked outside your hours\. Open/)).toBeOnTheScreen();
+  await pressButton('Undo');
+
+  expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+});
+
+it('lists the bookings that a change leaves outside the hours', async () => {
+  const { api, user } = await renderHours();
+  api.schedule.conflictingBookings.push(buildBooking());
+  await user.press(screen.getByRole('switch', { name: 'Open on Monday' }));
+
+  await pressButton(/^1 visit outside your hours/);
+
+  expect(screen.getByRole('button', { name: /^Biscuit/ })).toBeOnTheScreen();
 });

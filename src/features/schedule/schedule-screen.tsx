@@ -6,6 +6,7 @@ import { OfflineBanner, QueryView } from '@/core/components';
 import { queryKeys } from '@/core/queries/query-keys';
 import { type Schedule, useSchedule } from '@/core/queries/schedule';
 import { useRefresh } from '@/core/queries/use-refresh';
+import { useAccount } from '@/core/session';
 import { useNow } from '@/core/time';
 import { VetStatusCard } from '@/features/vet-account/vet-status-card';
 import { EmptyState, ListRow, RowGroup, Screen } from '@/ui';
@@ -42,10 +43,11 @@ export function ScheduleScreen(): ReactElement {
 }
 
 function ScheduleSections({ schedule, now }: { schedule: Schedule; now: Date }): ReactElement {
+  const { vetStatus } = useAccount();
   const hasAgenda = schedule.hasRules || schedule.days.some((day) => day.bookingCount > 0);
   return (
     <>
-      {!schedule.hasRules && (
+      {!schedule.hasRules && vetStatus !== 'rejected' && (
         <EmptyState
           variant="card"
           artwork="bookings"

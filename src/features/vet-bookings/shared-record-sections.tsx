@@ -3,7 +3,6 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '@/core/format';
 import type { SharedPetRecord } from '@/core/queries/record-access';
 import type { CalendarDate } from '@/core/time';
 import { PetAttributes } from '@/features/pets/pet-attributes';
@@ -52,17 +51,22 @@ export function SharedRecordSections({
 
 /** Names what the record lacks, so that an omitted list is not mistaken for a loading failure. */
 function EmptyCategoriesRow({ record }: { record: SharedPetRecord }): ReactElement | null {
-  const categoryNames = joinDetails(
-    record.pet.allergies === null && 'Allergies',
-    record.prescriptions.length === 0 && 'Prescriptions',
-    record.vaccinations.length === 0 && 'Vaccinations',
-    record.weights.length === 0 && 'Weight',
-  );
-  if (categoryNames === '') return null;
+  const categoryNames = [
+    record.pet.allergies === null && 'allergies',
+    record.prescriptions.length === 0 && 'prescriptions',
+    record.vaccinations.length === 0 && 'vaccinations',
+    record.weights.length === 0 && 'weight',
+  ].filter(Boolean);
+  if (categoryNames.length === 0) return null;
 
   return (
     <RowGroup>
-      <ListRow icon={MinusIcon} iconTone="neutral" title="None recorded" subtitle={categoryNames} />
+      <ListRow
+        icon={MinusIcon}
+        iconTone="neutral"
+        title="Nothing recorded"
+        subtitle={`For ${categoryNames.join(', ')}`}
+      />
     </RowGroup>
   );
 }

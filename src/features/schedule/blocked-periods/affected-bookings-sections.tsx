@@ -15,7 +15,7 @@ export function AffectedBookingsSections({
   now,
 }: AffectedBookings & { now: Date }): ReactElement {
   if (bookingsToEnd.length === 0 && bookingsToKeep.length === 0) {
-    return <Banner tone="info" icon={CheckCircleIcon} message="Nobody is booked in this time." />;
+    return <Banner tone="info" icon={CheckCircleIcon} message="Nobody is booked for this time." />;
   }
 
   return (

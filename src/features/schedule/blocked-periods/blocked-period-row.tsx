@@ -35,8 +35,9 @@ export function BlockedPeriodRow({ period }: { period: BlockedPeriod }): ReactEl
       <ConfirmSheet
         {...confirmSheet.props}
         title="Remove this time off?"
-        message={`Your usual hours will apply on ${formatPeriodDates(period)}. Bookings that you cancelled stay cancelled.`}
+        message={`${formatPeriodDates(period)} goes back to your usual hours. Bookings that you cancelled stay cancelled.`}
         confirmLabel="Remove time off"
+        cancelLabel="Keep time off"
         isDestructive
         isLoading={deletePeriod.isPending}
         errorMessage={deletePeriod.error && getErrorMessage(deletePeriod.error)}

@@ -55,6 +55,17 @@ it('refuses a last day before the first', async () => {
   expect(screen.getByText("The last day can't be before the first.")).toBeOnTheScreen();
 });
 
+it("clears the last day's error when the first day moves before it", async () => {
+  const { pickDate } = await renderForm();
+  await pickDate(/^Last day/, WEDNESDAY);
+  await pickDate(/^First day/, '2027-01-15');
+  await pressButton('Save');
+
+  await pickDate(/^First day/, '2027-01-12');
+
+  expect(screen.queryByText("The last day can't be before the first.")).not.toBeOnTheScreen();
+});
+
 it('cancels the affected bookings with the message', async () => {
   const booking = buildAcceptedBooking();
   const { user, pickDate } = await renderForm({ bookingsToEnd: [booking] });
@@ -128,11 +139,10 @@ it('stores one period when Save is repeated after a lost response', async () => 
 it('removes a period after confirmation', async () => {
   const api = createInMemoryApi();
   api.schedule.blockedPeriods.push({ id: 'period-1', ...WHOLE_WEDNESDAY });
-  const { user } = await renderApp({ url: '/time-off', api, account: buildVetAccount(), now: NOW });
+  await renderApp({ url: '/time-off', api, account: buildVetAccount(), now: NOW });
 
-  await user.press(screen.getByRole('button', { name: 'Remove Wed 13 Jan · All day' }));
-  await user.press(screen.getByRole('button', { name: 'Remove time off' }));
-  await flushRequests();
+  await pressButton('Remove Wed 13 Jan · All day');
+  await pressButton('Remove time off');
 
   expect(screen.getByText('No time off planned')).toBeOnTheScreen();
 });

@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { OfflineBanner, QueryView } from '@/core/components';
 import { type BlockedPeriod, useBlockedPeriods } from '@/core/queries/blocked-periods';
 import { queryKeys } from '@/core/queries/query-keys';
+import { useConflictingBookings } from '@/core/queries/schedule';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { AppText, Button, EmptyState, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
 
-import { ConflictsSection } from '../conflicts-section';
+import { ConflictsRow } from '../conflicts-row';
 import { BlockedPeriodRow } from './blocked-period-row';
 
 export function BlockedPeriodsScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function BlockedPeriodsScreen(): ReactElement {
 }
 
 function BlockedPeriodList({ periods }: { periods: BlockedPeriod[] }): ReactElement {
+  const conflictCount = useConflictingBookings().data?.length ?? 0;
   if (periods.length === 0) {
     return (
       <EmptyState
@@ -50,7 +52,11 @@ function BlockedPeriodList({ periods }: { periods: BlockedPeriod[] }): ReactElem
           <BlockedPeriodRow key={period.id} period={period} />
         ))}
       </RowGroup>
-      <ConflictsSection />
+      {conflictCount > 0 && (
+        <RowGroup>
+          <ConflictsRow conflictCount={conflictCount} />
+        </RowGroup>
+      )}
     </>
   );
 }

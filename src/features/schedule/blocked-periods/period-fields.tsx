@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { type Control, Controller, useController, useWatch } from 'react-hook-form';
+import { type Control, Controller, useController } from 'react-hook-form';
 
+import { DateField } from '@/core/device/date-field';
 import { FormDateField } from '@/core/forms';
 import type { LocalPeriod } from '@/core/queries/blocked-periods';
 import type { CalendarDate } from '@/core/time';
@@ -23,7 +24,10 @@ export function PeriodFields({ control, today }: PeriodFieldsProps): ReactElemen
   const {
     field: { value: isPartOfDay, onChange: setIsPartOfDay },
   } = useController({ control, name: 'isPartOfDay' });
-  const startDate = useWatch({ control, name: 'startDate' });
+  const {
+    field: { value: startDate, onChange: setStartDate },
+    fieldState: { error: startDateError },
+  } = useController({ control, name: 'startDate', rules: { deps: 'endDate' } });
 
   return (
     <>
@@ -33,10 +37,11 @@ export function PeriodFields({ control, today }: PeriodFieldsProps): ReactElemen
         value={isPartOfDay}
         onChange={setIsPartOfDay}
       />
-      <FormDateField
-        control={control}
-        name="startDate"
+      <DateField
         label={isPartOfDay ? 'Date' : 'First day'}
+        value={startDate}
+        onChange={setStartDate}
+        error={startDateError?.message}
         minimumDate={today}
       />
       {isPartOfDay ? (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { joinDetails } from '@/core/format';
 import type { Booking } from '@/core/queries/bookings';
-import { formatRelativeDate, formatTime, getCalendarDate } from '@/core/time';
+import { formatRelativeDateTime } from '@/core/time';
 import { AcceptButton } from '@/features/bookings/accept-button';
 import { BookingPetAvatar } from '@/features/bookings/booking-pet-avatar';
 import { getOwnerName, getPetName } from '@/features/bookings/booking-text';
@@ -38,20 +38,13 @@ export function RequestCard({ booking, now, acceptance, onDecline }: RequestCard
 }
 
 function RequestSummary({ booking, now }: Pick<RequestCardProps, 'booking' | 'now'>): ReactElement {
-  const { startsAt, timeZone } = booking;
-  const dateText = formatRelativeDate(
-    getCalendarDate(startsAt, timeZone),
-    getCalendarDate(now, timeZone),
-    'weekdayDay',
-  );
+  const timeText = formatRelativeDateTime(booking.startsAt, now, booking.timeZone);
   return (
     <PressableScale label={null} onPress={() => openBooking(booking.id)}>
       <Row gap="md">
         <BookingPetAvatar booking={booking} size="lg" />
         <Column flex={1}>
-          <AppText variant="subheading">
-            {joinDetails(getPetName(booking), `${dateText}, ${formatTime(startsAt, timeZone)}`)}
-          </AppText>
+          <AppText variant="subheading">{joinDetails(getPetName(booking), timeText)}</AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={2}>
             {joinDetails(getOwnerName(booking), booking.reason)}
           </AppText>

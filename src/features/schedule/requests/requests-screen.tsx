@@ -8,6 +8,7 @@ import { useRequestAcceptance } from '@/features/bookings/use-request-acceptance
 import { EmptyState, goBack, StackHeader } from '@/ui';
 
 import { RequestCard } from './request-card';
+import { RequestCardSkeleton } from './request-card-skeleton';
 
 export function RequestsScreen(): ReactElement {
   const requestsQuery = useBookingRequests();
@@ -20,6 +21,7 @@ export function RequestsScreen(): ReactElement {
       <PagedListScreen
         query={requestsQuery}
         header={<StackHeader title="Requests" fallbackHref="/schedule" />}
+        skeleton={<RequestCardSkeleton count={3} />}
         renderItem={(booking) => (
           <RequestCard booking={booking} now={now} acceptance={acceptance} onDecline={setBookingToDecline} />
         )}

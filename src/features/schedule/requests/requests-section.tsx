@@ -5,9 +5,10 @@ import { QueryView } from '@/core/components';
 import { type Booking, useBookingRequests } from '@/core/queries/bookings';
 import { DeclineSheet } from '@/features/bookings/decline-sheet';
 import { useRequestAcceptance } from '@/features/bookings/use-request-acceptance';
-import { CardSkeleton, Section } from '@/ui';
+import { Section } from '@/ui';
 
 import { RequestCard } from './request-card';
+import { RequestCardSkeleton } from './request-card-skeleton';
 
 /** Shows the request that expires first. */
 export function RequestsSection({ requestCount, now }: { requestCount: number; now: Date }): ReactElement {
@@ -18,7 +19,7 @@ export function RequestsSection({ requestCount, now }: { requestCount: number; n
 
   return (
     <Section title="Requests" action={requestCount > 1 ? seeAllAction : undefined}>
-      <QueryView query={requestsQuery} variant="compact" skeleton={<CardSkeleton count={1} />}>
+      <QueryView query={requestsQuery} variant="compact" skeleton={<RequestCardSkeleton count={1} />}>
         {([booking]) =>
           booking && (
             <RequestCard

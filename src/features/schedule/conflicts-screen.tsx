@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { OfflineBanner, QueryView } from '@/core/components';
+import type { Booking } from '@/core/queries/bookings';
+import { useConflictingBookings } from '@/core/queries/schedule';
+import { useNow } from '@/core/time';
+import { BookingStatusBadge } from '@/features/bookings/booking-status-badge';
+import { AppText, EmptyState, goBack, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
+
+import { BookingRow } from './booking-row';
+
+export function ConflictsScreen(): ReactElement {
+  const conflictsQuery = useConflictingBookings();
+  return (
+    <Screen
+      header={<StackHeader title="Outside your hours" fallbackHref="/hours" />}
+      banner={<OfflineBanner query={conflictsQuery} />}
+      onRefresh={conflictsQuery.refetch}
+    >
+      <QueryView query={conflictsQuery} skeleton={<ListSkeleton count={3} />}>
+        {(bookings) => <ConflictList bookings={bookings} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ConflictList({ bookings }: { bookings: Booking[] }): ReactElement {
+  const now = useNow();
+  if (bookings.length === 0) {
+    return (
+      <EmptyState
+        artwork="bookings"
+        title="Nothing to sort out"
+        message="Every upcoming visit is within your hours."
+        action={{ label: 'Go back', onPress: () => goBack('/hours') }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <AppText color="textMuted">
+        These visits stay booked. Open one to cancel it or to call the owner.
+      </AppText>
+      <RowGroup>
+        {bookings.map((booking) => (
+          <BookingRow
+            key={booking.id}
+            booking={booking}
+            now={now}
+            badge={<BookingStatusBadge booking={booking} />}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
