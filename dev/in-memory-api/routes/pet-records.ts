@@ -44,6 +44,7 @@ export function buildPrescription(overrides: WithPetId<Partial<Prescription>>): 
     prescribedBy: null,
     photoPath: null,
     doseTimes: [],
+    hasDoseLog: false,
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { MAX_PRESCRIPTION_COUNT } from '../../src/modules/health-records/prescriptions.schemas.js';
 import { addTestPrescription, getPetRecord, PRESCRIPTION_FIELDS } from '../support/health-records.js';
 import { listStoredFiles, uploadTestImage } from '../support/images.js';
 import { createOwnerWithPet } from '../support/pets.js';
@@ -33,6 +34,37 @@ it('sorts doseTimes and drops duplicates', async () => {
   });
 
   expect(prescription.doseTimes).toEqual(['08:00', '20:00']);
+});
+
+it.each([
+  ['before', '2027-04-05T17:00:00Z', false],
+  ['after', '2027-04-05T19:00:00Z', true],
+])(
+  'reports hasDoseLog when doseTimes are removed %s the first dose',
+  async (_order, removedAt, hasDoseLog) => {
+    const owner = await createOwnerWithPet(server);
+    const { id } = await addTestPrescription(owner, owner.pet.id, { doseTimes: ['20:00'] });
+    server.clock.setTime(removedAt);
+
+    await owner.put(`/pets/${owner.pet.id}/prescriptions/${id}`, { ...PRESCRIPTION_FIELDS, doseTimes: [] });
+
+    expect((await getPetRecord(owner, owner.pet.id)).prescriptions).toMatchObject([
+      { doseTimes: [], hasDoseLog },
+    ]);
+  },
+);
+
+it('returns 409 record_limit_reached after MAX_PRESCRIPTION_COUNT prescriptions', async () => {
+  const owner = await createOwnerWithPet(server);
+  await server.database.query(
+    `INSERT INTO prescriptions (id, pet_id, drug, dose, frequency, start_on)
+     SELECT gen_random_uuid(), $1, 'Ear drops', '2 drops', 'Daily', '2026-01-01' FROM generate_series(1, $2)`,
+    [owner.pet.id, MAX_PRESCRIPTION_COUNT],
+  );
+
+  const response = await owner.post(`/pets/${owner.pet.id}/prescriptions`, PRESCRIPTION_FIELDS);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'record_limit_reached' } });
 });
 
 it('stores one prescription when a request with a photo is repeated', async () => {

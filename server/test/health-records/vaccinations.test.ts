@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { MAX_VACCINATION_COUNT } from '../../src/modules/health-records/vaccinations.schemas.js';
+import { getSuccessBody } from '../support/api-client.js';
 import { addTestVaccination, getPetRecord, VACCINATION_FIELDS } from '../support/health-records.js';
 import { createOwnerWithPet } from '../support/pets.js';
 import { listReminders } from '../support/reminders.js';
@@ -106,7 +107,9 @@ describe("a vaccination's reminder", () => {
       const [reminder] = await listReminders(owner);
       await owner.patch(`/reminders/${reminder.id}`, changes);
 
-      await owner.put(`/pets/${owner.pet.id}/vaccinations/${id}`, { ...REMINDER_FIELDS, batchNo: 'A214' });
+      await getSuccessBody(
+        owner.put(`/pets/${owner.pet.id}/vaccinations/${id}`, { ...REMINDER_FIELDS, batchNo: 'A214' }),
+      );
 
       expect(await listReminders(owner)).toMatchObject([changes]);
     },

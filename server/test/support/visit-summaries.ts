@@ -22,8 +22,8 @@ export async function getSummary(client: ApiClient, bookingId: string) {
   return summary;
 }
 
-export async function setUpBookingWithSummary(server: TestServer) {
+export async function setUpBookingWithSummary(server: TestServer, fields: object = SUMMARY_FIELDS) {
   const scenario = await setUpEndedBooking(server);
-  await getSuccessBody(postSummary(scenario.vet, scenario.booking.id));
+  await getSuccessBody(postSummary(scenario.vet, scenario.booking.id, fields));
   return scenario;
 }

@@ -54,6 +54,15 @@ describe('POST /bookings/{id}/summary/apply', () => {
     });
   });
 
+  it("names no vet after the vet's account is deleted", async () => {
+    const { vet, owner, booking } = await setUpBookingWithSummary(server);
+    await vet.delete('/me');
+
+    await applySummary(owner, booking.id);
+
+    expect((await getPetRecord(owner, owner.pet.id)).vaccinations).toMatchObject([{ vetName: null }]);
+  });
+
   it('returns 404 when the booking has no summary', async () => {
     const { owner, booking } = await setUpEndedBooking(server);
 

@@ -1,35 +1,39 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable, Transaction } from '../../platform/database/database.js';
+import { HAS_DOSE_LOG } from '../reminders/doses.repository.js';
 import type { Prescription } from './prescriptions.schemas.js';
+
+export type PrescriptionRow = Omit<Prescription, 'hasDoseLog'>;
 
 const PRESCRIPTION_COLUMNS =
   'id, pet_id, drug, dose, frequency, start_on, end_on, prescribed_by, photo_path, dose_times';
 
+const SELECT_PRESCRIPTIONS = `SELECT ${PRESCRIPTION_COLUMNS}, ${HAS_DOSE_LOG} AS has_dose_log FROM prescriptions`;
+
 @Injectable()
 export class PrescriptionsRepository {
   listPrescriptions(database: Queryable, petId: string): Promise<Prescription[]> {
-    return database.query(
-      `SELECT ${PRESCRIPTION_COLUMNS} FROM prescriptions WHERE pet_id = $1 ORDER BY start_on DESC, drug, id`,
-      [petId],
-    );
+    return database.query(`${SELECT_PRESCRIPTIONS} WHERE pet_id = $1 ORDER BY start_on DESC, drug, id`, [
+      petId,
+    ]);
   }
 
   async findPrescription(database: Queryable, petId: string, id: string): Promise<Prescription | undefined> {
     const [prescription] = await database.query<Prescription>(
-      `SELECT ${PRESCRIPTION_COLUMNS} FROM prescriptions WHERE pet_id = $1 AND id = $2`,
+      `${SELECT_PRESCRIPTIONS} WHERE pet_id = $1 AND id = $2`,
       [petId, id],
     );
     return prescription;
   }
 
-  async insertPrescription(transaction: Transaction, prescription: Prescription): Promise<void> {
+  async insertPrescription(transaction: Transaction, prescription: PrescriptionRow): Promise<void> {
     await transaction.query(
       `INSERT INTO prescriptions (${PRESCRIPTION_COLUMNS}) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
       getColumnValues(prescription),
     );
   }
 
-  async updatePrescription(transaction: Transaction, prescription: Prescription): Promise<void> {
+  async updatePrescription(transaction: Transaction, prescription: PrescriptionRow): Promise<void> {
     await transaction.query(
       `UPDATE prescriptions
        SET drug = $3, dose = $4, frequency = $5, start_on = $6, end_on = $7, prescribed_by = $8,
@@ -43,8 +47,8 @@ export class PrescriptionsRepository {
     transaction: Transaction,
     petId: string,
     id: string,
-  ): Promise<Prescription | undefined> {
-    const [prescription] = await transaction.query<Prescription>(
+  ): Promise<PrescriptionRow | undefined> {
+    const [prescription] = await transaction.query<PrescriptionRow>(
       `DELETE FROM prescriptions WHERE pet_id = $1 AND id = $2 RETURNING ${PRESCRIPTION_COLUMNS}`,
       [petId, id],
     );
@@ -52,7 +56,7 @@ export class PrescriptionsRepository {
   }
 }
 
-function getColumnValues(prescription: Prescription): unknown[] {
+function getColumnValues(prescription: PrescriptionRow): unknown[] {
   return [
     prescription.id,
     prescription.petId,

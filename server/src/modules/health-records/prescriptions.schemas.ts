@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createNameSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
   idSchema,
@@ -22,6 +23,7 @@ export const prescriptionSchema = z
     prescribedBy: z.string().nullable(),
     photoPath: z.string().nullable(),
     doseTimes: z.array(z.string()),
+    hasDoseLog: z.boolean().describe('True when the prescription has dose times or doses from earlier ones.'),
   })
   .meta({ id: 'Prescription' });
 export type Prescription = z.input<typeof prescriptionSchema>;
@@ -33,7 +35,7 @@ const doseTimesSchema = z
 
 export const updatePrescriptionSchema = z
   .object({
-    drug: createRequiredTextSchema(80),
+    drug: createNameSchema(80),
     dose: createRequiredTextSchema(60),
     frequency: createRequiredTextSchema(80),
     startOn: calendarDateSchema,

@@ -6,7 +6,7 @@ import type { Account } from '../accounts/accounts.schemas.js';
 import { ImagesService } from '../images/images.service.js';
 import { PetsService } from '../pets/pets.service.js';
 import { MedicationCoursesService } from '../reminders/medication-courses.service.js';
-import { PrescriptionsRepository } from './prescriptions.repository.js';
+import { type PrescriptionRow, PrescriptionsRepository } from './prescriptions.repository.js';
 import {
   type CreatePrescriptionRequest,
   MAX_PRESCRIPTION_COUNT,
@@ -57,22 +57,28 @@ export class PrescriptionsService {
     await this.replacePhoto(transaction, owner.id, null, prescription.photoPath);
     await this.repository.insertPrescription(transaction, prescription);
     await this.courses.setCourse(transaction, owner, prescription);
-    return prescription;
+    return this.getPrescription(transaction, petId, prescription.id);
   }
 
   updatePrescription(owner: Account, write: PrescriptionWrite): Promise<Prescription> {
-    return this.pets.runWithOwnedPet(owner.id, write.petId, async (transaction) => {
-      assertPrescriptionDates(write);
-      const storedPrescription = await this.repository.findPrescription(transaction, write.petId, write.id);
-      if (!storedPrescription) {
-        throw createNotFoundError('Prescription', write.id);
-      }
-      const prescription = applyDefaults(write);
-      await this.replacePhoto(transaction, owner.id, storedPrescription.photoPath, prescription.photoPath);
-      await this.repository.updatePrescription(transaction, prescription);
-      await this.courses.setCourse(transaction, owner, prescription);
-      return prescription;
-    });
+    return this.database.runInTransaction((transaction) =>
+      this.replacePrescription(transaction, owner, write),
+    );
+  }
+
+  async replacePrescription(
+    transaction: Transaction,
+    owner: Account,
+    write: PrescriptionWrite,
+  ): Promise<Prescription> {
+    await this.pets.lockOwnedPet(transaction, owner.id, write.petId);
+    assertPrescriptionDates(write);
+    const storedPrescription = await this.getPrescription(transaction, write.petId, write.id);
+    const prescription = applyDefaults(write);
+    await this.replacePhoto(transaction, owner.id, storedPrescription.photoPath, prescription.photoPath);
+    await this.repository.updatePrescription(transaction, prescription);
+    await this.courses.setCourse(transaction, owner, prescription);
+    return this.getPrescription(transaction, write.petId, write.id);
   }
 
   /** Foreign keys delete the course. Deleting an absent prescription succeeds, so a retry is safe. */
@@ -83,6 +89,14 @@ export class PrescriptionsService {
         await this.images.deleteImages(transaction, [prescription.photoPath]);
       }
     });
+  }
+
+  private async getPrescription(transaction: Transaction, petId: string, id: string): Promise<Prescription> {
+    const prescription = await this.repository.findPrescription(transaction, petId, id);
+    if (!prescription) {
+      throw createNotFoundError('Prescription', id);
+    }
+    return prescription;
   }
 
   private replacePhoto(
@@ -101,6 +115,6 @@ function applyDefaults({
   photoPath = null,
   doseTimes = [],
   ...requiredFields
-}: PrescriptionWrite): Prescription {
+}: PrescriptionWrite): PrescriptionRow {
   return { ...requiredFields, endOn, prescribedBy, photoPath, doseTimes };
 }

@@ -53,13 +53,22 @@ export class VaccinationsService {
   }
 
   updateVaccination(owner: Account, vaccination: VaccinationWrite): Promise<Vaccination> {
-    return this.pets.runWithOwnedPet(owner.id, vaccination.petId, async (transaction) => {
-      assertVaccinationDates(vaccination, getLocalDate(this.clock.now(), owner.timeZone));
-      const vaccinations = await this.repository.listVaccinations(transaction, vaccination.petId);
-      const previousVaccination = getVaccinationById(vaccinations, vaccination.id);
-      await this.repository.updateVaccination(transaction, vaccination);
-      return this.updateReminders(transaction, owner, vaccination, previousVaccination);
-    });
+    return this.database.runInTransaction((transaction) =>
+      this.replaceVaccination(transaction, owner, vaccination),
+    );
+  }
+
+  async replaceVaccination(
+    transaction: Transaction,
+    owner: Account,
+    vaccination: VaccinationWrite,
+  ): Promise<Vaccination> {
+    await this.pets.lockOwnedPet(transaction, owner.id, vaccination.petId);
+    assertVaccinationDates(vaccination, getLocalDate(this.clock.now(), owner.timeZone));
+    const vaccinations = await this.repository.listVaccinations(transaction, vaccination.petId);
+    const previousVaccination = getVaccinationById(vaccinations, vaccination.id);
+    await this.repository.updateVaccination(transaction, vaccination);
+    return this.updateReminders(transaction, owner, vaccination, previousVaccination);
   }
 
   /** A foreign key deletes the reminder. Deleting an absent vaccination succeeds, so a retry is safe. */

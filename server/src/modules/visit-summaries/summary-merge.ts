@@ -1,0 +1,34 @@
+import type { Prescription, UpdatePrescriptionRequest } from '../health-records/prescriptions.schemas.js';
+import type { UpdateVaccinationRequest, Vaccination } from '../health-records/vaccinations.schemas.js';
+
+export function isSameVaccination(stored: Vaccination, entry: UpdateVaccinationRequest): boolean {
+  return stored.givenOn === entry.givenOn && stored.name.toLowerCase() === entry.name.toLowerCase();
+}
+
+export function isSamePrescription(stored: Prescription, entry: UpdatePrescriptionRequest): boolean {
+  return stored.startOn === entry.startOn && stored.drug.toLowerCase() === entry.drug.toLowerCase();
+}
+
+/** `entry` overrides `stored`, except for its empty fields and a stored reminder's repeat. */
+export function mergeVaccination(stored: Vaccination, entry: UpdateVaccinationRequest): Vaccination {
+  return {
+    ...stored,
+    name: entry.name,
+    nextDueOn: entry.nextDueOn ?? stored.nextDueOn,
+    batchNo: entry.batchNo ?? stored.batchNo,
+    vetName: entry.vetName ?? stored.vetName,
+    reminderRepeat: stored.reminderRepeat ?? entry.reminderRepeat ?? null,
+  };
+}
+
+/** `entry` overrides `stored`, except for its empty fields. The photo and the dose times stay. */
+export function mergePrescription(stored: Prescription, entry: UpdatePrescriptionRequest): Prescription {
+  return {
+    ...stored,
+    drug: entry.drug,
+    dose: entry.dose,
+    frequency: entry.frequency,
+    endOn: entry.endOn ?? stored.endOn,
+    prescribedBy: entry.prescribedBy ?? stored.prescribedBy,
+  };
+}
