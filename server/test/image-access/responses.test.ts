@@ -20,14 +20,13 @@ describe('GET /images/{path}', () => {
     expect(await sharp(response.body).metadata()).toMatchObject({ width: 1600 });
   });
 
-  it('returns a smaller image for size=thumbnail', async () => {
+  it('returns the thumbnail for size=thumbnail', async () => {
     const owner = await createTestOwner(server);
     const upload = await owner.post('/uploads?purpose=pet', await createTestImage(1600, 1200).toBuffer());
 
     const response = await owner.get(`/images/${upload.body.path}?size=thumbnail`);
 
-    const { width } = await sharp(response.body).metadata();
-    expect(width).toBeLessThan(1600);
+    expect(await sharp(response.body).metadata()).toMatchObject({ width: 400 });
   });
 
   it('forbids caching a pet photo', async () => {

@@ -1,10 +1,11 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import type { ImageSize } from '../../src/modules/images/images.schemas.js';
-import { ImagesService } from '../../src/modules/images/images.service.js';
+import { ImagesService, MAX_UNATTACHED_IMAGE_COUNT } from '../../src/modules/images/images.service.js';
 import { DAY_MS } from '../../src/platform/clock.js';
 import { createTestOwner } from '../support/accounts.js';
-import { createTestImage, listStoredFiles, uploadTestImage } from '../support/images.js';
+import { createTestImage, getImageStatus, listStoredFiles, uploadTestImage } from '../support/images.js';
+import { addTestPhoto, createOwnerWithPet } from '../support/pets.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
@@ -65,6 +66,19 @@ it('returns 415 for a JSON body', async () => {
   expect(await owner.post('/uploads?purpose=pet', {})).toMatchObject({ status: 415 });
 });
 
+it('returns 429 upload_limit_reached after MAX_UNATTACHED_IMAGE_COUNT unattached uploads', async () => {
+  const owner = await createTestOwner(server);
+  await server.database.query(
+    `INSERT INTO images (path, uploader_id, purpose, created_at)
+     SELECT gen_random_uuid() || '.jpg', $1, 'pet', $2 FROM generate_series(1, $3)`,
+    [owner.id, server.clock.now(), MAX_UNATTACHED_IMAGE_COUNT],
+  );
+
+  const response = await owner.post('/uploads?purpose=pet', await createTestImage().toBuffer());
+
+  expect(response).toMatchObject({ status: 429, body: { code: 'upload_limit_reached' } });
+});
+
 it('purges an upload that is still unattached after one day', async () => {
   await uploadTestImage(await createTestOwner(server), 'pet');
   server.clock.advanceTime(DAY_MS + 1);
@@ -72,4 +86,14 @@ it('purges an upload that is still unattached after one day', async () => {
   await server.runJobs();
 
   expect(listStoredFiles(server)).toEqual([]);
+});
+
+it('does not purge an attached upload', async () => {
+  const owner = await createOwnerWithPet(server);
+  const { path } = await addTestPhoto(owner, owner.pet.id);
+  server.clock.advanceTime(DAY_MS + 1);
+
+  await server.runJobs();
+
+  expect(await getImageStatus(owner, path)).toBe(200);
 });

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { MAX_WEIGHT_COUNT } from '../../src/modules/pets/pet-weights.service.js';
 import { DAY_MS } from '../../src/platform/clock.js';
+import { getSuccessBody } from '../support/api-client.js';
 import { getPetRecord } from '../support/health-records.js';
 import { createOwnerWithPet, type OwnerWithPet } from '../support/pets.js';
 import { useTestServer } from '../support/use-test-server.js';
@@ -27,7 +28,7 @@ it('adds no weight when an edit repeats the latest weightKg', async () => {
   const owner = await createOwnerWithPet(server, { weightKg: 12 });
   server.clock.advanceTime(DAY_MS);
 
-  await owner.patch(`/pets/${owner.pet.id}`, { name: 'Rufus', weightKg: 12 });
+  await getSuccessBody(owner.patch(`/pets/${owner.pet.id}`, { name: 'Rufus', weightKg: 12 }));
 
   expect((await getPetRecord(owner, owner.pet.id)).weights).toHaveLength(1);
 });

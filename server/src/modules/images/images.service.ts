@@ -9,7 +9,7 @@ import { type ImageReference, ImagesRepository } from './images.repository.js';
 import type { ImagePurpose, ImageSize, Upload } from './images.schemas.js';
 
 const UNATTACHED_IMAGE_LIFETIME_MS = DAY_MS;
-const MAX_UNATTACHED_IMAGE_COUNT = 100;
+export const MAX_UNATTACHED_IMAGE_COUNT = 100;
 
 interface ImageReplacement extends Omit<ImageReference, 'path'> {
   oldPath: string | null;
@@ -26,9 +26,8 @@ export class ImagesService {
   ) {}
 
   async uploadImage(uploaderId: string, purpose: ImagePurpose, bytes: Buffer): Promise<Upload> {
-    if (
-      (await this.repository.countUnattachedImages(this.database, uploaderId)) >= MAX_UNATTACHED_IMAGE_COUNT
-    ) {
+    const unattachedCount = await this.repository.countUnattachedImages(this.database, uploaderId);
+    if (unattachedCount >= MAX_UNATTACHED_IMAGE_COUNT) {
       throw new AppError(
         'upload_limit_reached',
         `The account has ${MAX_UNATTACHED_IMAGE_COUNT} unattached uploads`,

@@ -48,6 +48,7 @@ export class PetsService {
 
   /** The access check for a write. The lock on the owner's account serializes writes to all of their pets. */
   async lockOwnedPet(transaction: Transaction, ownerId: string, petId: string): Promise<Pet> {
+    // A transaction runs its statements in order, so the pet is read under the lock.
     const [, pet] = await Promise.all([
       this.accounts.lockAccount(transaction, ownerId),
       this.getOwnedPet(transaction, ownerId, petId),
