@@ -4,7 +4,7 @@ import { type ApiClient, readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
 import { useAccount } from '@/core/session';
 
-import { queryKeys } from './query-keys';
+import { BOOKING_DEPENDENT_KEYS, queryKeys } from './query-keys';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 export type Pet = Schemas['Pet'];
@@ -62,7 +62,7 @@ export function useDeletePet(id: string): ApiMutation<unknown> {
   const api = useApi();
   return useApiMutation({
     mutationFn: () => api.DELETE('/pets/{id}', { params: { path: { id } } }),
-    invalidatedKeys: [...PET_AND_REMINDER_KEYS, queryKeys.bookings, queryKeys.notifications],
+    invalidatedKeys: [...PET_AND_REMINDER_KEYS, ...BOOKING_DEPENDENT_KEYS],
   });
 }
 

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { hasErrorCode } from '@/core/api';
-import { type Pet, useDeletePet } from '@/core/queries/pets';
 import { DeleteSheet } from '@/core/components';
-import { AppText, goBack, Sheet } from '@/ui';
+import { type Pet, useDeletePet } from '@/core/queries/pets';
+import { AppText, Sheet } from '@/ui';
 
 import { SheetLink } from './sheet-link';
 
@@ -33,7 +34,8 @@ export function DeletePetSheet({ pet, onClose }: { pet: Pet; onClose: () => void
       successMessage={`${pet.name}'s record was deleted`}
       mutation={deletePet}
       onClose={onClose}
-      onDeleted={() => goBack('/profile')}
+      // Earlier screens of the stack can show the deleted pet too.
+      onDeleted={() => router.dismissTo('/profile')}
     />
   );
 }

@@ -8,18 +8,18 @@ import type { PetRecord } from '@/core/queries/pets';
 import { colors, radii, sizes, spacing, SpeciesArtwork, speciesTints, useScreenInsets } from '@/ui';
 
 import { HeroPhotoButton } from './hero-photo-button';
+import type { PhotoHandlers } from './photos-section';
 
 const ARTWORK_SIZE = 184;
 const ARTWORK_HERO_HEIGHT = 176;
 const PHOTO_HERO_HEIGHT = 224;
 
-interface PetHeroProps {
+interface PetHeroProps extends PhotoHandlers {
   /** Absent while it is loading. */
   record?: PetRecord;
-  onAddPhoto?: () => void;
 }
 
-export function PetHero({ record, onAddPhoto }: PetHeroProps): ReactElement {
+export function PetHero({ record, ...photoHandlers }: PetHeroProps): ReactElement {
   const insets = useScreenInsets();
   const pet = record?.pet;
   const coverProps = useImageSource(pet?.coverPhotoPath, 'full', 'record');
@@ -41,7 +41,7 @@ export function PetHero({ record, onAddPhoto }: PetHeroProps): ReactElement {
       )}
       {record && (
         <View style={styles.action}>
-          <HeroPhotoButton photos={record.photos} onAddPhoto={onAddPhoto} />
+          <HeroPhotoButton {...photoHandlers} photoCount={record.photos.length} />
         </View>
       )}
     </View>

@@ -9,14 +9,19 @@ import { ActionSheet, MoreButton, useSheetState } from '@/ui';
 
 import { DeletePetSheet } from './delete-pet-sheet';
 
-export function PetMenu({ record }: { record: PetRecord }): ReactElement {
+interface PetMenuProps {
+  record: PetRecord;
+  buttonVariant: 'muted' | 'raised';
+}
+
+export function PetMenu({ record, buttonVariant }: PetMenuProps): ReactElement {
   const menu = useSheetState();
   const deleteSheet = useSheetState();
 
   return (
     <>
-      <SharePdfButton record={record} />
-      <MoreButton variant="raised" onPress={menu.open} />
+      <SharePdfButton record={record} variant={buttonVariant} />
+      <MoreButton variant={buttonVariant} onPress={menu.open} />
       <ActionSheet
         {...menu.props}
         title={record.pet.name}

@@ -26,6 +26,14 @@ it('shows ended prescriptions on request', async () => {
   expect(screen.getByText(/Ear drops/)).toBeOnTheScreen();
 });
 
+it('links to the dose log of a prescription whose dose times were removed', async () => {
+  const { user } = await renderPetRoute('', { prescriptions: [{ doseTimes: [], hasDoseLog: true }] });
+
+  await user.press(screen.getByText(/Meloxicam/));
+
+  expect(screen.getByRole('button', { name: 'Open the dose log' })).toBeOnTheScreen();
+});
+
 it("fills in the vaccine's name when recording the next dose", async () => {
   const { user } = await renderPetRoute('', { vaccinations: [{ name: 'Flu & enteritis' }] });
 
@@ -47,7 +55,7 @@ it('deletes a vaccination after a confirmation', async () => {
   expect(screen.getByText('No vaccinations yet')).toBeOnTheScreen();
 });
 
-it('leaves the screen after deleting the pet', async () => {
+it('returns to Profile after deleting the pet', async () => {
   const { api, user, getPathname } = await renderPetRoute('');
 
   await user.press(screen.getByRole('button', { name: 'More options' }));
@@ -56,5 +64,5 @@ it('leaves the screen after deleting the pet', async () => {
   await flushRequests();
 
   expect(api.pets).toEqual([]);
-  expect(getPathname()).not.toContain('/pets/');
+  expect(getPathname()).toBe('/profile');
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { isUnavailableError } from '@/core/api';
 import { OfflineBanner, QueryView } from '@/core/components';
@@ -12,13 +12,15 @@ import { PetAttributes } from '@/features/pets/pet-attributes';
 import { PhotoSourceSheet } from '@/features/photos/photo-source-sheet';
 import { RecordReadersSection } from '@/features/record-sharing/record-readers-section';
 import { PetRemindersSection } from '@/features/reminders/pet-reminders-section';
-import { HeroScreen, ListSkeleton, Section, Skeleton, StackHeader, useSheetState } from '@/ui';
+import { HeroScreen, Section, StackHeader, useSheetState } from '@/ui';
 
 import { PetHeading } from './pet-heading';
 import { PetHero } from './pet-hero';
 import { PetMenu } from './pet-menu';
+import { PetPhotoViewer } from './pet-photo-viewer';
+import { PetSkeleton, PetUnavailableState } from './pet-screen-states';
 import { PhotoQueueStatus } from './photo-queue-status';
-import { PhotosSection } from './photos-section';
+import { type PhotoHandlers, PhotosSection } from './photos-section';
 import { PrescriptionsSection } from './prescriptions-section';
 import { usePhotoQueue } from './use-photo-queue';
 import { VaccinationsSection } from './vaccinations-section';
@@ -29,45 +31,51 @@ export function PetScreen({ petId }: { petId: string }): ReactElement {
   const refresh = useRefresh(queryKeys.pets, queryKeys.reminders, queryKeys.recordAccess);
   const photoQueue = usePhotoQueue(petId);
   const photoSheet = useSheetState();
+  const [viewedPhotoIndex, setViewedPhotoIndex] = useState<number | null>(null);
 
   const record = isUnavailableError(query.error) ? undefined : query.data;
   const remainingPhotoCount = record ? MAX_PET_PHOTO_COUNT - record.photos.length : 0;
   const hasQueuedPhotos = photoQueue.queuedCount > 0;
-  const onAddPhoto = remainingPhotoCount > 0 && !hasQueuedPhotos ? photoSheet.open : undefined;
+  const photoHandlers: PhotoHandlers = {
+    onAddPhoto: remainingPhotoCount > 0 && !hasQueuedPhotos ? photoSheet.open : undefined,
+    onOpenPhoto: setViewedPhotoIndex,
+  };
 
   return (
     <HeroScreen
-      hero={<PetHero record={record} onAddPhoto={onAddPhoto} />}
-      header={
-        <StackHeader fallbackHref="/profile" isOverImage actions={record && <PetMenu record={record} />} />
-      }
-      banner={<OfflineBanner query={query} />}
+      hero={<PetHero {...photoHandlers} record={record} />}
+      renderHeader={(isHeroHidden) => (
+        <StackHeader
+          title={isHeroHidden ? record?.pet.name : undefined}
+          fallbackHref="/profile"
+          isOverImage={!isHeroHidden}
+          actions={record && <PetMenu record={record} buttonVariant={isHeroHidden ? 'muted' : 'raised'} />}
+        />
+      )}
+      banner={!hasQueuedPhotos && <OfflineBanner query={query} />}
       footer={hasQueuedPhotos && <PhotoQueueStatus queue={photoQueue} />}
       onRefresh={refresh}
     >
-      <QueryView query={query} skeleton={<PetSkeleton />}>
-        {(loadedRecord) => <PetSections record={loadedRecord} onAddPhoto={onAddPhoto} />}
+      <QueryView query={query} skeleton={<PetSkeleton />} unavailableState={<PetUnavailableState />}>
+        {(loadedRecord) => <PetSections {...photoHandlers} record={loadedRecord} />}
       </QueryView>
       <PhotoSourceSheet
         {...photoSheet.props}
         selectionLimit={remainingPhotoCount}
         onPick={photoQueue.addPhotos}
       />
+      {record && (
+        <PetPhotoViewer
+          record={record}
+          initialIndex={viewedPhotoIndex}
+          onClose={() => setViewedPhotoIndex(null)}
+        />
+      )}
     </HeroScreen>
   );
 }
 
-function PetSkeleton(): ReactElement {
-  return (
-    <>
-      <Skeleton width="40%" height={32} />
-      <Skeleton width="70%" />
-      <ListSkeleton />
-    </>
-  );
-}
-
-function PetSections({ record, onAddPhoto }: { record: PetRecord; onAddPhoto?: () => void }): ReactElement {
+function PetSections({ record, ...photoHandlers }: PhotoHandlers & { record: PetRecord }): ReactElement {
   const { pet } = record;
   const today = getCalendarDate(useNow());
   return (
@@ -78,7 +86,7 @@ function PetSections({ record, onAddPhoto }: { record: PetRecord; onAddPhoto?: (
       <PrescriptionsSection petId={pet.id} prescriptions={record.prescriptions} today={today} />
       <WeightSection petId={pet.id} weights={record.weights} />
       <PetRemindersSection petId={pet.id} />
-      <PhotosSection petId={pet.id} photos={record.photos} onAddPhoto={onAddPhoto} />
+      <PhotosSection {...photoHandlers} photos={record.photos} />
       <Section title="Details">
         <PetAttributes pet={pet} />
       </Section>

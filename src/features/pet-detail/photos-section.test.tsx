@@ -23,7 +23,7 @@ describe('adding a photo', () => {
   it('shows progress until the picked photos are resized', async () => {
     const { device, user } = await renderPetRoute('');
     let finishResize;
-    jest.mocked(device.photos.pickPhotos).mockImplementation((_selectionLimit, onResizeStart) => {
+    device.photos.pickPhotos.mockImplementation((_selectionLimit, onResizeStart) => {
       onResizeStart();
       return new Promise((resolve) => (finishResize = resolve));
     });
@@ -58,10 +58,8 @@ describe('adding a photo', () => {
 
   it('reports an upload that fails after the screen was left', async () => {
     const { device, user } = await renderPetRoute('');
-    const failUpload = jest.fn();
-    device.photos.uploadPhoto.mockReturnValue(
-      new Promise((_resolve, reject) => failUpload.mockImplementation(reject)),
-    );
+    let failUpload;
+    device.photos.uploadPhoto.mockReturnValue(new Promise((_resolve, reject) => (failUpload = reject)));
     await addPhoto(user);
     await user.press(screen.getByRole('button', { name: 'Back' }));
 
@@ -126,11 +124,11 @@ describe('the viewer', () => {
   it('removes the visible photo after a confirmation', async () => {
     const { api, user } = await renderPetRoute('', { photoCount: 2 });
 
-    await user.press(screen.getByRole('button', { name: 'Photo 2' }));
+    await user.press(screen.getByRole('button', { name: '2 photos' }));
     await user.press(screen.getByRole('button', { name: 'Remove' }));
     await user.press(screen.getByRole('button', { name: 'Remove photo' }));
     await flushRequests();
 
-    expect(api.petRecords.photos).toMatchObject([{ id: 'photo-1' }]);
+    expect(api.petRecords.photos).toMatchObject([{ id: 'photo-2' }]);
   });
 });

@@ -1,9 +1,9 @@
 import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { type ReactElement, useState } from 'react';
 
+import { DeleteSheet } from '@/core/components';
 import { type Prescription, useDeletePrescription } from '@/core/queries/prescriptions';
 import type { CalendarDate } from '@/core/time';
-import { DeleteSheet } from '@/core/components';
 import { PrescriptionList } from '@/features/pets/prescriptions/prescription-list';
 
 import { EditDeleteButtons } from './edit-delete-buttons';
@@ -41,7 +41,7 @@ export function PrescriptionsSection({
           today={today}
           renderActions={(prescription, closeSheet) => (
             <>
-              {prescription.doseTimes.length > 0 && (
+              {prescription.hasDoseLog && (
                 <SheetLink
                   label="Open the dose log"
                   href={`/doses/${prescription.id}`}

@@ -38,11 +38,12 @@ export function usePhotoQueue(petId: string): PhotoQueue {
     showToast({ message: photos.length === 1 ? 'Photo added' : `${photos.length} photos added` });
   });
 
-  // An upload outlives the screen, whose footer would otherwise show the failure.
+  // The screen's footer shows a failure. Once the screen has been left, a toast does.
   function uploadPhotos(photos: QueuedPhoto[]): void {
     upload.mutateAsync(photos).catch(() => {
-      if (!navigation.isFocused())
+      if (!navigation.isFocused()) {
         showToast({ tone: 'error', message: 'Not all of your photos were added.' });
+      }
     });
   }
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { SyringeIcon } from 'phosphor-react-native/src/icons/Syringe';
 import { type ReactElement, useState } from 'react';
 
+import { DeleteSheet } from '@/core/components';
 import { useDeleteVaccination, type Vaccination } from '@/core/queries/vaccinations';
 import { type CalendarDate, formatDate } from '@/core/time';
-import { DeleteSheet } from '@/core/components';
 import { VaccinationList } from '@/features/pets/vaccinations/vaccination-list';
 
 import { EditDeleteButtons } from './edit-delete-buttons';

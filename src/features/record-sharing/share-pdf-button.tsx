@@ -10,8 +10,13 @@ import { IconButton, useToast } from '@/ui';
 
 import { renderHealthSummary } from './health-summary/document';
 
+interface SharePdfButtonProps {
+  record: PetRecord;
+  variant: 'muted' | 'raised';
+}
+
 /** Builds the PDF on the phone from `record`, so it needs no connection. */
-export function SharePdfButton({ record }: { record: PetRecord }): ReactElement {
+export function SharePdfButton({ record, variant }: SharePdfButtonProps): ReactElement {
   const { sharing } = useAdapters();
   const owner = useAccount();
   const { showToast } = useToast();
@@ -28,7 +33,7 @@ export function SharePdfButton({ record }: { record: PetRecord }): ReactElement 
     <IconButton
       icon={ExportIcon}
       label="Share as PDF"
-      variant="raised"
+      variant={variant}
       isDisabled={sharePdf.isPending}
       onPress={() => sharePdf.mutate()}
     />

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
+  useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Column } from '../layout/flex';
 import { useScreenInsets } from '../layout/use-screen-insets';
@@ -17,16 +19,19 @@ import { useContentPadding } from './use-content-padding';
 import { useRefreshControl } from './use-refresh-control';
 
 const HEADER_FADE_OFFSETS = [60, 120];
+const HERO_HIDDEN_OFFSET = 200;
 
-type HeroScreenProps = Omit<ScreenProps, 'isTab'> & {
+type HeroScreenProps = Omit<ScreenProps, 'isTab' | 'header'> & {
   /** Full-width content under the status bar and the header. The page covers its bottom `radii.sheet` points. */
   hero: ReactNode;
+  /** `isHeroHidden` is true once the hero has scrolled away, so that the header can show a title. */
+  renderHeader: (isHeroHidden: boolean) => ReactNode;
 };
 
 /** A screen that starts with a picture. The header floats over it and gains a background on scrolling. */
 export function HeroScreen({
   hero,
-  header,
+  renderHeader,
   banner,
   footer,
   onRefresh,
@@ -39,6 +44,13 @@ export function HeroScreen({
   const handleScroll = useAnimatedScrollHandler((event) => {
     scrollOffset.set(event.contentOffset.y);
   });
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  useAnimatedReaction(
+    () => scrollOffset.get() > HERO_HIDDEN_OFFSET,
+    (isHidden, wasHidden) => {
+      if (isHidden !== (wasHidden ?? false)) scheduleOnRN(setIsHeroHidden, isHidden);
+    },
+  );
   const headerOpacityStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], Extrapolation.CLAMP),
   }));
@@ -46,7 +58,7 @@ export function HeroScreen({
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.headerBackground, headerOpacityStyle]} />
-        {header}
+        {renderHeader(isHeroHidden)}
       </View>
       <Animated.ScrollView onScroll={handleScroll} refreshControl={refreshControl}>
         {hero}
@@ -71,7 +83,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.pageMargin,
     paddingBottom: spacing.sm,
   },
-  headerBackground: { backgroundColor: colors.background },
+  headerBackground: {
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
   page: {
     marginTop: -radii.sheet,
     paddingTop: spacing.xl,
