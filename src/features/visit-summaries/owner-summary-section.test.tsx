@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { VisitSummary } from '@/core/queries/visit-summaries';
 import { buildBooking } from '@dev/in-memory-api/routes/bookings';
 import { buildVisitSummary } from '@dev/in-memory-api/routes/visit-summaries';
-import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
+import {
+  buildOwnerAccount,
+  createFakeDevice,
+  createInMemoryApi,
+  flushRequests,
+  renderApp,
+} from '@dev/testing';
 
 function renderBookingWithSummary(fields: Partial<VisitSummary>) {
   const api = createInMemoryApi();
@@ -13,6 +19,7 @@ function renderBookingWithSummary(fields: Partial<VisitSummary>) {
   return renderApp({
     url: `/bookings/${booking.id}`,
     api,
+    device: createFakeDevice({ notifications: 'undetermined' }),
     account: buildOwnerAccount(),
     now: '2027-01-14T09:00:00Z',
   });
@@ -25,6 +32,17 @@ it('marks the summary as added after one tap', async () => {
   await flushRequests();
 
   expect(screen.getByText('In the record')).toBeOnTheScreen();
+});
+
+it('requests the notification permission after adding a vaccination with a due date', async () => {
+  const { user, device } = await renderBookingWithSummary({
+    vaccinations: [{ name: 'Rabies', nextDueOn: '2028-01-13', batchNo: null }],
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Add to health record' }));
+  await flushRequests();
+
+  expect(device.permissions.requestPermission).toHaveBeenCalledWith('notifications');
 });
 
 it('keeps the button when adding fails', async () => {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { QueryView, useErrorToast } from '@/core/components';
 import { useApplyVisitSummary, useVisitSummary, type VisitSummary } from '@/core/queries/visit-summaries';
+import { useNotificationPrompt } from '@/features/notifications/use-notification-prompt';
 import { Badge, Button, IconLabel, Section, useToast } from '@/ui';
 
 import { SummaryCard } from './summary-card';
@@ -32,10 +33,15 @@ function ApplySummaryButton({ summary }: { summary: VisitSummary }): ReactElemen
   const applySummary = useApplyVisitSummary(summary.bookingId);
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
+  const promptForNotifications = useNotificationPrompt();
+  const hasReminder = summary.vaccinations.some(({ nextDueOn }) => nextDueOn !== null);
 
   function addToRecord(): void {
     applySummary.mutate(undefined, {
-      onSuccess: () => showToast({ message: 'Added to the health record' }),
+      onSuccess: () => {
+        showToast({ message: 'Added to the health record' });
+        if (hasReminder) promptForNotifications();
+      },
       onError: showErrorToast,
     });
   }
@@ -47,7 +53,7 @@ function ApplySummaryButton({ summary }: { summary: VisitSummary }): ReactElemen
   return (
     <>
       <Button label="Add to health record" isLoading={applySummary.isPending} onPress={addToRecord} />
-      {summary.vaccinations.some(({ nextDueOn }) => nextDueOn !== null) && (
+      {hasReminder && (
         <IconLabel icon={BellIcon} label="We'll remind you when the next dose is due" isCentered />
       )}
     </>
