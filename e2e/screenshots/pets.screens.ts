@@ -5,6 +5,7 @@ import { captureScreen, captureState, getDemoId, pressButton, signInAsOwner } fr
 
 const BISCUIT_URL = `/pets/${getDemoId('biscuit')}`;
 const MISO_URL = `/pets/${getDemoId('miso')}`;
+const SHELDON_URL = `/pets/${getDemoId('sheldon')}`;
 
 async function openDeleteSheet(page: Page) {
   await pressButton(page, 'More options');
@@ -15,7 +16,7 @@ captureScreen('pet', { signIn: signInAsOwner, url: BISCUIT_URL, isScrollable: tr
 captureState('pet-without-photos', { signIn: signInAsOwner, url: MISO_URL });
 captureScreen('pet-without-records', {
   signIn: ({ actors }) => actors.signInAs('oliver@tailwell.test'),
-  url: `/pets/${getDemoId('sheldon')}`,
+  url: SHELDON_URL,
   permissions: { photos: 'blocked' },
   states: ['full'],
 });
@@ -30,6 +31,12 @@ captureScreen('pet-vaccinations', {
   states: ['small'],
   preparePage: (page) => page.getByRole('button', { name: /^Book Leptospirosis/ }).scrollIntoViewIfNeeded(),
 });
+captureState('pet-menu', {
+  signIn: signInAsOwner,
+  url: MISO_URL,
+  preparePage: (page) => pressButton(page, 'More options'),
+});
+captureState('pet-not-found', { signIn: signInAsOwner, url: SHELDON_URL });
 captureState('pet-delete', { signIn: signInAsOwner, url: MISO_URL, preparePage: openDeleteSheet });
 captureState('pet-delete-refused', {
   signIn: signInAsOwner,
@@ -70,6 +77,11 @@ captureState('photo-viewer', {
   url: BISCUIT_URL,
   preparePage: (page) => pressButton(page, 'Photo 2'),
 });
+captureState('photo-source', {
+  signIn: signInAsOwner,
+  url: MISO_URL,
+  preparePage: (page) => pressButton(page, 'Add photo'),
+});
 captureState('photo-upload-offline', {
   signIn: signInAsOwner,
   url: MISO_URL,
@@ -95,6 +107,11 @@ captureScreen('vaccination-form', {
   url: `${BISCUIT_URL}/vaccinations/new?name=Rabies`,
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: '1 year' }).click(),
+});
+captureState('vaccination-form-validation', {
+  signIn: signInAsOwner,
+  url: `${BISCUIT_URL}/vaccinations/new`,
+  preparePage: (page) => pressButton(page, 'Save'),
 });
 captureScreen('edit-vaccination', {
   signIn: signInAsOwner,
@@ -123,6 +140,15 @@ captureScreen('prescription-form', {
 });
 
 captureScreen('weights', { signIn: signInAsOwner, url: `${BISCUIT_URL}/weights` });
+captureState('weights-empty', {
+  signIn: ({ actors }) => actors.signInAs('oliver@tailwell.test'),
+  url: `${SHELDON_URL}/weights`,
+  preparePage: async (page) => {
+    await pressButton(page, /^Delete the weight/);
+    await pressButton(page, 'Delete weight');
+    await page.getByText('No weights yet').waitFor();
+  },
+});
 captureScreen('weight-form', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/weights/new`,

@@ -25,6 +25,7 @@ function formatBreed(pet: Pet): string {
   return pet.breed ?? speciesLabels[pet.species];
 }
 
-function formatAge(pet: Pet, today: CalendarDate): string | null {
-  return pet.birthDate && formatPetAge(pet.birthDate, today, pet.isBirthDateEstimated);
+/** A no-break space keeps each number on the line of its unit. */
+function formatAge({ birthDate, isBirthDateEstimated }: Pet, today: CalendarDate): string | null {
+  return birthDate && formatPetAge(birthDate, today, isBirthDateEstimated).replace(/(\d) /g, '$1\u00a0');
 }

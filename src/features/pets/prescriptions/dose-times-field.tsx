@@ -54,7 +54,7 @@ export function DoseTimesField({ control }: { control: PrescriptionFormControl }
           )}
         </RowGroup>
       </Field>
-      {times.length > 0 && <NotificationPermissionBanner reason="Get an alert when a dose is due." />}
+      {times.length > 0 && <NotificationPermissionBanner trigger="when a dose is due" />}
       <DateTimePicker
         {...picker.props}
         mode="time"

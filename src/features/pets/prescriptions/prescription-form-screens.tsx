@@ -12,7 +12,7 @@ import { usePhotoMutation } from '@/features/photos/use-photo-mutation';
 import { PetRecordLoader } from '../forms/pet-record-loader';
 import { RecordFormScreen } from '../forms/record-form-screen';
 import { DoseTimesField } from './dose-times-field';
-import { EndDateField, DrugFields } from './prescription-fields';
+import { DrugFields, EndDateField } from './prescription-fields';
 import {
   getPrescriptionFormDefaults,
   type PrescriptionFormOutput,

@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { type CalendarDate, formatDate, formatTimeOfDay, getToday } from '@/core/time';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
 import { REPEAT_LABELS, REPEAT_OPTIONS } from '@/features/reminders/repeat-options';
-import { ListRow, OptionSheet, RowGroup, SwitchRow, useSheetState } from '@/ui';
+import { IconLabel, ListRow, OptionSheet, RowGroup, SwitchRow, useSheetState } from '@/ui';
 
 import type { VaccinationFormControl } from './vaccination-form';
 
@@ -14,7 +14,7 @@ const REMINDER_TIME = '09:00';
 
 interface ReminderOfferProps {
   control: VaccinationFormControl;
-  dueOn: CalendarDate;
+  dueOn: CalendarDate | null;
 }
 
 export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElement {
@@ -22,6 +22,7 @@ export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElem
   const { field: repeatField } = useController({ control, name: 'reminderRepeat' });
   const repeatSheet = useSheetState();
 
+  if (dueOn === null) return <IconLabel icon={BellIcon} label="Set the next due date to get a reminder" />;
   return (
     <>
       <RowGroup>
@@ -41,9 +42,7 @@ export function ReminderOffer({ control, dueOn }: ReminderOfferProps): ReactElem
           />
         )}
       </RowGroup>
-      {reminderField.value && (
-        <NotificationPermissionBanner reason="Get an alert when this vaccine is due." />
-      )}
+      {reminderField.value && <NotificationPermissionBanner trigger="when this vaccine is due" />}
       <OptionSheet
         {...repeatSheet.props}
         title="Repeat"

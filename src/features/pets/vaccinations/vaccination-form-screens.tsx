@@ -79,9 +79,7 @@ function VaccinationForm({ title, pet, vaccination }: VaccinationFormProps): Rea
       <VaccineField species={pet.species} />
       <FormDateField control={control} name="givenOn" label="Given on" maximumDate={getToday()} />
       <NextDueField givenOn={givenOn} />
-      {nextDueOn !== null && !vaccination.isSuperseded && (
-        <ReminderOffer control={control} dueOn={nextDueOn} />
-      )}
+      {!vaccination.isSuperseded && <ReminderOffer control={control} dueOn={nextDueOn} />}
       <FormTextField
         control={control}
         name="vetName"

@@ -8,13 +8,15 @@ import { formatWeight, joinDetails } from '@/core/format';
 import { type PetWeight, useDeletePetWeight } from '@/core/queries/pet-weights';
 import { usePetRecord } from '@/core/queries/pets';
 import { formatDate } from '@/core/time';
-import { Button, EmptyState, IconButton, ListRow, ListScreen, ListSkeleton, StackHeader } from '@/ui';
+import { Button, CardSkeleton, EmptyState, IconButton, ListRow, ListScreen, StackHeader } from '@/ui';
 
 import { WeightCard } from './weight-card';
+import { formatWeightDifference } from './weight-trend';
 
 export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement {
   const query = usePetRecord(petId);
   const weights = query.data?.weights ?? [];
+  const newestFirstWeights = [...weights].reverse();
   const [weightToDelete, setWeightToDelete] = useState<PetWeight | null>(null);
 
   return (
@@ -30,13 +32,19 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
           />
         }
         onRefresh={query.refetch}
-        listHeader={<WeightCard weights={weights} />}
-        items={[...weights].reverse()}
+        listHeader={weights.length > 0 && <WeightCard weights={weights} />}
+        items={newestFirstWeights}
         getItemKey={(weight) => weight.id}
         separator="divider"
-        renderItem={(weight) => <WeightRow weight={weight} onDelete={() => setWeightToDelete(weight)} />}
+        renderItem={(weight, index) => (
+          <WeightRow
+            weight={weight}
+            previousWeight={newestFirstWeights[index + 1]}
+            onDelete={() => setWeightToDelete(weight)}
+          />
+        )}
         empty={
-          <QueryView query={query} skeleton={<ListSkeleton variant="plain" />}>
+          <QueryView query={query} skeleton={<CardSkeleton count={1} />}>
             {() => (
               <EmptyState
                 artwork="records"
@@ -54,12 +62,19 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
   );
 }
 
-function WeightRow({ weight, onDelete }: { weight: PetWeight; onDelete: () => void }): ReactElement {
+interface WeightRowProps {
+  weight: PetWeight;
+  previousWeight?: PetWeight;
+  onDelete: () => void;
+}
+
+function WeightRow({ weight, previousWeight, onDelete }: WeightRowProps): ReactElement {
   const date = formatDate(weight.measuredOn);
   return (
     <ListRow
       title={formatWeight(weight.weightKg)}
       subtitle={joinDetails(date, weight.vetName)}
+      value={previousWeight && formatWeightDifference(previousWeight, weight)}
       trailing={
         <IconButton
           icon={TrashIcon}

@@ -36,9 +36,14 @@ export function computeChartPoints(weights: DatedWeight[]): ChartPoint[] {
 /** "+1.2 kg in 6 months". */
 export function formatWeightChange(first: DatedWeight, last: DatedWeight): string {
   const period = formatPeriod(countDaysBetween(first.measuredOn, last.measuredOn));
-  const changeKg = last.weightKg - first.weightKg;
-  if (changeKg === 0) return `No change in ${period}`;
-  return `${changeKg > 0 ? '+' : '−'}${formatWeight(Math.abs(changeKg))} in ${period}`;
+  return `${formatWeightDifference(first, last)} in ${period}`;
+}
+
+/** "+1.2 kg", "−100 g" or "No change". */
+export function formatWeightDifference(first: DatedWeight, last: DatedWeight): string {
+  const differenceKg = last.weightKg - first.weightKg;
+  if (differenceKg === 0) return 'No change';
+  return `${differenceKg > 0 ? '+' : '−'}${formatWeight(Math.abs(differenceKg))}`;
 }
 
 function formatPeriod(dayCount: number): string {
