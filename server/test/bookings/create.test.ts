@@ -5,6 +5,7 @@ import {
   createRequestedBooking,
   listBookingNotifications,
   requestBooking,
+  setUpParties,
   TUESDAY_10_AM,
   TUESDAY_11_AM,
 } from '../support/bookings.js';
@@ -16,8 +17,7 @@ const server = await useTestServer();
 
 describe('POST /bookings', () => {
   it('creates a request for the slot that expires in 24 hours', async () => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
+    const { vet, owner } = await setUpParties(server);
 
     const response = await requestBooking(owner, vet, TUESDAY_10_AM, { reason: ' Limping ' });
 
@@ -60,8 +60,7 @@ describe('POST /bookings', () => {
     { field: 'startsAt', value: '6 April' },
     { field: 'petId', value: 'biscuit' },
   ])('returns 400 naming an invalid $field', async ({ field, value }) => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
+    const { vet, owner } = await setUpParties(server);
 
     const response = await requestBooking(owner, vet, TUESDAY_10_AM, { [field]: value });
 
@@ -69,8 +68,7 @@ describe('POST /bookings', () => {
   });
 
   it("returns 404 for another owner's pet", async () => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
+    const { vet, owner } = await setUpParties(server);
     const otherOwner = await createOwnerWithPet(server);
 
     const response = await requestBooking(owner, vet, TUESDAY_10_AM, { petId: otherOwner.pet.id });
@@ -102,8 +100,7 @@ describe('POST /bookings', () => {
 
 describe('POST /bookings with a stored id', () => {
   it('returns the stored booking instead of slot_taken', async () => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
+    const { vet, owner } = await setUpParties(server);
     const booking = await createRequestedBooking(owner, vet);
 
     const response = await requestBooking(owner, vet, TUESDAY_10_AM, { id: booking.id });
@@ -112,8 +109,7 @@ describe('POST /bookings with a stored id', () => {
   });
 
   it('notifies the vet once when both requests are concurrent', async () => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
+    const { vet, owner } = await setUpParties(server);
     const id = randomUUID();
 
     await Promise.all([

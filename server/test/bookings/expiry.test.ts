@@ -6,6 +6,7 @@ import {
   listBookingNotifications,
   requestBooking,
   setUpAcceptedBooking,
+  setUpParties,
   setUpRequestedBooking,
   transitionBooking,
   TUESDAY_10_AM,
@@ -19,9 +20,9 @@ const EXPIRY_TIME = '2027-04-06T06:00:00.000Z';
 const server = await useTestServer();
 
 async function setUpExpiredRequest() {
-  const fixture = await setUpRequestedBooking(server);
+  const scenario = await setUpRequestedBooking(server);
   server.clock.setTime(EXPIRY_TIME);
-  return fixture;
+  return scenario;
 }
 
 describe('an unanswered request, before the job runs', () => {
@@ -43,8 +44,7 @@ describe('an unanswered request, before the job runs', () => {
   });
 
   it('expires at its start when that is within 24 hours', async () => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
+    const { vet, owner } = await setUpParties(server);
 
     const booking = await createRequestedBooking(owner, vet, '2027-04-05T12:00:00.000Z');
 

@@ -15,6 +15,7 @@ import {
   TUESDAY_2_PM,
 } from '../support/bookings.js';
 import { createOwnerWithPet } from '../support/pets.js';
+import { setUpCompletedBooking, setUpReview } from '../support/reviews.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
@@ -113,19 +114,23 @@ it('GET /bookings/unclosed lists only the accepted bookings that have ended', as
   expect(await listIds(vet, '/bookings/unclosed')).toEqual([booking.id]);
 });
 
-it.each([
-  { dayCount: 13, expectedCount: 1 },
-  { dayCount: 14, expectedCount: 0 },
-])(
-  'GET /bookings/unreviewed lists $expectedCount after $dayCount days',
-  async ({ dayCount, expectedCount }) => {
-    const owner = await createOwnerWithPet(server);
-    await createCompletedBooking(server, owner, await createBookableVet(server));
+describe('GET /bookings/unreviewed', () => {
+  it.each([
+    { dayCount: 13, expectedCount: 1 },
+    { dayCount: 14, expectedCount: 0 },
+  ])('lists $expectedCount bookings $dayCount days after completion', async ({ dayCount, expectedCount }) => {
+    const { owner } = await setUpCompletedBooking(server);
     server.clock.advanceTime(dayCount * DAY_MS);
 
     expect(await listIds(owner, '/bookings/unreviewed')).toHaveLength(expectedCount);
-  },
-);
+  });
+
+  it('omits a reviewed booking', async () => {
+    const { owner } = await setUpReview(server);
+
+    expect(await listIds(owner, '/bookings/unreviewed')).toEqual([]);
+  });
+});
 
 it.each([
   { path: '/bookings?period=upcoming&', now: TUESDAY_10_AM, expectedDate: '2027-04-30' },

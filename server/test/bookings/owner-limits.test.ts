@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/platform/clock.js';
 import { createBookableVet, createDailyRules, setAvailability } from '../support/availability.js';
 import {
   createAcceptedBooking,
   requestBooking,
   rescheduleBooking,
   setUpAcceptedBooking,
+  setUpParties,
   setUpRequestedBooking,
   transitionBooking,
   TUESDAY_10_AM,
@@ -40,6 +42,15 @@ describe('the limit of 3 active bookings', () => {
     expect((await requestBooking(owner, vet, TUESDAY_3_PM)).status).toBe(201);
   });
 
+  it('does not count an expired request', async () => {
+    const { vet, owner } = await setUpRequestedBooking(server);
+    await createAcceptedBooking(owner, vet, TUESDAY_11_AM);
+    await createAcceptedBooking(owner, vet, TUESDAY_2_PM);
+    server.clock.advanceTime(DAY_MS);
+
+    expect((await requestBooking(owner, vet, TUESDAY_3_PM)).status).toBe(201);
+  });
+
   it('does not refuse a repeated request', async () => {
     const { vet, owner, firstBooking } = await setUpOwnerAtLimit();
 
@@ -63,9 +74,8 @@ describe('the limit of 3 active bookings', () => {
   });
 
   it('admits 3 of 10 concurrent requests', async () => {
-    const vet = await createBookableVet(server);
-    const owner = await createOwnerWithPet(server);
-    const slotStarts = Array.from({ length: 10 }, (_, index) => `2027-04-1${index}T08:00:00Z`);
+    const { vet, owner } = await setUpParties(server);
+    const slotStarts = Array.from({ length: 10 }, (_, index) => `2027-04-${10 + index}T08:00:00Z`);
 
     const responses = await Promise.all(slotStarts.map((startsAt) => requestBooking(owner, vet, startsAt)));
 

@@ -1,23 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestOwner } from '../support/accounts.js';
-import { createBookableVet } from '../support/availability.js';
-import { setUpAcceptedBooking } from '../support/bookings.js';
+import { getBooking, setUpAcceptedBooking } from '../support/bookings.js';
 import { listNotifications } from '../support/notifications.js';
-import { getRating, postReview, setUpCompletedBooking, setUpReview } from '../support/reviews.js';
+import {
+  getRating,
+  postReview,
+  setUpCompletedBooking,
+  setUpCompletedBookings,
+  setUpReview,
+} from '../support/reviews.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
-
-/** Each booking moves the clock, so they are created one after another. */
-async function setUpCompletedBookings(bookingCount: number) {
-  const vet = await createBookableVet(server);
-  const ownerBookings = [];
-  for (let index = 0; index < bookingCount; index++) {
-    ownerBookings.push(await setUpCompletedBooking(server, vet));
-  }
-  return { vet, ownerBookings };
-}
 
 describe('POST /bookings/{id}/review', () => {
   it('gives 4.5 (2) for ratings of 5 and 4', async () => {
@@ -29,7 +24,7 @@ describe('POST /bookings/{id}/review', () => {
   });
 
   it('gives 4.4 (20) for 20 concurrent reviews with 87 stars in total', async () => {
-    const { vet, ownerBookings } = await setUpCompletedBookings(20);
+    const { vet, ownerBookings } = await setUpCompletedBookings(server, 20);
     const stars = [...Array(7).fill(5), ...Array(13).fill(4)];
 
     await Promise.all(
@@ -57,6 +52,24 @@ describe('POST /bookings/{id}/review', () => {
     expect(response).toMatchObject({ status: 201, body: review });
   });
 
+  it("returns 409 id_conflict for the id of another booking's review", async () => {
+    const { review } = await setUpReview(server);
+    const { owner, booking } = await setUpCompletedBooking(server);
+
+    const response = await postReview(owner, booking.id, { id: review.id });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
+  });
+
+  it('marks the booking as reviewed', async () => {
+    const { owner, booking } = await setUpReview(server, { stars: 4 });
+
+    expect(await getBooking(owner, booking.id)).toMatchObject({
+      reviewStars: 4,
+      permissions: { canReview: false },
+    });
+  });
+
   it('returns 409 booking_not_completed for an accepted booking', async () => {
     const { owner, booking } = await setUpAcceptedBooking(server);
 
@@ -74,17 +87,17 @@ describe('POST /bookings/{id}/review', () => {
   });
 
   it.each([
-    ['stars', 0],
-    ['stars', 6],
-    ['stars', 4.5],
-    ['comment', 'x'.repeat(501)],
-  ])('returns 400 for an invalid value of %s (case %#)', async (fieldName, value) => {
+    { description: '0 stars', field: 'stars', value: 0 },
+    { description: '6 stars', field: 'stars', value: 6 },
+    { description: '4.5 stars', field: 'stars', value: 4.5 },
+    { description: '501 characters', field: 'comment', value: 'x'.repeat(501) },
+  ])('returns 400 naming $field for $description', async ({ field, value }) => {
     const owner = await createTestOwner(server);
 
-    const response = await postReview(owner, randomUUID(), { [fieldName]: value });
+    const response = await postReview(owner, randomUUID(), { [field]: value });
 
     expect(response.status).toBe(400);
-    expect(response.body.fieldErrors).toHaveProperty(fieldName);
+    expect(response.body.fieldErrors).toHaveProperty(field);
   });
 
   it('notifies the vet', async () => {

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createTestOwner } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
-import { listReviews, setUpCompletedBooking, setUpReview } from '../support/reviews.js';
+import {
+  listReviews,
+  postReview,
+  setUpCompletedBooking,
+  setUpCompletedBookings,
+  setUpReview,
+} from '../support/reviews.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { createPendingVet } from '../support/vets.js';
 
@@ -13,6 +19,19 @@ describe('GET /vets/{id}/reviews', () => {
     await setUpReview(server, { comment: 'Second' }, vet);
 
     expect(await listReviews(vet, vet.id)).toMatchObject([{ comment: 'Second' }, { comment: 'First' }]);
+  });
+
+  it('continues on a second page after 20 reviews of the same instant', async () => {
+    const { vet, ownerBookings } = await setUpCompletedBookings(server, 21);
+    const responses = await Promise.all(
+      ownerBookings.map(({ owner, booking }) => postReview(owner, booking.id)),
+    );
+    const [lowestReviewId] = responses.map(({ body }): string => body.id).toSorted();
+    const { nextCursor } = await getSuccessBody(vet.get(`/vets/${vet.id}/reviews`));
+
+    const response = await vet.get(`/vets/${vet.id}/reviews?cursor=${nextCursor}`);
+
+    expect(response.body).toMatchObject({ items: [{ id: lowestReviewId }], nextCursor: null });
   });
 
   it("gives only the author's first name", async () => {

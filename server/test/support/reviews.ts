@@ -26,6 +26,16 @@ export async function setUpCompletedBooking(server: TestServer, existingVet?: Te
   return { vet, owner, booking: await createCompletedBooking(server, owner, vet) };
 }
 
+/** Each booking moves the clock, so they are created one after another. */
+export async function setUpCompletedBookings(server: TestServer, bookingCount: number) {
+  const vet = await createBookableVet(server);
+  const ownerBookings = [];
+  for (let index = 0; index < bookingCount; index++) {
+    ownerBookings.push(await setUpCompletedBooking(server, vet));
+  }
+  return { vet, ownerBookings };
+}
+
 export async function setUpReview(server: TestServer, fields: object = {}, existingVet?: TestAccount) {
   const { vet, owner, booking } = await setUpCompletedBooking(server, existingVet);
   return { vet, owner, booking, review: await getSuccessBody(postReview(owner, booking.id, fields)) };

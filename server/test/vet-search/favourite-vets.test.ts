@@ -30,6 +30,14 @@ describe('PUT /me/favourite-vets/{id}', () => {
     expect(await listFavouriteVets(owner)).toMatchObject([{ id: vet.id, isSaved: true }]);
   });
 
+  it("sets isSaved in the vet's details", async () => {
+    const owner = await createTestOwner(server);
+
+    const vet = await createSavedVet(owner);
+
+    expect((await owner.get(`/vets/${vet.id}`)).body.isSaved).toBe(true);
+  });
+
   it('returns 404 for a pending vet', async () => {
     const owner = await createTestOwner(server);
     const vet = await createPendingVet(server);
@@ -59,6 +67,15 @@ describe('GET /me/favourite-vets', () => {
     expect(await listFavouriteVets(owner)).toMatchObject([
       { id: vet.id, isSaved: false, lastBookingAt: latestBooking.startsAt, lastBookingPetId: owner.pet.id },
     ]);
+  });
+
+  it('lists the most recently saved or visited vet first', async () => {
+    const owner = await createOwnerWithPet(server);
+    const savedVet = await createSavedVet(owner);
+    const visitedVet = await createBookableVet(server);
+    await createCompletedBooking(server, owner, visitedVet);
+
+    expect(await listFavouriteVets(owner)).toMatchObject([{ id: visitedVet.id }, { id: savedVet.id }]);
   });
 
   it('omits a vet whose booking is not completed', async () => {
