@@ -1,12 +1,15 @@
 import { describe, expect, it } from 'vitest';
+import type { PostType } from '../../src/modules/posts/posts.schemas.js';
 import { createTestOwner } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
+import { createTestAnswer, listQuestionIds, setUpAnsweredQuestion } from '../support/consultations.js';
 import { isPostListed, POST_TYPES, setUpPost } from '../support/moderation.js';
 import { useTestServer } from '../support/use-test-server.js';
+import { createVerifiedVet } from '../support/vets.js';
 
 const server = await useTestServer();
 
-async function setUpBlock(postType: (typeof POST_TYPES)[number]) {
+async function setUpBlock(postType: PostType) {
   const post = await setUpPost(server, postType);
   const blocker = await createTestOwner(server);
   return { post, blocker, block: await getSuccessBody(blocker.post('/me/blocks', post.target)) };
@@ -44,6 +47,46 @@ describe('POST /me/blocks', () => {
     const response = await owner.post('/me/blocks', target);
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('a question that only a blocked vet answered', () => {
+  async function setUpBlockedAnswer() {
+    const records = await setUpAnsweredQuestion(server, { title: 'Hay', category: 'nutrition' });
+    await getSuccessBody(
+      records.owner.post('/me/blocks', { targetType: 'answer', targetId: records.answer.id }),
+    );
+    return records;
+  }
+
+  it.each(['/questions', '/questions?search=hay', '/questions?search=hay&category=nutrition'])(
+    'is absent from %s for the blocker',
+    async (path) => {
+      const { owner } = await setUpBlockedAnswer();
+
+      expect(await listQuestionIds(owner, path)).toEqual([]);
+    },
+  );
+
+  it("stays in another account's feed", async () => {
+    const { question } = await setUpBlockedAnswer();
+
+    expect(await listQuestionIds(await createTestOwner(server))).toEqual([question.id]);
+  });
+
+  it("stays in its asker's own list", async () => {
+    const { owner, question } = await setUpBlockedAnswer();
+
+    expect(await listQuestionIds(owner, '/me/questions')).toEqual([question.id]);
+  });
+
+  it("returns to the blocker's feed with the answer of another vet", async () => {
+    const { owner, question } = await setUpBlockedAnswer();
+
+    await createTestAnswer(await createVerifiedVet(server), question.id, { body: 'Go today.' });
+
+    const { body } = await owner.get('/questions');
+    expect(body.items).toMatchObject([{ answerCount: 1, topAnswer: { excerpt: 'Go today.' } }]);
   });
 });
 

@@ -15,13 +15,15 @@ const RECENT_QUESTION_COUNT = 1500;
 const CURSOR = "((SELECT coalesce($3, 'infinity'::timestamptz)), $4::uuid)";
 const IS_IN_CATEGORY = '((SELECT $2::text IS NULL) OR category = (SELECT $2))';
 const NEWEST_FIRST = 'ORDER BY sort_time DESC, id DESC';
+const IS_VISIBLE_ANSWER =
+  'NOT answers.hidden AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = vet_id)';
 
 const QUESTIONS = `
   SELECT id, asker_id, search_vector, created_at AS sort_time FROM questions
   WHERE (created_at, id) < ${CURSOR} AND ${IS_IN_CATEGORY}`;
 const ANSWERED_QUESTIONS = `${QUESTIONS} AND answer_count > 0 AND NOT hidden`;
 
-const ANSWERED_PAGE = selectPage(ANSWERED_QUESTIONS);
+const ANSWERED_PAGE = selectFeedPage(ANSWERED_QUESTIONS);
 const OPEN_PAGE = selectPage(`${QUESTIONS} AND status = 'open' AND NOT hidden`);
 const ASKED_BY_VIEWER_PAGE = selectPage(`${QUESTIONS} AND asker_id = $1`);
 const ANSWERED_BY_VIEWER_PAGE = selectPage(`
@@ -67,12 +69,20 @@ export class QuestionListsRepository {
 
 function createSearchStatements(candidatesSql: string): SearchStatements {
   return {
-    recentRowsSql: selectPage(`
+    recentRowsSql: selectFeedPage(`
       SELECT * FROM (${candidatesSql} ${NEWEST_FIRST} LIMIT ${RECENT_QUESTION_COUNT}) AS recent
       WHERE ${MATCHES_SEARCH}`),
     // OFFSET 0 plans the subquery without the outer LIMIT.
-    allMatchesSql: selectPage(`${candidatesSql} AND ${MATCHES_SEARCH} ${NEWEST_FIRST} OFFSET 0`),
+    allMatchesSql: selectFeedPage(`${candidatesSql} AND ${MATCHES_SEARCH} ${NEWEST_FIRST} OFFSET 0`),
   };
+}
+
+/** Like selectPage, but omits a question whose answers are all by vets that the viewer blocked. */
+function selectFeedPage(candidatesSql: string): string {
+  return selectPage(`
+    SELECT * FROM (${candidatesSql}) AS feed
+    WHERE NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1)
+       OR (SELECT count(*) > 0 FROM answers WHERE question_id = feed.id AND ${IS_VISIBLE_ANSWER})`);
 }
 
 /** Selects the summaries of the first page of `candidatesSql`, without posts of accounts that the viewer blocked. */
@@ -95,8 +105,7 @@ function selectPage(candidatesSql: string): string {
                'isHelpful', answers.id IS NOT DISTINCT FROM helpful_answer_id
              ) AS top_answer
       FROM answers
-      WHERE question_id = questions.id AND NOT answers.hidden
-        AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = vet_id)
+      WHERE question_id = questions.id AND ${IS_VISIBLE_ANSWER}
       ORDER BY answers.id = helpful_answer_id DESC, answers.created_at, answers.id
       LIMIT 1
     ) AS visible_answers ON true
