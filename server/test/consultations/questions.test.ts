@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../src/platform/clock.js';
 import { createTestOwner } from '../support/accounts.js';
-import type { ApiClient } from '../support/api-client.js';
+import { type ApiClient, getSuccessBody } from '../support/api-client.js';
 import { createTestAnswer, createTestQuestion, getQuestion, postQuestion } from '../support/consultations.js';
 import { uploadTestImage } from '../support/images.js';
 import { createOwnerWithPet } from '../support/pets.js';
@@ -25,12 +25,12 @@ describe('POST /questions', () => {
   });
 
   it.each([
-    ['title', ' '],
-    ['title', 'x'.repeat(121)],
-    ['body', 'x'.repeat(2001)],
-    ['category', 'astrology'],
-    ['photoPaths', Array.from({ length: 4 }, () => `${randomUUID()}.jpg`)],
-  ])('returns 400 naming an invalid %s (case %#)', async (fieldName, value) => {
+    ['title', 'is blank', ' '],
+    ['title', 'has 121 characters', 'x'.repeat(121)],
+    ['body', 'has 2,001 characters', 'x'.repeat(2001)],
+    ['category', 'is unknown', 'astrology'],
+    ['photoPaths', 'has 4 items', Array.from({ length: 4 }, () => `${randomUUID()}.jpg`)],
+  ])('returns 400 naming %s when it %s', async (fieldName, _description, value) => {
     const owner = await createTestOwner(server);
 
     const response = await postQuestion(owner, { [fieldName]: value });
@@ -51,7 +51,7 @@ describe('POST /questions', () => {
     const owner = await createOwnerWithPet(server, { birthDate: '2027-03-06', weightKg: 2.5 });
     const { id } = await createTestQuestion(owner, { petId: owner.pet.id });
 
-    await owner.patch(`/pets/${owner.pet.id}`, { weightKg: 4 });
+    await getSuccessBody(owner.patch(`/pets/${owner.pet.id}`, { weightKg: 4 }));
 
     const { petSnapshot } = await getQuestion(owner, id);
     expect(petSnapshot).toEqual({ species: 'dog', ageInDays: 30, weightKg: 2.5 });
@@ -125,6 +125,15 @@ describe('question limit', () => {
 describe('GET /questions/{id}', () => {
   it('returns 404 to another owner while the question is open', async () => {
     const { id } = await createTestQuestion(await createTestOwner(server));
+    const otherOwner = await createTestOwner(server);
+
+    expect(await otherOwner.get(`/questions/${id}`)).toMatchObject({ status: 404 });
+  });
+
+  it('returns 404 to another owner when the question was closed without an answer', async () => {
+    const asker = await createTestOwner(server);
+    const { id } = await createTestQuestion(asker);
+    await getSuccessBody(asker.post(`/questions/${id}/close`));
     const otherOwner = await createTestOwner(server);
 
     expect(await otherOwner.get(`/questions/${id}`)).toMatchObject({ status: 404 });

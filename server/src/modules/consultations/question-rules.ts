@@ -7,7 +7,7 @@ export function canReadQuestion(viewer: Account, question: StoredQuestion): bool
   if (viewer.id === question.askerId || viewer.isModerator) {
     return true;
   }
-  return !question.hidden && (question.status !== 'open' || viewer.role === 'vet');
+  return !question.hidden && (question.answerCount > 0 || viewer.role === 'vet');
 }
 
 export function createQuestionView(viewer: Account, question: StoredQuestion, answers: Answer[]): Question {

@@ -8,13 +8,18 @@ export interface StoredQuestion extends Omit<
 > {
   askerId: string | null;
   askerFullName: string | null;
+  /** Excludes hidden answers. */
+  answerCount: number;
 }
 
-type NewQuestion = Omit<StoredQuestion, 'askerFullName' | 'status' | 'helpfulAnswerId' | 'hidden'>;
+type NewQuestion = Omit<
+  StoredQuestion,
+  'askerFullName' | 'answerCount' | 'status' | 'helpfulAnswerId' | 'hidden'
+>;
 
 const QUESTION_COLUMNS = `
   id, asker_id, pet_id, pet_snapshot, category, title, body, photo_paths, status, helpful_answer_id, hidden,
-  created_at, (SELECT name FROM accounts WHERE accounts.id = asker_id) AS asker_full_name`;
+  answer_count, created_at, (SELECT name FROM accounts WHERE accounts.id = asker_id) AS asker_full_name`;
 
 const SELECT_QUESTION = `SELECT ${QUESTION_COLUMNS} FROM questions WHERE id = $1`;
 
