@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { MAX_ANSWER_COUNT } from '../../src/modules/consultations/answers.service.js';
 import { createTestOwner } from '../support/accounts.js';
+import { getSuccessBody } from '../support/api-client.js';
 import {
   createTestAnswer,
   createTestQuestion,
   getQuestion,
   postAnswer,
+  setHelpfulAnswer,
   setUpAnsweredQuestion,
   setUpOpenQuestion,
 } from '../support/consultations.js';
@@ -35,13 +37,14 @@ describe('POST /questions/{id}/answers', () => {
   });
 
   it('does not notify an asker who has blocked the vet', async () => {
-    const { owner, vet, question, answer } = await setUpAnsweredQuestion(server);
-    await owner.post('/me/blocks', { targetType: 'answer', targetId: answer.id });
-    const earlierNotifications = await listNotifications(owner);
+    const { vet, answer } = await setUpAnsweredQuestion(server);
+    const blocker = await createTestOwner(server);
+    await blocker.post('/me/blocks', { targetType: 'answer', targetId: answer.id });
+    const question = await createTestQuestion(blocker);
 
     await createTestAnswer(vet, question.id);
 
-    expect(await listNotifications(owner)).toEqual(earlierNotifications);
+    expect(await listNotifications(blocker)).toEqual([]);
   });
 
   it('emits answer:new to the asker', async () => {
@@ -133,16 +136,16 @@ describe('PUT /questions/{id}/helpful-answer', () => {
   it('marks the answer', async () => {
     const { owner, vet, question, answer } = await setUpAnsweredQuestion(server);
 
-    await owner.put(`/questions/${question.id}/helpful-answer`, { answerId: answer.id });
+    await setHelpfulAnswer(owner, question.id, answer.id);
 
     expect(await getQuestion(vet, question.id)).toMatchObject({ helpfulAnswerId: answer.id });
   });
 
   it('removes the mark for a null answerId', async () => {
     const { owner, question, answer } = await setUpAnsweredQuestion(server);
-    await owner.put(`/questions/${question.id}/helpful-answer`, { answerId: answer.id });
+    await getSuccessBody(setHelpfulAnswer(owner, question.id, answer.id));
 
-    const response = await owner.put(`/questions/${question.id}/helpful-answer`, { answerId: null });
+    const response = await setHelpfulAnswer(owner, question.id, null);
 
     expect(response.body.helpfulAnswerId).toBeNull();
   });
@@ -151,9 +154,7 @@ describe('PUT /questions/{id}/helpful-answer', () => {
     const { owner, answer } = await setUpAnsweredQuestion(server);
     const otherQuestion = await createTestQuestion(owner);
 
-    const response = await owner.put(`/questions/${otherQuestion.id}/helpful-answer`, {
-      answerId: answer.id,
-    });
+    const response = await setHelpfulAnswer(owner, otherQuestion.id, answer.id);
 
     expect(response.status).toBe(404);
   });
@@ -162,9 +163,7 @@ describe('PUT /questions/{id}/helpful-answer', () => {
     const { question, answer } = await setUpAnsweredQuestion(server);
     const otherOwner = await createTestOwner(server);
 
-    const response = await otherOwner.put(`/questions/${question.id}/helpful-answer`, {
-      answerId: answer.id,
-    });
+    const response = await setHelpfulAnswer(otherOwner, question.id, answer.id);
 
     expect(response.status).toBe(404);
   });

@@ -7,7 +7,9 @@ import {
   createTestAnswer,
   createTestQuestion,
   listQuestionIds,
+  setHelpfulAnswer,
   setUpAnsweredQuestion,
+  setUpOpenQuestion,
 } from '../support/consultations.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { createVerifiedVet } from '../support/vets.js';
@@ -47,7 +49,7 @@ describe('GET /questions', () => {
     const answer = await createTestAnswer(await createVerifiedVet(server), question.id, {
       body: 'Go today.',
     });
-    await owner.put(`/questions/${question.id}/helpful-answer`, { answerId: answer.id });
+    await setHelpfulAnswer(owner, question.id, answer.id);
 
     const { body } = await owner.get('/questions');
 
@@ -90,6 +92,13 @@ describe('GET /questions?search=', () => {
     },
   );
 
+  it('combines with the category filter', async () => {
+    const { owner, question } = await setUpAnsweredQuestion(server, { category: 'nutrition', title: 'Hay' });
+    await setUpAnsweredQuestion(server, { category: 'grooming', title: 'Hay' });
+
+    expect(await listQuestionIds(owner, '/questions?search=hay&category=nutrition')).toEqual([question.id]);
+  });
+
   it('finds a word of an answer', async () => {
     const { owner, vet, question } = await setUpAnsweredQuestion(server);
 
@@ -105,6 +114,13 @@ describe('GET /questions/open', () => {
     const openQuestion = await createTestQuestion(owner);
 
     expect(await listQuestionIds(vet, '/questions/open')).toEqual([openQuestion.id]);
+  });
+
+  it('filters by category', async () => {
+    const { owner, vet, question } = await setUpOpenQuestion(server, { category: 'nutrition' });
+    await createTestQuestion(owner, { category: 'grooming' });
+
+    expect(await listQuestionIds(vet, '/questions/open?category=nutrition')).toEqual([question.id]);
   });
 
   it('returns 403 to an owner', async () => {

@@ -1,37 +1,31 @@
 import { describe, expect, it } from 'vitest';
-import { ConsultationVisibilityService } from '../../src/modules/consultations/consultation-visibility.service.js';
+import { createTestModerator } from '../support/accounts.js';
+import { getSuccessBody } from '../support/api-client.js';
 import {
   createTestAnswer,
   getQuestion,
   listQuestionIds,
   postAnswer,
+  setHelpfulAnswer,
   setUpAnsweredQuestion,
 } from '../support/consultations.js';
+import { hideTestPost, restorePost } from '../support/moderation.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();
-const visibility = server.app.get(ConsultationVisibilityService);
-
-function setAnswerHidden(answerId: string, isHidden: boolean) {
-  return server.database.runInTransaction((transaction) =>
-    visibility.setAnswerHidden(transaction, answerId, isHidden),
-  );
-}
 
 async function setUpHiddenQuestion() {
   const records = await setUpAnsweredQuestion(server);
-  await server.database.runInTransaction((transaction) =>
-    visibility.setQuestionHidden(transaction, records.question.id, true),
-  );
+  await hideTestPost(server, 'question', records.question.id);
   return records;
 }
 
 describe('a hidden answer', () => {
   it('reopens the question and clears the helpful mark when it was the only one', async () => {
     const { owner, question, answer } = await setUpAnsweredQuestion(server);
-    await owner.put(`/questions/${question.id}/helpful-answer`, { answerId: answer.id });
+    await getSuccessBody(setHelpfulAnswer(owner, question.id, answer.id));
 
-    await setAnswerHidden(answer.id, true);
+    await hideTestPost(server, 'answer', answer.id);
 
     expect(await getQuestion(owner, question.id)).toMatchObject({
       status: 'open',
@@ -44,7 +38,7 @@ describe('a hidden answer', () => {
     const { owner, question, answer } = await setUpAnsweredQuestion(server);
     await owner.post(`/questions/${question.id}/close`);
 
-    await setAnswerHidden(answer.id, true);
+    await hideTestPost(server, 'answer', answer.id);
 
     expect(await getQuestion(owner, question.id)).toMatchObject({ status: 'closed' });
   });
@@ -53,7 +47,7 @@ describe('a hidden answer', () => {
     const { owner, vet, question } = await setUpAnsweredQuestion(server);
     const answer = await createTestAnswer(vet, question.id, { body: 'Buy my balm.' });
 
-    await setAnswerHidden(answer.id, true);
+    await hideTestPost(server, 'answer', answer.id);
 
     expect(await listQuestionIds(owner, '/questions?search=balm')).toEqual([]);
   });
@@ -61,16 +55,16 @@ describe('a hidden answer', () => {
   it('stays visible to its author', async () => {
     const { vet, question, answer } = await setUpAnsweredQuestion(server);
 
-    await setAnswerHidden(answer.id, true);
+    await hideTestPost(server, 'answer', answer.id);
 
     expect(await getQuestion(vet, question.id)).toMatchObject({ answers: [{ id: answer.id, hidden: true }] });
   });
 
   it('returns the question to the feed when it is restored', async () => {
     const { owner, question, answer } = await setUpAnsweredQuestion(server);
-    await setAnswerHidden(answer.id, true);
+    await hideTestPost(server, 'answer', answer.id);
 
-    await setAnswerHidden(answer.id, false);
+    await restorePost(await createTestModerator(server), { targetType: 'answer', targetId: answer.id });
 
     expect((await owner.get('/questions')).body.items).toMatchObject([
       { id: question.id, status: 'answered' },

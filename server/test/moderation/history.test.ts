@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { PAGE_SIZE } from '../../src/platform/paging.js';
 import { createTestModerator } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
 import { hidePost, listDecisions, rejectVet, restorePost, setUpReportedPost } from '../support/moderation.js';
@@ -72,7 +73,7 @@ describe('GET /moderation/decisions', () => {
   });
 
   it('continues after the cursor', async () => {
-    await Promise.all(Array.from({ length: 21 }, () => createVerifiedVet(server)));
+    await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createVerifiedVet(server)));
     const moderator = await createTestModerator(server);
     const { nextCursor } = await getSuccessBody(moderator.get('/moderation/decisions'));
 

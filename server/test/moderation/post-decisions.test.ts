@@ -129,6 +129,15 @@ describe('POST /moderation/posts/{targetType}/{targetId}/dismiss', () => {
     expect(await isPostListed(post.reporter, post)).toBe(true);
   });
 
+  it('records one decision when the request is repeated', async () => {
+    const { moderator, target } = await setUpReportedPost(server, 'article');
+
+    await getSuccessBody(dismissReports(moderator, target));
+    await getSuccessBody(dismissReports(moderator, target));
+
+    expect(await listDecisions(moderator)).toMatchObject([{ action: 'dismiss' }, { action: 'verify' }]);
+  });
+
   it("queues the post again after another account's report", async () => {
     const { moderator, target } = await setUpReportedPost(server, 'article');
     await dismissReports(moderator, target);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { PAGE_SIZE } from '../../src/platform/paging.js';
 import { createTestModerator, createTestOwner, grantModerator } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
 import { createTestArticle } from '../support/articles.js';
@@ -113,7 +114,7 @@ describe('GET /moderation/reported-posts', () => {
 
   it('continues after the cursor', async () => {
     const { author, moderator, reporter } = await setUpReportedPost(server, 'article');
-    const articles = await Promise.all(Array.from({ length: 20 }, () => createTestArticle(author)));
+    const articles = await Promise.all(Array.from({ length: PAGE_SIZE }, () => createTestArticle(author)));
     await Promise.all(
       articles.map(({ id }) => reportPost(reporter, { targetType: 'article', targetId: id })),
     );
@@ -161,6 +162,18 @@ describe('GET /moderation/reported-posts', () => {
 });
 
 describe('GET /moderation/queues', () => {
+  it('stops counting at 100', async () => {
+    const { author, moderator, reporter } = await setUpReportedPost(server, 'article');
+    const articles = await Promise.all(Array.from({ length: 100 }, () => createTestArticle(author)));
+    await Promise.all(
+      articles.map(({ id }) => reportPost(reporter, { targetType: 'article', targetId: id })),
+    );
+
+    const response = await moderator.get('/moderation/queues');
+
+    expect(response.body.reportedPosts.count).toBe(100);
+  });
+
   it('gives the size and the oldest item of each queue', async () => {
     const { moderator } = await setUpReportedPost(server, 'article');
     server.clock.setTime('2027-04-05T07:00:00Z');

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { PAGE_SIZE } from '../../src/platform/paging.js';
 import { createTestModerator, createTestOwner, grantModerator } from '../support/accounts.js';
 import { rejectVet } from '../support/moderation.js';
 import { useTestServer } from '../support/use-test-server.js';
@@ -19,6 +20,18 @@ describe('GET /moderation/pending-vets', () => {
     expect(response.body.items).toMatchObject([{ id: firstVet.id }, { id: secondVet.id }]);
   });
 
+  it('continues after the cursor', async () => {
+    await Promise.all(Array.from({ length: PAGE_SIZE }, () => createPendingVet(server)));
+    server.clock.setTime('2027-04-05T07:00:00Z');
+    const lastVet = await createPendingVet(server);
+    const moderator = await createTestModerator(server);
+    const { nextCursor } = (await moderator.get('/moderation/pending-vets')).body;
+
+    const response = await moderator.get(`/moderation/pending-vets?cursor=${nextCursor}`);
+
+    expect(response.body).toMatchObject({ items: [{ id: lastVet.id }], nextCursor: null });
+  });
+
   it("leaves out the moderator's own profile", async () => {
     const vet = await createPendingVet(server);
     await grantModerator(server, vet);
@@ -30,10 +43,20 @@ describe('GET /moderation/pending-vets', () => {
 });
 
 describe('GET /moderation/verified-vets', () => {
+  it('finds a licence number by its digits alone', async () => {
+    const vet = await createVerifiedVet(server, { licenceNo: 'BY44-71' });
+    const moderator = await createTestModerator(server);
+
+    const response = await moderator.get('/moderation/verified-vets?query=4471');
+
+    expect(response.body.items).toMatchObject([{ id: vet.id }]);
+  });
+
   it.each([
     ['muller', 1],
     ['Dr. JÜRGEN', 1],
     ['isar', 1],
+    ['jurgen mul', 1],
     ['by 4471', 1],
     ['muller okafor', 0],
     ['%', 0],

@@ -24,6 +24,10 @@ export function createTestAnswer(vet: ApiClient, questionId: string, fields: obj
   return getSuccessBody(postAnswer(vet, questionId, fields));
 }
 
+export function setHelpfulAnswer(owner: ApiClient, questionId: string, answerId: string | null) {
+  return owner.put(`/questions/${questionId}/helpful-answer`, { answerId });
+}
+
 export function getQuestion(client: ApiClient, questionId: string) {
   return getSuccessBody(client.get(`/questions/${questionId}`));
 }

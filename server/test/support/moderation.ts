@@ -1,8 +1,8 @@
-import type { PostTarget } from '../../src/modules/posts/posts.schemas.js';
+import type { PostTarget, PostType } from '../../src/modules/posts/posts.schemas.js';
 import { createTestModerator, createTestOwner, type TestAccount } from './accounts.js';
 import { type ApiClient, getSuccessBody } from './api-client.js';
 import { createTestArticle } from './articles.js';
-import { setUpAnsweredQuestion } from './consultations.js';
+import { createTestAnswer, setUpAnsweredQuestion } from './consultations.js';
 import { setUpReview } from './reviews.js';
 import type { TestServer } from './test-server.js';
 import { createVerifiedVet } from './vets.js';
@@ -17,7 +17,7 @@ interface TestPost {
 }
 
 /** Creates a post that every account can read. */
-export async function setUpPost(server: TestServer, targetType: PostTarget['targetType']): Promise<TestPost> {
+export async function setUpPost(server: TestServer, targetType: PostType): Promise<TestPost> {
   switch (targetType) {
     case 'review': {
       const { owner, vet, review } = await setUpReview(server);
@@ -33,6 +33,8 @@ export async function setUpPost(server: TestServer, targetType: PostTarget['targ
     }
     case 'answer': {
       const { vet, question, answer } = await setUpAnsweredQuestion(server);
+      // A second answer keeps the question public while the first one is hidden.
+      await createTestAnswer(await createVerifiedVet(server), question.id);
       return {
         author: vet,
         target: { targetType, targetId: answer.id },
@@ -48,7 +50,7 @@ export async function setUpPost(server: TestServer, targetType: PostTarget['targ
 }
 
 /** Creates a post, an owner who has reported it as spam, and a moderator. */
-export async function setUpReportedPost(server: TestServer, targetType: PostTarget['targetType']) {
+export async function setUpReportedPost(server: TestServer, targetType: PostType) {
   const post = await setUpPost(server, targetType);
   const reporter = await createTestOwner(server, { name: 'Daniel Price' });
   await getSuccessBody(reportPost(reporter, post.target));
@@ -56,8 +58,8 @@ export async function setUpReportedPost(server: TestServer, targetType: PostTarg
 }
 
 export async function isPostListed(client: ApiClient, { listPath, target }: TestPost) {
-  const { status, body } = await client.get(listPath);
-  return status === 200 && JSON.stringify(body).includes(target.targetId);
+  const body = await getSuccessBody(client.get(listPath));
+  return JSON.stringify(body).includes(target.targetId);
 }
 
 export function reportPost(client: ApiClient, target: PostTarget, reason = 'spam') {
@@ -66,6 +68,11 @@ export function reportPost(client: ApiClient, target: PostTarget, reason = 'spam
 
 export function hidePost(moderator: ApiClient, { targetType, targetId }: PostTarget, reason = 'spam') {
   return moderator.post(`/moderation/posts/${targetType}/${targetId}/hide`, { reason });
+}
+
+/** Hides the post as a new moderator. */
+export async function hideTestPost(server: TestServer, targetType: PostType, targetId: string) {
+  await getSuccessBody(hidePost(await createTestModerator(server), { targetType, targetId }));
 }
 
 export function restorePost(moderator: ApiClient, { targetType, targetId }: PostTarget) {
