@@ -3,7 +3,6 @@ import type { LinkAdapter } from '@/core/device/types/external-apps';
 import { showSystemBanner } from './system-banner';
 
 export const browserLinks: LinkAdapter = {
-  openUrl: async (url) => showSystemBanner('Browser', url),
   callPhoneNumber: async (phoneNumber) => showSystemBanner('Phone', `Call ${phoneNumber}`),
   openDirections: async ({ lat, lng }) => showSystemBanner('Maps', `Directions to ${lat}, ${lng}`),
 };

@@ -47,6 +47,7 @@ export const browserNotifications: NotificationAdapter = {
     removeFromSchedule(notification.id);
     writeSchedule([...readSchedule(), { ...notification, fireAt: fireAt.toISOString() }]);
   },
+  requiresExactAlarmPermission: () => navigator.userAgent.includes('Android'),
   listScheduledIds: async () => readSchedule().map((notification) => notification.id),
   cancelScheduled: async (id) => removeFromSchedule(id),
   dismissAll: async () => removeSystemBanner(),

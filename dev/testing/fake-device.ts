@@ -33,7 +33,6 @@ export function createFakeDevice(permissionStatuses: Partial<Record<PermissionKi
     calendar: { addEvent: createAsyncMock() },
     sharing: { sharePdf: createAsyncMock(), shareRemoteFile: createAsyncMock() },
     links: {
-      openUrl: createAsyncMock(),
       callPhoneNumber: createAsyncMock(),
       openDirections: createAsyncMock(),
     },

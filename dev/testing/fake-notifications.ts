@@ -18,6 +18,8 @@ export class FakeNotifications implements NotificationAdapter {
     this.scheduled.set(notification.id, { ...notification, fireAt });
   };
 
+  requiresExactAlarmPermission = () => false;
+
   listScheduledIds = async () => [...this.scheduled.keys()];
 
   cancelScheduled = async (id: string) => {

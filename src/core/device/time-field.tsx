@@ -6,19 +6,13 @@ import { PickerField } from '@/ui';
 
 import { useAdapters } from './adapters';
 
-const DEFAULT_TIME = '09:00';
-
-export interface TimeFieldProps {
+interface TimeFieldProps {
   label: string;
   /** A time of day in the format `HH:mm`. */
-  value: string | null;
+  value: string;
   onChange: (time: string) => void;
-  /** When set, a field that has a value shows a clear button. */
-  onClear?: () => void;
   /** Hides the label and the icon, for fields that share a row. */
   isCompact?: boolean;
-  placeholder?: string;
-  hint?: string;
   error?: string;
 }
 
@@ -26,7 +20,6 @@ export function TimeField({
   value,
   onChange,
   isCompact = false,
-  placeholder = 'Choose a time',
   ...fieldProps
 }: TimeFieldProps): ReactElement {
   const { DateTimePicker } = useAdapters();
@@ -38,15 +31,15 @@ export function TimeField({
         {...fieldProps}
         isLabelHidden={isCompact}
         icon={isCompact ? null : ClockIcon}
-        placeholder={placeholder}
-        value={value ? formatTimeOfDay(value) : null}
+        placeholder="Choose a time"
+        value={formatTimeOfDay(value)}
         onPress={() => setIsPickerOpen(true)}
       />
       <DateTimePicker
         isOpen={isPickerOpen}
         mode="time"
         title={fieldProps.label}
-        initialValue={value || DEFAULT_TIME}
+        initialValue={value}
         onConfirm={onChange}
         onClose={() => setIsPickerOpen(false)}
       />

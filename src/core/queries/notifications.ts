@@ -49,6 +49,8 @@ export function useNotificationSchedule(isEnabled: boolean): UseQueryResult<Sche
     queryFn: async () => (await readData(api.GET('/notifications/schedule'))).items,
     enabled: isEnabled,
     staleTime: 0,
+    // Each fetch reschedules, which makes Android's alarms exact once the user has allowed that.
+    structuralSharing: false,
   });
 }
 

@@ -1,3 +1,4 @@
+import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactElement } from 'react';
@@ -6,7 +7,8 @@ import { useErrorToast } from '@/core/components';
 import { useUpdateAccount } from '@/core/queries/account';
 import { useAccount } from '@/core/session';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
-import { type IconComponent, RowGroup, Section, SwitchRow } from '@/ui';
+import { useExactAlarmSetting } from '@/features/notifications/use-exact-alarm-setting';
+import { type IconComponent, ListRow, RowGroup, Section, SwitchRow } from '@/ui';
 
 interface PreferenceRowProps {
   name: 'pushEnabled' | 'emailEnabled';
@@ -17,9 +19,10 @@ interface PreferenceRowProps {
 
 export function NotificationsSection(): ReactElement {
   const { pushEnabled, role } = useAccount();
+  const exactAlarmSetting = useExactAlarmSetting();
   return (
     <Section title="Notifications">
-      {pushEnabled && <NotificationPermissionBanner reason="Allow Tailwell to show alerts on this phone." />}
+      {pushEnabled && <NotificationPermissionBanner trigger="when something needs you" />}
       <RowGroup>
         <PreferenceRow
           name="pushEnabled"
@@ -33,6 +36,14 @@ export function NotificationsSection(): ReactElement {
           title="Email updates"
           subtitle="Only when you miss an update"
         />
+        {exactAlarmSetting.isRequired && (
+          <ListRow
+            icon={AlarmIcon}
+            title="Alerts on time"
+            subtitle="Allow “Alarms & reminders” in Android's settings"
+            onPress={exactAlarmSetting.openSetting}
+          />
+        )}
       </RowGroup>
     </Section>
   );

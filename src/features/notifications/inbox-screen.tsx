@@ -31,7 +31,7 @@ export function InboxScreen(): ReactElement {
     <PagedListScreen
       query={query}
       header={<StackHeader title="Notifications" fallbackHref="/profile" />}
-      banner={<NotificationPermissionBanner reason="Get an alert as soon as something changes." />}
+      banner={<NotificationPermissionBanner trigger="as soon as something changes" />}
       skeleton={<ListSkeleton count={5} variant="cards" />}
       renderItem={(notification) => (
         <NotificationCard

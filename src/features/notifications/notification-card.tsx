@@ -6,7 +6,7 @@ import type { InboxNotification } from '@/core/queries/notifications';
 import { formatTimeAgo } from '@/core/time';
 import { AppText, Card, colors, Column, IconTile, radii, Row, spacing } from '@/ui';
 
-import { NOTIFICATION_KINDS } from './notification-kinds';
+import { getKindProperties } from './notification-kinds';
 
 interface NotificationCardProps {
   notification: InboxNotification;
@@ -16,7 +16,7 @@ interface NotificationCardProps {
 
 export function NotificationCard({ notification, now, onPress }: NotificationCardProps): ReactElement {
   const { kind, title, body, isRead, createdAt } = notification;
-  const { icon, tone } = NOTIFICATION_KINDS[kind];
+  const { icon, tone } = getKindProperties(kind);
   const timeAgo = formatTimeAgo(createdAt, now);
   return (
     <Card label={joinDetails(!isRead && 'New', title, body, timeAgo)} onPress={onPress}>

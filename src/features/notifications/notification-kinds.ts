@@ -17,18 +17,18 @@ import type { NotificationKind } from '@/core/queries/notifications';
 import type { IconComponent, Tone } from '@/ui';
 
 interface KindProperties {
-  destination: 'booking' | 'question' | 'article' | 'profile' | 'reviews' | 'reminder' | 'doseLog';
+  destination: 'booking' | 'question' | 'article' | 'profile' | 'reviews' | 'reminder' | 'doseLog' | 'inbox';
   icon: IconComponent;
   tone?: Tone;
 }
 
-export const NOTIFICATION_KINDS: Record<NotificationKind, KindProperties> = {
+const PROPERTIES_BY_KIND: Partial<Record<string, KindProperties>> = {
   booking_requested: { destination: 'booking', icon: CalendarPlusIcon, tone: 'warning' },
   booking_accepted: { destination: 'booking', icon: CalendarCheckIcon },
   booking_declined: { destination: 'booking', icon: CalendarXIcon, tone: 'danger' },
   booking_cancelled: { destination: 'booking', icon: CalendarXIcon, tone: 'danger' },
   booking_rescheduled: { destination: 'booking', icon: ArrowsClockwiseIcon, tone: 'warning' },
-  booking_completed: { destination: 'booking', icon: CalendarCheckIcon },
+  booking_completed: { destination: 'booking', icon: StarIcon },
   booking_no_show: { destination: 'booking', icon: CalendarXIcon, tone: 'neutral' },
   booking_reminder: { destination: 'booking', icon: ClockIcon },
   visit_summary: { destination: 'booking', icon: ClipboardTextIcon },
@@ -46,4 +46,9 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindProperties> = {
   review_new: { destination: 'reviews', icon: StarIcon, tone: 'warning' },
   reminder_due: { destination: 'reminder', icon: BellIcon },
   dose_due: { destination: 'doseLog', icon: PillIcon },
-};
+} satisfies Record<NotificationKind, KindProperties>;
+
+/** A server that is newer than the installed app can send a `kind` that is not listed here. */
+export function getKindProperties(kind: string): KindProperties {
+  return PROPERTIES_BY_KIND[kind] ?? { destination: 'inbox', icon: BellIcon };
+}

@@ -9,13 +9,13 @@ import { useAccount } from '@/core/session';
 import { type Action, Banner } from '@/ui';
 
 interface NotificationPermissionBannerProps {
-  /** One sentence that says what the notifications are for. */
-  reason: string;
+  /** Completes the sentence "Get an alert …", as in "when a dose is due". */
+  trigger: string;
 }
 
 /** Offers the next step towards receiving notifications. Renders nothing once they can arrive. */
 export function NotificationPermissionBanner({
-  reason,
+  trigger,
 }: NotificationPermissionBannerProps): ReactElement | null {
   const { status, requestPermission, openSettings } = usePermission('notifications');
   const { pushEnabled } = useAccount();
@@ -34,16 +34,26 @@ export function NotificationPermissionBanner({
     case undefined:
       return null;
     case 'undetermined':
-      return <Banner tone="info" icon={BellIcon} message={reason} action={requestAction} />;
+      return (
+        <Banner tone="info" icon={BellIcon} message={`Get an alert ${trigger}.`} action={requestAction} />
+      );
     case 'denied':
-      return <NotificationsOffBanner message={reason} action={requestAction} />;
+      return <NotificationsOffBanner trigger={trigger} action={requestAction} />;
     case 'blocked':
-      return <NotificationsOffBanner message={reason} action={systemSettingsAction} />;
+      return <NotificationsOffBanner trigger={trigger} action={systemSettingsAction} />;
     case 'granted':
-      return pushEnabled ? null : <NotificationsOffBanner message={reason} action={appSettingsAction} />;
+      return pushEnabled ? null : <NotificationsOffBanner trigger={trigger} action={appSettingsAction} />;
   }
 }
 
-function NotificationsOffBanner(props: { message: string; action: Action }): ReactElement {
-  return <Banner tone="warning" icon={BellSlashIcon} lead="Notifications are off." {...props} />;
+function NotificationsOffBanner({ trigger, action }: { trigger: string; action: Action }): ReactElement {
+  return (
+    <Banner
+      tone="warning"
+      icon={BellSlashIcon}
+      lead="Notifications are off."
+      message={`Turn them on to get an alert ${trigger}.`}
+      action={action}
+    />
+  );
 }

@@ -32,3 +32,15 @@ it('leaves nothing scheduled when the session ends during scheduling', async () 
 
   expect(await adapter.listScheduledIds()).toEqual([]);
 });
+
+it('presents a push message in place of its scheduled notification that is still pending', async () => {
+  const adapter = new FakeNotifications();
+  const presenter = new NotificationPresenter(adapter, EMPTY_STORE, () => true);
+  const notification = buildFutureNotification();
+  await presenter.replaceSchedule([notification]);
+
+  await presenter.presentMessage({ title: notification.title, body: notification.body, data: notification });
+
+  expect(adapter.presented).toHaveLength(1);
+  expect(await adapter.listScheduledIds()).toEqual([]);
+});

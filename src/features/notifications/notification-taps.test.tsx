@@ -14,10 +14,11 @@ it.each([
   ['review_new', 'vet', '/vets/42/reviews'],
   ['reminder_due', 'owner', '/reminders/42'],
   ['dose_due', 'owner', '/doses/42'],
+  ['future_kind', 'owner', '/notifications'],
 ] as const)('a tap on %s takes the %s to %s', async (kind, role, expectedPathname) => {
   const { device, getPathname } = await renderApp({ account: ACCOUNT_BUILDERS[role]() });
 
-  act(() => device.notifications.tapNotification(buildNotification({ kind, subjectId: '42' })));
+  act(() => device.notifications.tapNotification({ id: '1', kind, subjectId: '42' }));
   await flushRequests();
 
   expect(getPathname()).toBe(expectedPathname);

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 
 import type { Account } from '@/core/api';
-import type { InboxNotification } from '@/core/queries/notifications';
 
-import { NOTIFICATION_KINDS } from './notification-kinds';
+import { getKindProperties } from './notification-kinds';
 
 export function openSubject(
-  { kind, subjectId }: Pick<InboxNotification, 'kind' | 'subjectId'>,
+  { kind, subjectId }: { kind: string; subjectId: string },
   role: Account['role'],
 ): void {
-  switch (NOTIFICATION_KINDS[kind].destination) {
+  switch (getKindProperties(kind).destination) {
     case 'booking':
       return router.navigate(role === 'vet' ? `/visits/${subjectId}` : `/bookings/${subjectId}`);
     case 'question':
@@ -22,6 +21,8 @@ export function openSubject(
       return router.navigate(`/reminders/${subjectId}`);
     case 'doseLog':
       return router.navigate(`/doses/${subjectId}`);
+    case 'inbox':
+      return router.navigate('/notifications');
     case 'profile':
       // From a screen above the tabs, navigating to a tab would push a second tab navigator.
       return router.canDismiss() ? router.dismissTo('/profile') : router.navigate('/profile');

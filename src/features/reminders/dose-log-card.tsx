@@ -8,7 +8,7 @@ import { Button, ListRow, RowGroup } from '@/ui';
 
 import { DoseDayRow } from './doses/dose-day-row';
 import { groupDosesByDay } from './doses/dose-days';
-import { countPastDoses, formatCourseTitle } from './doses/dose-format';
+import { countPastDoses, formatCourseTitle, formatLogStart } from './doses/dose-format';
 
 const COLLAPSED_DAY_COUNT = 5;
 
@@ -27,7 +27,7 @@ export function DoseLogCard({ log }: { log: DoseLog }): ReactElement {
       <ListRow
         icon={PillIcon}
         title={formatCourseTitle(log)}
-        subtitle={days.length > 0 ? joinDetails(...countLabels) : 'Not started yet'}
+        subtitle={days.length > 0 ? joinDetails(...countLabels, formatLogStart(log)) : 'Not started yet'}
       />
       {visibleDays.map((day) => (
         <DoseDayRow key={day.date} day={day} today={today} />

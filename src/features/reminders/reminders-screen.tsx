@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { OfflineBanner, QueryView } from '@/core/components';
 import { type Reminder, useReminders } from '@/core/queries/reminders';
 import { useNow } from '@/core/time';
+import { ExactAlarmBanner } from '@/features/notifications/exact-alarm-banner';
 import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
 import { Button, EmptyState, ListScreen, ListSkeleton, RowGroup, Section, StackHeader } from '@/ui';
 
@@ -41,7 +42,8 @@ export function RemindersScreen(): ReactElement {
       banner={
         <>
           <OfflineBanner query={query} />
-          <NotificationPermissionBanner reason="Get an alert when a reminder is due." />
+          <NotificationPermissionBanner trigger="when a reminder is due" />
+          <ExactAlarmBanner />
         </>
       }
       footer={items.length > 0 && <Button {...ADD_ACTION} />}

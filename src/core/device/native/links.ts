@@ -15,7 +15,6 @@ function getPhoneUrl(phoneNumber: string): string {
 }
 
 export const nativeLinks: LinkAdapter = {
-  openUrl: (url) => Linking.openURL(url),
   callPhoneNumber: (phoneNumber) => Linking.openURL(getPhoneUrl(phoneNumber)),
   openDirections: (destination) => Linking.openURL(getDirectionsUrl(destination)),
 };

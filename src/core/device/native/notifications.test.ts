@@ -62,6 +62,20 @@ it('presents a notification immediately when its instant has passed', async () =
   );
 });
 
+it.each(
+  Platform.select({
+    ios: [['26.0', false]],
+    android: [
+      [33, false],
+      [34, true],
+    ],
+  }),
+)('on system version %s, requiresExactAlarmPermission is %s', (systemVersion, isRequired) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(systemVersion);
+
+  expect(nativeNotifications.requiresExactAlarmPermission()).toBe(isRequired);
+});
+
 it('lists the ids of the scheduled notifications', async () => {
   schedulerModule.getAllScheduledNotificationsAsync.mockResolvedValue([DELIVERED_NOTIFICATION.request]);
 

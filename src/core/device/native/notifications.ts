@@ -9,6 +9,8 @@ const CHANNEL_ID = 'default';
 // iOS truncates a trigger date to whole seconds and rejects one that is not in the future.
 const MIN_SCHEDULE_DELAY_MS = 2000;
 
+const ANDROID_14_API_LEVEL = 34;
+
 async function configurePresentation(): Promise<void> {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -53,6 +55,14 @@ function scheduleNotification(notification: LocalNotification, fireAt: Date): Pr
   });
 }
 
+/**
+ * From Android 14, SCHEDULE_EXACT_ALARM is denied by default. expo-notifications then sets inexact alarms, and
+ * does not report whether the permission is granted.
+ */
+function requiresExactAlarmPermission(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
+}
+
 async function listScheduledIds(): Promise<string[]> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.map((request) => request.identifier);
@@ -77,6 +87,7 @@ export const nativeNotifications: NotificationAdapter = {
   configurePresentation,
   presentNotification,
   scheduleNotification,
+  requiresExactAlarmPermission,
   listScheduledIds,
   cancelScheduled: Notifications.cancelScheduledNotificationAsync,
   dismissAll: Notifications.dismissAllNotificationsAsync,

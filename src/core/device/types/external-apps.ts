@@ -37,7 +37,6 @@ export interface SharingAdapter {
 }
 
 export interface LinkAdapter {
-  openUrl: (url: string) => Promise<void>;
   callPhoneNumber: (phoneNumber: string) => Promise<void>;
   openDirections: (destination: Position) => Promise<void>;
 }

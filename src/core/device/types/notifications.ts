@@ -14,6 +14,8 @@ export interface NotificationAdapter {
   presentNotification: (notification: LocalNotification) => Promise<void>;
   /** Replaces a scheduled notification that has the same id. A past `fireAt` presents it immediately. */
   scheduleNotification: (notification: LocalNotification, fireAt: Date) => Promise<void>;
+  /** Whether the system may defer scheduled notifications until the user allows exact alarms in its settings. */
+  requiresExactAlarmPermission: () => boolean;
   listScheduledIds: () => Promise<string[]>;
   cancelScheduled: (id: string) => Promise<void>;
   /** Removes the delivered notifications from the notification centre. */

@@ -4,9 +4,10 @@ import { joinDetails } from '@/core/format';
 import type { DoseLog } from '@/core/queries/doses';
 import { AppText, Column, Divider, FocusCard, Grid } from '@/ui';
 
-import { countPastDoses, formatCourseDates, formatCourseTitle } from './dose-format';
+import { countPastDoses, formatCourseDates, formatCourseTitle, formatLogStart } from './dose-format';
 
 export function CourseSummaryCard({ log }: { log: DoseLog }): ReactElement {
+  const logStart = formatLogStart(log);
   return (
     <FocusCard>
       <Column gap="xxs">
@@ -28,6 +29,11 @@ export function CourseSummaryCard({ log }: { log: DoseLog }): ReactElement {
           </Column>
         ))}
       </Grid>
+      {logStart !== null && (
+        <AppText variant="caption" color="onPrimaryMuted">
+          Counted {logStart}
+        </AppText>
+      )}
     </FocusCard>
   );
 }

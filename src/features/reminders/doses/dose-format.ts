@@ -1,5 +1,5 @@
 import type { Dose, DoseLog } from '@/core/queries/doses';
-import { formatDate } from '@/core/time';
+import { formatDate, getCalendarDate } from '@/core/time';
 import type { ColorName, Tone } from '@/ui';
 
 export const DOSE_STATUSES: Record<Dose['status'], { label: string; tone: Tone; color: ColorName }> = {
@@ -16,6 +16,12 @@ export function formatCourseTitle({ drug, dose }: DoseLog): string {
 
 export function formatCourseDates({ startOn, endOn }: DoseLog): string {
   return endOn ? `${formatDate(startOn, 'dayMonth')} to ${formatDate(endOn)}` : `From ${formatDate(startOn)}`;
+}
+
+/** "from 4 Feb", or null when the log reaches back to the course's first day. */
+export function formatLogStart({ startOn, doses: [firstDose] }: DoseLog): string | null {
+  const firstDate = firstDose ? getCalendarDate(firstDose.dueAt) : startOn;
+  return firstDate > startOn ? `from ${formatDate(firstDate, 'dayMonth')}` : null;
 }
 
 export function countPastDoses({ doses }: DoseLog): { label: string; count: number }[] {

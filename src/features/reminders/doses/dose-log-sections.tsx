@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { Dose, DoseLog } from '@/core/queries/doses';
 import { formatTime, getCalendarDate, useNow } from '@/core/time';
-import { BoldText, ListRow, RowGroup, Section } from '@/ui';
+import { ExactAlarmBanner } from '@/features/notifications/exact-alarm-banner';
+import { NotificationPermissionBanner } from '@/features/notifications/notification-permission-banner';
+import { BoldText, EmptyState, ListRow, RowGroup, Section } from '@/ui';
 
 import { CourseSummaryCard } from './course-summary-card';
 import { DoseCheckbox } from './dose-checkbox';
@@ -43,6 +45,19 @@ export function DoseLogSections({ log }: { log: DoseLog }): ReactElement {
   return (
     <>
       <CourseSummaryCard log={log} />
+      {log.doses.some((dose) => dose.status === 'upcoming') && (
+        <>
+          <NotificationPermissionBanner trigger="when a dose is due" />
+          <ExactAlarmBanner />
+        </>
+      )}
+      {days.length === 0 && (
+        <EmptyState
+          artwork="records"
+          title="No doses logged"
+          message="This course had ended by the time its dose times were set."
+        />
+      )}
       <DoseSection title="Today" rows={todaysDoses.map(renderTodaysDose)} />
       <DoseSection
         title="Earlier"

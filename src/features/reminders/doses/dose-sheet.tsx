@@ -13,7 +13,7 @@ import { type DoseRecording, getOutcome } from './use-dose-recording';
 const OUTCOME_CHOICES = [
   { outcome: 'given', label: 'Mark as given', icon: CheckIcon },
   { outcome: 'skipped', label: 'Mark as skipped', icon: SkipForwardIcon },
-  { outcome: null, label: 'Clear', icon: ArrowCounterClockwiseIcon },
+  { outcome: null, label: 'Clear this entry', icon: ArrowCounterClockwiseIcon },
 ] as const;
 
 interface DoseSheetProps {

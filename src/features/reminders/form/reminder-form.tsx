@@ -103,7 +103,7 @@ export function ReminderForm({
         name="repeat"
         render={({ field }) => <RepeatField value={field.value} onChange={field.onChange} />}
       />
-      <NotificationPermissionBanner reason="Get an alert when this reminder is due." />
+      <NotificationPermissionBanner trigger="when this reminder is due" />
       <UnsavedChangesGuard hasChanges={formState.isDirty} mutation={mutation} />
     </FormScreen>
   );
