@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactElement } from 'react';
 
@@ -7,14 +6,13 @@ import { OfflineBanner } from '@/core/components';
 import { type Reminder, useReminders } from '@/core/queries/reminders';
 import { useNow } from '@/core/time';
 import { useMarkSubjectRead } from '@/features/notifications/use-mark-subject-read';
-import { Button, FocusCardSkeleton, IconButton, Screen, StackHeader } from '@/ui';
+import { FocusCardSkeleton, IconButton, Screen, StackHeader } from '@/ui';
 
+import { CompletionButton } from './completion-button';
 import { DeleteReminderButton } from './delete-reminder-button';
 import { ReminderDetailRows } from './reminder-detail-rows';
 import { ReminderLoader } from './reminder-loader';
 import { ReminderSummaryCard } from './reminder-summary-card';
-import { isReminderDue } from './reminder-timing';
-import { useReminderCompletion } from './use-reminder-completion';
 import { VaccinationLinks } from './vaccination-links';
 
 export function ReminderScreen({ reminderId }: { reminderId: string }): ReactElement {
@@ -33,24 +31,13 @@ export function ReminderScreen({ reminderId }: { reminderId: string }): ReactEle
 function ReminderDetail({ reminder }: { reminder: Reminder }): ReactElement {
   const query = useReminders();
   const now = useNow();
-  const completion = useReminderCompletion();
   const { petId, sourceVaccinationId, status } = reminder;
-  const isDue = isReminderDue(reminder, now);
 
   const editButton = (
     <IconButton
       icon={PencilSimpleIcon}
       label="Edit reminder"
       onPress={() => router.navigate(`/reminders/${reminder.id}/edit`)}
-    />
-  );
-  const completeButton = (
-    <Button
-      label={isDue ? 'Mark as done' : 'Mark as done early'}
-      icon={CheckIcon}
-      variant={isDue ? 'primary' : 'soft'}
-      isLoading={completion.pendingId === reminder.id}
-      onPress={() => completion.completeOccurrence(reminder)}
     />
   );
 
@@ -64,7 +51,7 @@ function ReminderDetail({ reminder }: { reminder: Reminder }): ReactElement {
         />
       }
       banner={<OfflineBanner query={query} />}
-      footer={status === 'active' && completeButton}
+      footer={status !== 'cancelled' && <CompletionButton reminder={reminder} now={now} />}
       onRefresh={query.refetch}
     >
       <ReminderSummaryCard reminder={reminder} now={now} />

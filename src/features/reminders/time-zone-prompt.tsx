@@ -1,30 +1,33 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { z } from 'zod';
 
 import { getErrorMessage } from '@/core/api';
 import { useChangeReminderTimeZone, useReminderTimeZones } from '@/core/queries/reminders';
-import { useStoredValue } from '@/core/storage/use-stored-value';
+import { useStoredState } from '@/core/storage/use-stored-state';
 import { formatTime, formatTimeZoneLabel, useDeviceTimeZone, useNow } from '@/core/time';
 import { ConfirmSheet, useToast } from '@/ui';
 
 const timeZoneSchema = z.string();
 
-/** Asks, once for each zone that the phone moves to, whether reminders keep their zone or follow the phone. */
+/** Asks, once after each change of the phone's zone, whether reminders keep their zone or follow the phone. */
 export function TimeZonePrompt(): ReactElement | null {
   const deviceTimeZone = useDeviceTimeZone();
-  const storedTimeZone = useStoredValue('answeredTimeZone', timeZoneSchema);
-  const [answeredTimeZone, setAnsweredTimeZone] = useState(storedTimeZone.readValue);
+  const [answeredTimeZone, setAnsweredTimeZone] = useStoredState('answeredTimeZone', timeZoneSchema);
   const { data: reminderTimeZones = [] } = useReminderTimeZones();
   const change = useChangeReminderTimeZone();
   const { showToast } = useToast();
   const now = useNow();
+
+  // An answer lasts for one stay, so the next trip to the same zone asks again.
+  useEffect(() => {
+    if (answeredTimeZone && answeredTimeZone !== deviceTimeZone) setAnsweredTimeZone(undefined);
+  }, [answeredTimeZone, deviceTimeZone, setAnsweredTimeZone]);
 
   const homeTimeZone = reminderTimeZones.find((timeZone) => formatTimeZoneLabel(now, timeZone) !== null);
   if (homeTimeZone === undefined) return null;
   const homeTimeLabel = formatTimeZoneLabel(now, homeTimeZone);
 
   function closePrompt(): void {
-    storedTimeZone.writeValue(deviceTimeZone);
     setAnsweredTimeZone(deviceTimeZone);
   }
 
