@@ -27,3 +27,6 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
 }));
+
+// React Native's preset makes this a jest.fn, which would retain a record of each call. React calls it per component.
+performance.now = Date.now;
