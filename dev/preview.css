@@ -19,6 +19,11 @@ body {
   user-select: none;
 }
 
+/* A mobile browser widens the page for a view that extends past the screen's edge. */
+#root {
+  overflow: clip;
+}
+
 /* A covered screen keeps its layout on a phone. With `display: none`, FlashList measures its rows as 0 px and drops them. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
