@@ -28,6 +28,21 @@ const REGION_ABBREVIATIONS: Record<string, string> = {
   Yukon: 'YT',
 };
 
+/** The columns of a GeoNames city file that this script reads. */
+const COLUMN_INDEXES = {
+  name: 1,
+  asciiName: 2,
+  alternateNames: 3,
+  lat: 4,
+  lng: 5,
+  featureCode: 7,
+  countryCode: 8,
+  regionCode: 10,
+  districtCode: 11,
+  population: 14,
+  timeZone: 17,
+};
+
 interface SourceCity {
   name: string;
   asciiName: string;
@@ -65,22 +80,22 @@ function readCities(): SourceCity[] {
 
   return lines.map((line) => {
     const columns = line.split('\t');
-    const getColumn = (index: number): string => columns[index] ?? '';
-    const regionId = `${getColumn(8)}.${getColumn(10)}`;
+    const getColumn = (name: keyof typeof COLUMN_INDEXES): string => columns[COLUMN_INDEXES[name]] ?? '';
+    const regionId = `${getColumn('countryCode')}.${getColumn('regionCode')}`;
     return {
       // In a query and in a label, a comma ends the name.
-      name: getColumn(1).replace(/,.*/, '').trim(),
-      asciiName: getColumn(2),
-      alternateNames: getColumn(3).split(','),
-      lat: Number(getColumn(4)).toFixed(COORDINATE_DECIMAL_COUNT),
-      lng: Number(getColumn(5)).toFixed(COORDINATE_DECIMAL_COUNT),
-      featureCode: getColumn(7),
-      countryCode: getColumn(8),
-      regionCode: getColumn(10),
+      name: getColumn('name').replace(/,.*/, '').trim(),
+      asciiName: getColumn('asciiName'),
+      alternateNames: getColumn('alternateNames').split(','),
+      lat: Number(getColumn('lat')).toFixed(COORDINATE_DECIMAL_COUNT),
+      lng: Number(getColumn('lng')).toFixed(COORDINATE_DECIMAL_COUNT),
+      featureCode: getColumn('featureCode'),
+      countryCode: getColumn('countryCode'),
+      regionCode: getColumn('regionCode'),
       region: regions.get(regionId) ?? '',
-      district: districts.get(`${regionId}.${getColumn(11)}`) ?? '',
-      population: Number(getColumn(14)),
-      timeZone: getColumn(17),
+      district: districts.get(`${regionId}.${getColumn('districtCode')}`) ?? '',
+      population: Number(getColumn('population')),
+      timeZone: getColumn('timeZone'),
     };
   });
 }

@@ -42,6 +42,12 @@ describe('importPostalCodeFile', () => {
     expect(await importContent(content)).toBe(2);
   });
 
+  it('stores quotes, commas and backslashes in a locality as text', async () => {
+    await importContent(formatBerlinLine('10245').replace('Berlin', '"Mitte", \\N'));
+
+    expect(await geocodeAddress('10245 Berlin')).toMatchObject({ label: '"Mitte", \\N, Berlin, 10245' });
+  });
+
   it('counts a repeated line once', async () => {
     expect(await importContent(`${formatBerlinLine('10178')}\n${formatBerlinLine('10178')}`)).toBe(1);
   });
@@ -62,6 +68,10 @@ describe('importPostalCodeFile', () => {
 
   it('rejects an empty file', async () => {
     await expect(importContent('')).rejects.toThrow('contains no postal codes');
+  });
+
+  it('rejects a directory', async () => {
+    await expect(importPostalCodeFile(server.config.databaseUrl, tmpdir())).rejects.toThrow('directory');
   });
 
   it('rejects a missing file, naming its path', async () => {

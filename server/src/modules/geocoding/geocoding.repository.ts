@@ -79,7 +79,7 @@ export class GeocodingRepository {
     city?: Position,
   ): Promise<PostalCodeCandidate[]> {
     return database.query<PostalCodeCandidate>(
-      `SELECT country_code, code, locality, region, region_code AS "regionCode", lat, lng,
+      `SELECT country_code, code, locality, region, region_code, lat, lng,
               (point(lng, lat) <@> point($2, $3)) * ${KILOMETRES_PER_MILE} AS distance_from_city_km
        FROM postal_codes WHERE search_key = ANY($1)
        ORDER BY length(search_key) DESC, distance_from_city_km`,

@@ -5,14 +5,14 @@ import { parsePostalCodeLines } from './postal-code-file.js';
 import { convertToPostalCodeKey, type PostalCode } from './postal-code-match.js';
 
 /**
- * Inserts or updates the postal codes of a GeoNames file and returns their count.
- * The rows pass through a temporary table, so an invalid line leaves postal_codes unchanged.
+ * Inserts or updates the postal codes of a GeoNames file and returns their count. `client` must be in a
+ * transaction. The rows pass through a temporary table, because COPY cannot update a row.
  */
 export async function importPostalCodes(
   client: Client,
   lines: AsyncIterable<string> | Iterable<string>,
 ): Promise<number> {
-  await client.query('CREATE TEMPORARY TABLE imported_postal_codes (LIKE postal_codes)');
+  await client.query('CREATE TEMPORARY TABLE imported_postal_codes (LIKE postal_codes) ON COMMIT DROP');
   await pipeline(
     formatCsvRows(parsePostalCodeLines(lines)),
     client.query(
@@ -25,11 +25,11 @@ export async function importPostalCodes(
   const { rowCount } = await client.query(
     `INSERT INTO postal_codes
      SELECT DISTINCT ON (search_key, country_code, locality) * FROM imported_postal_codes
+     ORDER BY search_key, country_code, locality, lat, lng
      ON CONFLICT (search_key, country_code, locality) DO UPDATE
      SET code = excluded.code, region = excluded.region, region_code = excluded.region_code,
          lat = excluded.lat, lng = excluded.lng`,
   );
-  await client.query('DROP TABLE imported_postal_codes');
   await client.query('ANALYZE postal_codes');
   return rowCount ?? 0;
 }
