@@ -31,7 +31,7 @@ export function getValidRequest(records: Records, { operationId }: Operation): A
 function buildAccountRequests(records: Records): RequestsByOperationId {
   const { owner, sessionWithoutAccount } = records;
   const { anonymous } = records.unrelated;
-  const account = { timeZone: 'Europe/Berlin', city: 'Berlin', cityLocation: { lat: 52, lng: 13 } };
+  const account = { timeZone: 'Europe/Berlin', city: 'Berlin' };
   return {
     getHealth: { caller: anonymous },
     sendCode: { caller: anonymous, body: { email: 'zoe@example.com' } },

@@ -40,10 +40,9 @@ export const createAccountSchema = z
     name: accountNameSchema,
     timeZone: timeZoneSchema,
     phone: optionalPhoneSchema,
-    city: createOptionalTextSchema(200),
-    cityLocation: cityLocationSchema
-      .optional()
-      .describe('The centre of `city`. Without it, the server looks the city up by name.'),
+    city: createOptionalTextSchema(200).describe(
+      'A name or a label from GET /cities. It sets `cityLocation`.',
+    ),
   })
   .meta({ id: 'CreateAccountRequest' });
 export type CreateAccountRequest = z.output<typeof createAccountSchema>;

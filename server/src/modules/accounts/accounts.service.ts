@@ -19,9 +19,10 @@ export class AccountsService {
   async createAccount(email: string, request: CreateAccountRequest): Promise<Account> {
     await this.repository.insertAccountIfAbsent(this.database, {
       ...request,
-      ...(await this.resolveCity(request)),
       email,
       phone: request.phone ?? null,
+      city: request.city ?? null,
+      cityLocation: await this.findCityLocation(request.city),
       createdAt: this.clock.now(),
     });
     const account = await this.repository.findAccountByEmail(this.database, email);
@@ -32,10 +33,11 @@ export class AccountsService {
   }
 
   async updateAccount(accountId: string, request: UpdateAccountRequest): Promise<Account> {
-    const newCity = request.city === undefined ? undefined : await this.resolveCity(request);
+    const newCityLocation = await this.findCityLocation(request.city);
     return this.database.runInTransaction(async (transaction) => {
       const account = await this.lockAccount(transaction, accountId);
-      const updatedAccount = { ...account, ...request, cityLocation: (newCity ?? account).cityLocation };
+      const cityLocation = request.city === undefined ? account.cityLocation : newCityLocation;
+      const updatedAccount = { ...account, ...request, cityLocation };
       if (account.vetStatus !== null && updatedAccount.name !== account.name) {
         throw createValidationError({ name: 'a vet changes name through PUT /me/vet-profile' });
       }
@@ -62,11 +64,7 @@ export class AccountsService {
     return this.repository.deleteAccount(transaction, accountId);
   }
 
-  private async resolveCity(request: UpdateAccountRequest): Promise<Pick<Account, 'city' | 'cityLocation'>> {
-    if (!request.city) {
-      return { city: null, cityLocation: null };
-    }
-    const cityLocation = request.cityLocation ?? (await this.geocoding.findCityByName(request.city));
-    return { city: request.city, cityLocation };
+  private async findCityLocation(city: string | null | undefined): Promise<Account['cityLocation']> {
+    return city ? this.geocoding.findCityByName(city) : null;
   }
 }

@@ -6,7 +6,7 @@ it.each([
   ['Maya', 'Maya'],
   ['Dr. Maya Rossi', 'Maya'],
   ['Drew Lee Carter', 'Drew'],
-  ['Mrs Rossi', 'Mrs'],
+  ['Mrs Rossi', 'Mrs R.'],
   [null, 'Former user'],
 ])('shows the owner name %j as %j', (name, expectedName) => {
   expect(getPublicOwnerName(name)).toBe(expectedName);

@@ -1,9 +1,17 @@
 export const DELETED_ACCOUNT_NAME = 'Former user';
 
-/** Matches a title only when two more words follow: the second word of "Mrs Rossi" is a surname. */
-const TITLE_PATTERN = /^(dr|miss|mr|mrs|ms|mx|prof)\.?\s+(?=\S+\s)/i;
+const TITLE_PATTERN = /^(dr|miss|mr|mrs|ms|mx|prof)\.?$/i;
 
 /** Returns the name on an owner's reviews and questions. `name` is null after the account's deletion. */
 export function getPublicOwnerName(name: string | null): string {
-  return name?.replace(TITLE_PATTERN, '').split(/\s/)[0] ?? DELETED_ACCOUNT_NAME;
+  if (name === null) {
+    return DELETED_ACCOUNT_NAME;
+  }
+  const [firstWord = '', secondWord, thirdWord] = name.split(' ');
+  if (secondWord === undefined || !TITLE_PATTERN.test(firstWord)) {
+    return firstWord;
+  }
+  // The second word of "Mrs Rossi" is a surname, of which only the initial is public.
+  const [initial] = secondWord;
+  return thirdWord === undefined ? `${firstWord} ${initial}.` : secondWord;
 }
