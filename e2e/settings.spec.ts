@@ -24,12 +24,15 @@ test('an owner deletes the account and the vet sees an anonymous cancellation', 
   const owner = await actors.createOwnerWithPet();
   const { id } = await createAcceptedBooking(owner, vet);
   const page = await openApp(owner, '/settings');
+  const responseStatuses: number[] = [];
+  page.on('response', (response) => responseStatuses.push(response.status()));
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete permanently' }).click();
 
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  expect(responseStatuses).not.toContain(401);
   await expect(owner.api.GET('/me')).rejects.toMatchObject({ status: 401 });
   await expect(vet.api.GET('/bookings/{id}', { params: { path: { id } } })).resolves.toMatchObject({
     data: { status: 'cancelled', owner: null, pet: null },

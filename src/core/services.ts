@@ -26,7 +26,7 @@ export function createServices(adapters: Adapters): Services {
     apiUrl: adapters.apiUrl,
     fetch: adapters.fetch,
     getToken: () => sessionStore.getState().token,
-    onUnauthorized: () => sessionStore.getState().endSession('expired'),
+    onUnauthorized: () => sessionStore.getState().endRefusedSession(),
   });
   return { api, queryClient, sessionStore, accountStore, realtimeListeners: new Set() };
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
 import { useOptionalAccount, useSessionStage } from '@/core/session';
+import { useToast } from '@/ui';
 
 import { AccountLoadingScreen } from './account-loading-screen';
 import { stackScreenOptions } from './group-stack';
@@ -11,10 +12,16 @@ import { stackScreenOptions } from './group-stack';
 export function RootNavigator(): ReactElement | null {
   const stage = useSessionStage();
   const account = useOptionalAccount();
+  const { hideToast } = useToast();
 
   useEffect(() => {
     if (stage !== 'restoring') SplashScreen.hide();
   }, [stage]);
+
+  // A toast outlives its screen, and its text or its Undo belongs to the session that ended.
+  useEffect(() => {
+    if (stage === 'signedOut') hideToast();
+  }, [hideToast, stage]);
 
   if (stage === 'restoring') return null;
   if (stage === 'loadingAccount') return <AccountLoadingScreen />;

@@ -1,4 +1,4 @@
-import { OfflineError } from '@/core/api';
+import { type ApiClient, hasErrorCode, OfflineError } from '@/core/api';
 import { useAdapters } from '@/core/device/adapters';
 import { useApi } from '@/core/services';
 import { useAuthorizationHeaders, useSession } from '@/core/session';
@@ -30,13 +30,19 @@ export function useExportAccountData(): ApiMutation<void> {
 
 export function useDeleteAccount(): ApiMutation<void> {
   const api = useApi();
-  const { endSession } = useSession();
+  const { deleteAccount } = useSession();
   return useApiMutation({
-    mutationFn: async () => {
-      await api.DELETE('/me');
-      await endSession('accountDeleted');
-    },
+    mutationFn: () => deleteAccount(() => requestDeletion(api)),
     // After vet_has_future_bookings, the refetch lists the bookings that prevent the deletion.
     invalidatedKeys: [queryKeys.bookings],
   });
+}
+
+async function requestDeletion(api: ApiClient): Promise<void> {
+  try {
+    await api.DELETE('/me');
+  } catch (error) {
+    // A retry receives 401 if an attempt whose response was lost has deleted the account.
+    if (!hasErrorCode(error, 'unauthenticated')) throw error;
+  }
 }

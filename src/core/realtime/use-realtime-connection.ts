@@ -10,11 +10,12 @@ import { attachSocket } from './connection';
 export function useRealtimeConnection(): void {
   const { createSocket } = useAdapters();
   const { queryClient, realtimeListeners } = useServices();
-  const { token } = useSession();
+  const { token, isDeletingAccount } = useSession();
   const hasAccount = useOptionalAccount() !== null;
 
   useEffect(() => {
-    if (token === null || !hasAccount) return;
+    // The server closes a deleted account's sockets, which would start a session check that fails with 401.
+    if (token === null || !hasAccount || isDeletingAccount) return;
     return attachSocket(createSocket({ token }), queryClient, realtimeListeners);
-  }, [createSocket, hasAccount, queryClient, realtimeListeners, token]);
+  }, [createSocket, hasAccount, isDeletingAccount, queryClient, realtimeListeners, token]);
 }

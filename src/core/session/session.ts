@@ -8,6 +8,8 @@ import { queryKeys } from '@/core/queries/query-keys';
 import type { AccountStore } from '@/core/storage/account-store';
 import { createQueryPersistence } from '@/core/storage/query-persistence';
 
+import { hasRecentDeletionAttempt, recordDeletionAttempt } from './deletion-attempt';
+
 export const SESSION_TOKEN_KEY = 'session-token';
 
 type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
@@ -17,11 +19,16 @@ export interface Session {
   token: string | null;
   /** Why the previous session ended, if it ended since the app started. */
   endReason: SessionEndReason | null;
+  isDeletingAccount: boolean;
   /** Loads the token and the persisted cache. Needs no network. */
   restoreSession: () => Promise<void>;
   startSession: (token: string, account: Account | null) => Promise<void>;
   /** Removes the token and everything that the device holds of the account. */
   endSession: (reason: SessionEndReason) => Promise<void>;
+  /** Ends the session after the server has answered its token with 401. */
+  endRefusedSession: () => Promise<void>;
+  /** Calls `sendRequest`, which deletes the account on the server, and ends the session if it succeeds. */
+  deleteAccount: (sendRequest: () => Promise<unknown>) => Promise<void>;
 }
 
 export function createSessionStore(
@@ -43,10 +50,11 @@ export function createSessionStore(
     ]);
   }
 
-  return createStore<Session>((set) => ({
+  return createStore<Session>((set, get) => ({
     isRestored: false,
     token: null,
     endReason: null,
+    isDeletingAccount: false,
 
     async restoreSession() {
       // An unreadable keychain entry or a corrupt cache must not keep the app on its splash screen.
@@ -70,6 +78,21 @@ export function createSessionStore(
     async endSession(endReason) {
       set({ token: null, endReason });
       await Promise.all([secureStore.removeItem(SESSION_TOKEN_KEY), clearAccountData()]);
+    },
+
+    endRefusedSession() {
+      return get().endSession(hasRecentDeletionAttempt(accountStore) ? 'accountDeleted' : 'expired');
+    },
+
+    async deleteAccount(sendRequest) {
+      recordDeletionAttempt(accountStore);
+      set({ isDeletingAccount: true });
+      try {
+        await sendRequest();
+        await get().endSession('accountDeleted');
+      } finally {
+        set({ isDeletingAccount: false });
+      }
     },
   }));
 }

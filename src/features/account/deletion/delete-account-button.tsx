@@ -29,7 +29,7 @@ export function DeleteAccountButton({ isBlocked }: { isBlocked: boolean }): Reac
       <ConfirmSheet
         {...confirmationSheet.props}
         title="Delete your account?"
-        message={`Your account, ${email}, is deleted straight away. This can't be undone.`}
+        message={`We'll delete the account for ${email} straight away. This can't be undone.`}
         confirmLabel="Delete permanently"
         cancelLabel="Keep my account"
         isDestructive

@@ -51,6 +51,29 @@ it('keeps the session when the deletion fails offline', async () => {
   expect(getPathname()).toBe('/settings/delete-account');
 });
 
+it('reports the deletion on a retry after the first response was lost', async () => {
+  const { api, user } = await renderDeletionScreen(buildOwnerAccount());
+  api.setCondition('lostResponse');
+  await requestDeletion(user);
+  api.setCondition('online');
+
+  await requestDeletion(user);
+
+  expect(screen.getByText('Your account is deleted.')).toBeOnTheScreen();
+  expect(screen.queryByText(/session has ended|You're offline/)).not.toBeOnTheScreen();
+});
+
+it('reports the deletion at the next start after its response was lost', async () => {
+  const { api, user, restartApp } = await renderDeletionScreen(buildOwnerAccount());
+  api.setCondition('lostResponse');
+  await requestDeletion(user);
+  api.setCondition('online');
+
+  await restartApp();
+
+  expect(screen.getByText('Your account is deleted.')).toBeOnTheScreen();
+});
+
 it("disables the deletion and lists a vet's future accepted bookings", async () => {
   await renderDeletionScreen(buildVetAccount(), [buildBooking({ status: 'accepted' })]);
 
