@@ -13,6 +13,7 @@ it.each([
   ['Dr. Maya Rossi', 'Maya'],
   ['Drew Carter', 'Drew'],
   ['Maya', 'Maya'],
+  ['Mrs Rossi', 'Mrs Rossi'],
 ])('shortens the name %s to %s', (fullName, expectedName) => {
   expect(formatGreeting(fullName, 9)).toBe(`Good morning, ${expectedName}`);
 });

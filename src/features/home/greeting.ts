@@ -2,12 +2,18 @@ const MORNING_START_HOUR = 4;
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
 
-const TITLE_PATTERN = /^(dr|miss|mr|mrs|ms|mx|prof)\.?\s+/i;
+const TITLE_PATTERN = /^(dr|miss|mr|mrs|ms|mx|prof)\.?$/i;
 
 /** "Good morning, Maya". `hour` is the local hour, from 0 to 23. */
 export function formatGreeting(fullName: string, hour: number): string {
-  const [firstName] = fullName.replace(TITLE_PATTERN, '').split(/\s+/);
-  return `Good ${getDayPeriod(hour)}, ${firstName}`;
+  return `Good ${getDayPeriod(hour)}, ${getShortName(fullName)}`;
+}
+
+/** Returns the first name, or all of a name such as "Mrs Rossi", which has none. */
+function getShortName(fullName: string): string {
+  const [firstWord = '', secondWord = '', thirdWord] = fullName.split(' ');
+  if (!TITLE_PATTERN.test(firstWord)) return firstWord;
+  return thirdWord === undefined ? fullName : secondWord;
 }
 
 function getDayPeriod(hour: number): string {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 
 import { OfflineBanner, QueryView } from '@/core/components';
@@ -12,7 +13,7 @@ import { RateBookingSection } from '@/features/bookings/home/rate-booking-sectio
 import { PetChips } from '@/features/photos/pet-chips';
 import { DueRemindersSection } from '@/features/reminders/due-reminders-section';
 import { TodaysDosesSection } from '@/features/reminders/todays-doses-section';
-import { Screen } from '@/ui';
+import { Chip, Screen } from '@/ui';
 
 import { HomeHeader } from './home-header';
 import { HomeSkeleton } from './home-skeleton';
@@ -46,7 +47,15 @@ export function HomeScreen(): ReactElement {
 function OverviewSections({ pets }: { pets: Pet[] }): ReactElement {
   return (
     <>
-      <PetChips pets={pets} onSelect={(petId) => router.navigate(`/pets/${petId}`)} />
+      <PetChips
+        pets={pets}
+        onSelect={(petId) => router.navigate(`/pets/${petId}`)}
+        trailing={
+          pets.length === 1 && (
+            <Chip label="Add pet" icon={PlusIcon} onPress={() => router.navigate('/pets/new')} />
+          )
+        }
+      />
       <NextBookingSection />
       <TodaysDosesSection />
       <DueRemindersSection />

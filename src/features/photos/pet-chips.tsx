@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Pet } from '@/core/queries/pets';
 import { Chip, ChipRow } from '@/ui';
@@ -10,9 +10,11 @@ interface PetChipsProps {
   /** When present, also as null, the chips are radio buttons. */
   selectedPetId?: string | null;
   onSelect: (petId: string) => void;
+  /** A control after the last chip. */
+  trailing?: ReactNode;
 }
 
-export function PetChips({ pets, selectedPetId, onSelect }: PetChipsProps): ReactElement {
+export function PetChips({ pets, selectedPetId, onSelect, trailing }: PetChipsProps): ReactElement {
   return (
     <ChipRow>
       {pets.map((pet) => (
@@ -24,6 +26,7 @@ export function PetChips({ pets, selectedPetId, onSelect }: PetChipsProps): Reac
           onPress={() => onSelect(pet.id)}
         />
       ))}
+      {trailing}
     </ChipRow>
   );
 }

@@ -8,6 +8,8 @@ import { AppText } from '../text/app-text';
 const MIN_TITLE_WIDTH = 128;
 // The header does not scroll, so its text grows less than the content's.
 const MAX_TEXT_SCALE = 1.25;
+// A longer title would wrap at the full size.
+const MAX_FULL_SIZE_TITLE_LENGTH = 19;
 
 type TabHeaderProps = {
   title: string;
@@ -31,7 +33,7 @@ export function TabHeader({ title, subtitle, leading, actions }: TabHeaderProps)
         }}
       >
         <AppText
-          variant={leading ? 'titleSmall' : 'title'}
+          variant={leading || title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'titleSmall' : 'title'}
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}

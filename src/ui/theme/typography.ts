@@ -24,8 +24,9 @@ export const fontFamilies = {
 
 export const textStyles = {
   display: { fontFamily: fontFamilies.title, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
-  title: { fontFamily: fontFamilies.title, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
-  titleSmall: { fontFamily: fontFamilies.title, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
+  // With `numberOfLines`, a line height below 1.28 times the font size clips the descenders of Manrope.
+  title: { fontFamily: fontFamilies.title, fontSize: 28, lineHeight: 36, letterSpacing: -0.6 },
+  titleSmall: { fontFamily: fontFamilies.title, fontSize: 24, lineHeight: 32, letterSpacing: -0.4 },
   headingLarge: { fontFamily: fontFamilies.title, fontSize: 21, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: fontFamilies.heading, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   subheading: { fontFamily: fontFamilies.heading, fontSize: 16, lineHeight: 22 },

@@ -25,7 +25,7 @@ it('opens the booking from the Next visit card', async () => {
 it('suggests finding a vet when no booking is upcoming', async () => {
   await renderHome(buildBooking({ status: 'cancelled' }));
 
-  expect(screen.getByRole('button', { name: /No visit booked/ })).toBeOnTheScreen();
+  expect(screen.getByText('No visit booked')).toBeOnTheScreen();
 });
 
 it('skips a cached booking that has ended while the phone was offline', async () => {

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import type { ReactElement } from 'react';
 
 import { QueryView } from '@/core/components';
 import { type Booking, useUpcomingBookings } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
-import { ListRow, RowGroup, Section, Skeleton, SkeletonGroup } from '@/ui';
+import { Section, Skeleton, SkeletonGroup } from '@/ui';
 
 import { hasEnded } from '../booking-phase';
 import { NextBookingCard } from './next-booking-card';
+import { NoBookingCard } from './no-booking-card';
 
 export function NextBookingSection(): ReactElement {
   const query = useUpcomingBookings();
@@ -28,7 +28,7 @@ function NextBooking({ bookings }: { bookings: Booking[] }): ReactElement {
   const now = useNow();
   // A cached list can start with a booking that has ended since it was fetched.
   const nextBooking = bookings.find((booking) => !hasEnded(booking, now));
-  return nextBooking ? <NextBookingCard booking={nextBooking} now={now} /> : <NoBookingRow />;
+  return nextBooking ? <NextBookingCard booking={nextBooking} now={now} /> : <NoBookingCard />;
 }
 
 function NextBookingSkeleton(): ReactElement {
@@ -36,18 +36,5 @@ function NextBookingSkeleton(): ReactElement {
     <SkeletonGroup>
       <Skeleton height={160} radius="focusCard" />
     </SkeletonGroup>
-  );
-}
-
-function NoBookingRow(): ReactElement {
-  return (
-    <RowGroup>
-      <ListRow
-        icon={CalendarPlusIcon}
-        title="No visit booked"
-        subtitle="Book a vet nearby, for free"
-        onPress={() => router.navigate('/vets')}
-      />
-    </RowGroup>
   );
 }
