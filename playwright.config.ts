@@ -38,5 +38,6 @@ export default defineConfig<{ initialData: InitialData }>({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2, initialData: 'demo' } },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', workers: 1, timeout: 1_200_000 },
   ],
 });
