@@ -1,6 +1,6 @@
-import { type Actors, goOffline } from '../support';
+import { goOffline } from '../support';
 import { enterCode, requestCode, searchCities } from '../support/sign-up';
-import { captureScreen, captureState, signInWithoutAccount } from './support';
+import { captureScreen, captureState, signInAsNewOwner, signInWithoutAccount } from './support';
 
 const EMAIL = 'maya.rossi@example.com';
 
@@ -12,6 +12,23 @@ captureScreen('welcome', { ...welcome, states: ['content', 'small'] });
 captureState('welcome-validation', {
   ...welcome,
   preparePage: (page) => page.getByRole('button', { name: 'Email me a code' }).click(),
+});
+captureState('welcome-offline', {
+  ...welcome,
+  preparePage: async (page) => {
+    await page.getByRole('textbox', { name: 'Email' }).fill(EMAIL);
+    await goOffline(page);
+    await page.getByRole('button', { name: 'Email me a code' }).click();
+  },
+});
+captureScreen('welcome-session-ended', {
+  ...welcome,
+  states: ['content', 'small'],
+  signIn: async (fixtures) => {
+    const session = await signInAsNewOwner(fixtures);
+    await session.api.POST('/auth/sign-out');
+    return session;
+  },
 });
 
 captureScreen('code', {
@@ -29,6 +46,14 @@ captureState('code-incorrect', {
     const sentCode = await server.getSignInCode(EMAIL);
     await enterCode(page, sentCode === '000000' ? '111111' : '000000');
     await page.getByRole('alert').waitFor();
+  },
+});
+captureState('code-offline', {
+  ...welcome,
+  preparePage: async (page) => {
+    await requestCode(page, EMAIL);
+    await goOffline(page);
+    await enterCode(page, '481902');
   },
 });
 

@@ -37,7 +37,9 @@ export function registerAccountRoutes(router: Router): Account[] {
   router.get('/me', ({ account }) => account);
 
   router.post('/me', ({ session: { email }, body }) => {
-    if (accounts.some((account) => account.email === email)) throw new RouteError(409, 'account_exists');
+    const storedAccount = accounts.find((account) => account.email === email);
+    if (storedAccount?.role === body.role) return storedAccount;
+    if (storedAccount) throw new RouteError(409, 'account_exists');
     const account = buildOwnerAccount({
       email,
       city: null,

@@ -20,7 +20,7 @@ export function NotFoundScreen(): ReactElement {
         <EmptyState
           artwork="search"
           title="We can't find that page"
-          message="The link may be out of date, or the page has moved."
+          message="The link may be out of date."
           action={{ label: 'Back to Tailwell', onPress: () => goBack(startHref) }}
         />
       </Column>

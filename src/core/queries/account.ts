@@ -28,8 +28,10 @@ export function useCreateAccount(): ApiMutation<Account, NewAccount> {
   return useApiMutation({
     mutationFn: (newAccount) =>
       readData(api.POST('/me', { body: { ...newAccount, timeZone: getDeviceTimeZone() } })),
+    reconcileRecord: (_account, { name, phone, city }) =>
+      readData(api.PATCH('/me', { body: { name, phone, city } })),
     onSuccess: (account) => queryClient.setQueryData(queryKeys.account, account),
-    // After a lost response the retry fails with account_exists, and the refetch finds the account.
+    // After account_exists, the refetch finds the account that was created with the other role.
     invalidatedKeys: [queryKeys.account],
   });
 }

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText, colors, Field, radii, Row, sizes } from '@/ui';
 
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, parseSignInCode } from './sign-in-code';
 
 const LABEL = 'Sign-in code';
 const CELL_HEIGHT = 60;
@@ -41,7 +41,7 @@ export function CodeInput({ code, onChange, error }: CodeInputProps): ReactEleme
           aria-label={LABEL}
           value={code}
           // maxLength would truncate a pasted "123 456" before the space is removed.
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(parseSignInCode(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"

@@ -5,8 +5,9 @@ import { ApiError, getErrorMessage } from '@/core/api';
 import { useSignIn } from '@/core/queries/auth';
 import { Banner, BoldText, Button, FormScreen, playWarningHaptic, StackHeader, StepHeading } from '@/ui';
 
-import { CODE_LENGTH, CodeInput } from './code-input';
+import { CodeInput } from './code-input';
 import { ResendCodeButton } from './resend-code-button';
+import { CODE_LENGTH } from './sign-in-code';
 
 interface CodeScreenProps {
   email: string;
@@ -17,6 +18,7 @@ interface CodeScreenProps {
 export function CodeScreen({ email, resendAt }: CodeScreenProps): ReactElement {
   const signIn = useSignIn();
   const [code, setCode] = useState('');
+  const errorMessage = signIn.error && getErrorMessage(signIn.error);
 
   function submitCode(completeCode: string): void {
     signIn.mutate({ email, code: completeCode }, { onError: handleError });
@@ -25,7 +27,7 @@ export function CodeScreen({ email, resendAt }: CodeScreenProps): ReactElement {
   function handleError(error: Error): void {
     playWarningHaptic();
     // After a network or server failure the code may be right, so it stays for another attempt.
-    if (error instanceof ApiError && error.status === 400) setCode('');
+    if (isCodeRefused(error)) setCode('');
   }
 
   function changeCode(nextCode: string): void {
@@ -40,7 +42,14 @@ export function CodeScreen({ email, resendAt }: CodeScreenProps): ReactElement {
       <StepHeading title="Check your email">
         Enter the 6-digit code we sent to <BoldText color="text">{email}</BoldText>.
       </StepHeading>
-      <CodeInput code={code} onChange={changeCode} error={signIn.error && getErrorMessage(signIn.error)} />
+      <CodeInput
+        code={code}
+        onChange={changeCode}
+        error={isCodeRefused(signIn.error) ? errorMessage : null}
+      />
+      {errorMessage !== null && !isCodeRefused(signIn.error) && (
+        <Banner tone="warning" message={errorMessage} />
+      )}
       {code.length === CODE_LENGTH && (
         <Button
           label={signIn.isError ? 'Try again' : 'Signing you in'}
@@ -57,4 +66,8 @@ export function CodeScreen({ email, resendAt }: CodeScreenProps): ReactElement {
       />
     </FormScreen>
   );
+}
+
+function isCodeRefused(error: Error | null): boolean {
+  return error instanceof ApiError && error.status === 400;
 }

@@ -74,16 +74,17 @@ it('keeps the input when saving fails offline', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya Rossi');
 });
 
-it('opens Home on a retry after the first response was lost', async () => {
+it('stores a name that was corrected after the first response was lost', async () => {
   const { api, user } = await openOwnerSetup();
   await fillForm(user);
   api.setCondition('lostResponse');
   await submitForm(user);
   api.setCondition('online');
+  await user.paste(screen.getByLabelText('Name'), 'Mia Rossi');
 
   await submitForm(user);
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole('heading', { name: 'Good afternoon, Mia' })).toBeOnTheScreen();
 });
 
 it('asks before Back discards typed text', async () => {

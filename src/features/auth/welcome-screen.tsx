@@ -4,20 +4,17 @@ import type { ReactElement } from 'react';
 import { AppText, Column, FormScreen, InlineLink } from '@/ui';
 
 import { EmailForm } from './email-form';
-import { SessionEndBanner } from './session-end-banner';
 import { WelcomeHero } from './welcome-hero';
+import { WelcomeMessage } from './welcome-message';
 
 export function WelcomeScreen(): ReactElement {
   return (
     <FormScreen hero={<WelcomeHero />}>
-      <SessionEndBanner />
       <Column gap="sm">
         <AppText variant="display" role="heading">
           {'A good vet,\nclose to home.'}
         </AppText>
-        <AppText color="textMuted">
-          Book visits, ask vets for free and keep every record in one place.
-        </AppText>
+        <WelcomeMessage />
       </Column>
       <EmailForm />
       <AppText variant="caption" color="textMuted" align="center">

@@ -1,4 +1,3 @@
-import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 
 import { PickerField, useSheetState } from '@/ui';
@@ -20,7 +19,6 @@ export function CityField({ value, onChange, error }: CityFieldProps): ReactElem
         label="City"
         placeholder="Choose your city"
         hint="We show vets near it when your location is off."
-        icon={MapPinIcon}
         value={value}
         error={error}
         onPress={sheet.open}

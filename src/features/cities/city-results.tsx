@@ -30,6 +30,7 @@ export function CityResults({ searchText, onSelect }: CityResultsProps): ReactEl
                 title={city.name}
                 subtitle={city.area}
                 label={city.label}
+                hasChevron={false}
                 onPress={() => onSelect(city)}
               />
             ))}

@@ -10,7 +10,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
     {
       title: 'What we store',
       paragraphs: [
-        'Your email address, name, time zone and notification choices, and your phone number and city if you give them.',
+        "Your email address, name and notification choices, your phone's time zone and language, and your phone number and city if you give them.",
         'Whatever you add: pets and their records, photos, reminders, bookings, saved vets, reviews, questions, reports and blocks. For a vet, also your profile, licence, hours, answers, articles and visit summaries.',
         'We remove location and camera details from every photo. Our server logs requests, without their contents, so that we can fix faults. It uses your network address to limit abuse.',
       ],
