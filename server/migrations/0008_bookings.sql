@@ -23,7 +23,7 @@ CREATE TABLE bookings (
   -- The vet can read the pet's record before this instant. Null means no access.
   record_access_ends_at timestamptz(3),
   next_reminder_at timestamptz(3) CHECK (next_reminder_at IS NULL OR status = 'accepted'),
-  rescheduled_from_id uuid UNIQUE REFERENCES bookings ON DELETE SET NULL,
+  rescheduled_from_id uuid REFERENCES bookings ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL,
   CHECK ((status IN ('requested', 'accepted')) = (closed_at IS NULL)),
   CHECK ((status = 'completed') = (completed_at IS NOT NULL)),
@@ -39,5 +39,6 @@ CREATE UNIQUE INDEX bookings_active_slot ON bookings (vet_id, starts_at) INCLUDE
 CREATE INDEX bookings_by_owner ON bookings (owner_id, starts_at, id);
 CREATE INDEX bookings_by_vet ON bookings (vet_id, starts_at, id);
 CREATE INDEX bookings_by_pet ON bookings (pet_id);
+CREATE UNIQUE INDEX bookings_by_original ON bookings (rescheduled_from_id) WHERE rescheduled_from_id IS NOT NULL;
 CREATE INDEX bookings_by_expiry ON bookings (expires_at) WHERE status = 'requested';
 CREATE INDEX bookings_by_next_reminder ON bookings (next_reminder_at) WHERE next_reminder_at IS NOT NULL;

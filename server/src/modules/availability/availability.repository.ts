@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getOnlyRow, type Queryable, type Transaction } from '../../platform/database/database.js';
+import type { Queryable, Transaction } from '../../platform/database/database.js';
 import type { AvailabilityRule } from './availability.schemas.js';
 import type { VetCalendar } from './vet-calendar.js';
 
@@ -38,18 +38,18 @@ export class AvailabilityRepository {
   }
 
   /** `bookedRanges` has only the bookings that can overlap a slot at `startsAt`. */
-  async getCalendarForSlot(
+  async findCalendarForSlot(
     database: Queryable,
     vetId: string,
     now: Date,
     startsAt: Date,
-  ): Promise<VetCalendar> {
-    const rows = await database.query<VetCalendar>(`${CALENDARS_FOR_SLOT} WHERE account_id = $1`, [
+  ): Promise<VetCalendar | undefined> {
+    const [calendar] = await database.query<VetCalendar>(`${CALENDARS_FOR_SLOT} WHERE account_id = $1`, [
       vetId,
       now,
       startsAt,
     ]);
-    return getOnlyRow(rows);
+    return calendar;
   }
 
   listCalendars(database: Queryable, vetIds: string[], now: Date): Promise<VetCalendarRow[]> {

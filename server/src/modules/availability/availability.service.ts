@@ -51,11 +51,11 @@ export class AvailabilityService {
     return { timeZone: calendar.timeZone, days: generateSlotDays(calendar, now) };
   }
 
-  /** The caller has locked the vet profile and checked its status. */
+  /** The caller locks the vet profile first, and checks its status. */
   async findOfferedSlot(transaction: Transaction, vetId: string, startsAt: Date): Promise<Slot | undefined> {
     const now = this.clock.now();
-    const calendar = await this.repository.getCalendarForSlot(transaction, vetId, now, startsAt);
-    return findSlot(calendar, now, startsAt);
+    const calendar = await this.repository.findCalendarForSlot(transaction, vetId, now, startsAt);
+    return calendar && findSlot(calendar, now, startsAt);
   }
 
   /** Returns what a vet's profile shows: the first `slotCount` free slots, and when the vet works today. */

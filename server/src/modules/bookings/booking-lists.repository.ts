@@ -2,8 +2,15 @@ import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../platform/database/database.js';
 import { type InstantCursor, PAGE_QUERY_LIMIT } from '../../platform/paging.js';
 import type { Account } from '../accounts/accounts.schemas.js';
-import { ACCOUNT_COLUMN_BY_ROLE, BOOKING_COLUMNS, createActiveCondition } from './booking-sql.js';
+import {
+  ACCOUNT_COLUMN_BY_ROLE,
+  BOOKING_COLUMNS,
+  createActiveCondition,
+  VET_BOOKING_COLUMNS,
+} from './booking-sql.js';
 import type { BookingRow } from './bookings.schemas.js';
+
+const COLUMNS_BY_ROLE = { owner: BOOKING_COLUMNS, vet: VET_BOOKING_COLUMNS };
 
 // $2 is the current time.
 const IS_UPCOMING = `(ends_at > $2 AND ${createActiveCondition('$2')})`;
@@ -11,7 +18,7 @@ const IS_UPCOMING = `(ends_at > $2 AND ${createActiveCondition('$2')})`;
 // An owner's history includes declined and cancelled bookings. A vet's has only the visits that stayed booked.
 const PAST_CONDITION_BY_ROLE = {
   owner: `owner_id = $1 AND NOT ${IS_UPCOMING}`,
-  vet: `vet_id = $1 AND NOT ${IS_UPCOMING} AND status IN ('accepted', 'completed', 'no_show')`,
+  vet: `vet_id = $1 AND starts_at <= $2 AND NOT ${IS_UPCOMING} AND status IN ('accepted', 'completed', 'no_show')`,
 };
 
 @Injectable()
@@ -23,7 +30,7 @@ export class BookingListsRepository {
     cursor?: InstantCursor,
   ): Promise<BookingRow[]> {
     return database.query(
-      `SELECT ${BOOKING_COLUMNS} FROM bookings
+      `SELECT ${COLUMNS_BY_ROLE[account.role]} FROM bookings
        WHERE ${ACCOUNT_COLUMN_BY_ROLE[account.role]} = $1 AND ${IS_UPCOMING}
          AND (starts_at, id) > (coalesce($3, '-infinity'::timestamptz), $4)
        ORDER BY starts_at, id LIMIT ${PAGE_QUERY_LIMIT}`,
@@ -33,7 +40,7 @@ export class BookingListsRepository {
 
   listPast(database: Queryable, account: Account, now: Date, cursor: InstantCursor): Promise<BookingRow[]> {
     return database.query(
-      `SELECT ${BOOKING_COLUMNS} FROM bookings
+      `SELECT ${COLUMNS_BY_ROLE[account.role]} FROM bookings
        WHERE ${PAST_CONDITION_BY_ROLE[account.role]}
          AND (starts_at, id) < (coalesce($3, 'infinity'::timestamptz), $4)
        ORDER BY starts_at DESC, id DESC LIMIT ${PAGE_QUERY_LIMIT}`,
@@ -43,7 +50,7 @@ export class BookingListsRepository {
 
   listRequests(database: Queryable, vetId: string, now: Date, cursor: InstantCursor): Promise<BookingRow[]> {
     return database.query(
-      `SELECT ${BOOKING_COLUMNS} FROM bookings
+      `SELECT ${VET_BOOKING_COLUMNS} FROM bookings
        WHERE vet_id = $1 AND status = 'requested' AND expires_at > $2
          AND (expires_at, id) > (coalesce($3, '-infinity'::timestamptz), $4)
        ORDER BY expires_at, id LIMIT ${PAGE_QUERY_LIMIT}`,
@@ -53,7 +60,7 @@ export class BookingListsRepository {
 
   listUnclosed(database: Queryable, vetId: string, now: Date, cursor: InstantCursor): Promise<BookingRow[]> {
     return database.query(
-      `SELECT ${BOOKING_COLUMNS} FROM bookings
+      `SELECT ${VET_BOOKING_COLUMNS} FROM bookings
        WHERE vet_id = $1 AND status = 'accepted' AND ends_at <= $2
          AND (starts_at, id) > (coalesce($3, '-infinity'::timestamptz), $4)
        ORDER BY starts_at, id LIMIT ${PAGE_QUERY_LIMIT}`,
@@ -73,7 +80,7 @@ export class BookingListsRepository {
 
   listAgenda(database: Queryable, vetId: string, now: Date, from: Date, to: Date): Promise<BookingRow[]> {
     return database.query(
-      `SELECT ${BOOKING_COLUMNS} FROM bookings
+      `SELECT ${VET_BOOKING_COLUMNS} FROM bookings
        WHERE vet_id = $1 AND starts_at >= $3 AND starts_at < $4
          AND (${createActiveCondition('$2')} OR status IN ('completed', 'no_show'))
        ORDER BY starts_at`,
@@ -83,7 +90,7 @@ export class BookingListsRepository {
 
   listActive(database: Queryable, vetId: string, now: Date, from: Date, to: Date): Promise<BookingRow[]> {
     return database.query(
-      `SELECT ${BOOKING_COLUMNS} FROM bookings
+      `SELECT ${VET_BOOKING_COLUMNS} FROM bookings
        WHERE vet_id = $1 AND ends_at > $3 AND starts_at < $4 AND ${createActiveCondition('$2')}
        ORDER BY starts_at`,
       [vetId, now, from, to],

@@ -42,10 +42,10 @@ export class BookingRescheduleService {
         throw new AppError('invalid_transition', `The vet or the pet of booking ${bookingId} is deleted`);
       }
 
-      const vet = await this.vets.lockVetProfile(transaction, vetId);
+      await this.vets.lockVetProfile(transaction, vetId);
       await this.cancelWithoutNotification(transaction, owner.id, bookingId);
-      const request = { ownerId: owner.id, petId, startsAt, reason, rescheduledFromId: bookingId };
-      return this.creation.bookSlot(transaction, vet, request);
+      const request = { ownerId: owner.id, vetId, petId, startsAt, reason, rescheduledFromId: bookingId };
+      return this.creation.bookSlot(transaction, request);
     });
   }
 

@@ -1,14 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable, Transaction } from '../../platform/database/database.js';
 import type { Account } from '../accounts/accounts.schemas.js';
+import type { Slot } from '../availability/availability.schemas.js';
+import type { VetProfile } from '../vets/vets.schemas.js';
 import { ACCOUNT_COLUMN_BY_ROLE, BOOKING_COLUMNS, createActiveCondition } from './booking-sql.js';
 import type { InitialState } from './booking-state.js';
 import type { BookingRow } from './bookings.schemas.js';
 
 export type BookedSlot = Pick<BookingRow, 'petId' | 'startsAt' | 'endsAt'>;
 
-interface NewBooking
-  extends InitialState, BookedSlot, Pick<BookingRow, 'id' | 'ownerId' | 'vetId' | 'timeZone'> {
+type VetSettings = Pick<VetProfile, 'timeZone' | 'isAutoAcceptEnabled'>;
+
+interface PartyIds {
+  ownerId: string;
+  vetId: string;
+  petId: string;
+}
+
+export interface NewBooking extends PartyIds, Slot, InitialState {
+  id: string;
+  timeZone: string;
   reason?: string | null;
   rescheduledFromId?: string;
 }
@@ -25,11 +36,31 @@ export class BookingsRepository {
 
   /** Lists the owner's active bookings that end after `minEndsAt` and whose vet still has an account. */
   listBookedSlots(database: Queryable, ownerId: string, minEndsAt: Date, now: Date): Promise<BookedSlot[]> {
+    // No slot is longer than an hour, so the condition on starts_at only ends the index scan early.
     return database.query(
       `SELECT pet_id, starts_at, ends_at FROM bookings
-       WHERE owner_id = $1 AND ends_at > $2 AND vet_id IS NOT NULL AND ${createActiveCondition('$3')}`,
+       WHERE owner_id = $1 AND ends_at > $2 AND starts_at > $2 - interval '1 hour'
+         AND vet_id IS NOT NULL AND ${createActiveCondition('$3')}`,
       [ownerId, minEndsAt, now],
     );
+  }
+
+  /**
+   * Locks the owner's account and then the vet's profile.
+   * Returns undefined unless the pet is the owner's and the vet is verified.
+   */
+  async lockParties(
+    transaction: Transaction,
+    { ownerId, vetId, petId }: PartyIds,
+  ): Promise<VetSettings | undefined> {
+    const [vet] = await transaction.query<VetSettings>(
+      `SELECT vet_profiles.time_zone, is_auto_accept_enabled FROM accounts, vet_profiles
+       WHERE accounts.id = $1 AND account_id = $2 AND status = 'verified'
+         AND EXISTS (SELECT FROM pets WHERE id = $3 AND owner_id = $1)
+       FOR NO KEY UPDATE OF accounts, vet_profiles`,
+      [ownerId, vetId, petId],
+    );
+    return vet;
   }
 
   async lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow | undefined> {

@@ -34,12 +34,13 @@ export class SessionsRepository {
     accountIds: readonly string[],
     usedAfter: Date,
   ): Promise<string[][]> {
+    // The subquery hides the array's length. Without it, PostgreSQL plans again for every short array.
     const rows = await database.query<{ sessionIds: string[] }>(
       `SELECT ARRAY(
          SELECT sessions.id FROM accounts JOIN sessions USING (auth_subject)
          WHERE accounts.id = account_id AND device_token IS NOT NULL AND last_used_at > $2
        ) AS session_ids
-       FROM unnest($1::uuid[]) WITH ORDINALITY AS input (account_id, ordinal) ORDER BY ordinal`,
+       FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS input (account_id, ordinal) ORDER BY ordinal`,
       [accountIds, usedAfter],
     );
     return rows.map((row) => row.sessionIds);
