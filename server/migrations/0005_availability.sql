@@ -8,7 +8,8 @@ CREATE TABLE availability_rules (
   end_time time NOT NULL,
   slot_minutes integer NOT NULL CHECK (slot_minutes IN (15, 20, 30, 60)),
   CHECK (start_time < end_time),
-  UNIQUE (vet_id, weekday, start_time)
+  -- The included columns let a vet's rules be read without the table.
+  UNIQUE (vet_id, weekday, start_time) INCLUDE (end_time, slot_minutes)
 );
 
 -- A period runs from start_time on start_date to end_time on end_date.

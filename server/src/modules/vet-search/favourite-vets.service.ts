@@ -23,7 +23,7 @@ export class FavouriteVetsService {
   }
 
   async addFavouriteVet(ownerId: string, vetId: string): Promise<void> {
-    const vet = await this.vetSearch.getVet(ownerId, vetId);
+    const vet = await this.vetSearch.getVisibleVet(ownerId, vetId);
     await this.repository.insertFavouriteVet(this.database, ownerId, vet.id, this.clock.now());
   }
 

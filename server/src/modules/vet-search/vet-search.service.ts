@@ -6,7 +6,7 @@ import type { Slot } from '../availability/availability.schemas.js';
 import { AvailabilityService } from '../availability/availability.service.js';
 import type { VetSummary } from '../vets/vets.schemas.js';
 import { VetSearchRepository } from './vet-search.repository.js';
-import type { NearbyVet, Vet, VetQuery, VetSearchQuery } from './vet-search.schemas.js';
+import type { NearbyVet, Vet, VetQuery, VetSearchQuery, WithoutAvailability } from './vet-search.schemas.js';
 
 const NEXT_SLOT_COUNT = 3;
 const EARLIEST_SLOT_CANDIDATE_COUNT = 50;
@@ -23,13 +23,22 @@ export class VetSearchService {
     return query.sort === 'distance' ? this.listVetsByDistance(query) : this.listVetsByEarliestSlot(query);
   }
 
-  async getVet(viewerId: string, vetId: string, query: VetQuery = {}): Promise<Vet> {
+  async getVet(viewerId: string, vetId: string, query: VetQuery): Promise<Vet> {
+    const vet = await this.getVisibleVet(viewerId, vetId, query);
+    const overview = await this.availability.getAvailabilityOverview(vetId, NEXT_SLOT_COUNT);
+    return { ...vet, ...overview, nextSlots: vet.isVerified ? overview.nextSlots : [] };
+  }
+
+  async getVisibleVet(
+    viewerId: string,
+    vetId: string,
+    query: VetQuery = {},
+  ): Promise<WithoutAvailability<Vet>> {
     const vet = await this.repository.findVisibleVet(this.database, viewerId, vetId, query);
     if (!vet) {
       throw createNotFoundError('Vet', vetId);
     }
-    const overview = await this.availability.getAvailabilityOverview(vetId, NEXT_SLOT_COUNT);
-    return { ...vet, ...overview, nextSlots: vet.isVerified ? overview.nextSlots : [] };
+    return vet;
   }
 
   /** `vets` are verified. */
