@@ -30,9 +30,14 @@ CREATE TABLE vet_profiles (
 -- The included columns let a search filter the vets of a whole city without reading the table.
 CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point)
   INCLUDE (account_id, specialty, rating_avg, search_text) WHERE status = 'verified';
-CREATE INDEX vet_profiles_by_name_or_licence ON vet_profiles
-  USING gin ((search_text || ' ' || lower(licence_no)) gin_trgm_ops) WHERE status = 'verified';
 CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
+
+-- For the moderators' search. The licence's digits are also a term of their own, so 4471 finds BY4471.
+CREATE FUNCTION to_vet_search_vector(search_text text, licence_no text) RETURNS tsvector
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN to_search_vector(search_text || ' ' || licence_no || ' ' || regexp_replace(licence_no, '\D', '', 'g'));
+CREATE INDEX vet_profiles_by_search_term ON vet_profiles USING gin (to_vet_search_vector(search_text, licence_no))
+  WITH (fastupdate = off) WHERE status = 'verified';
 
 CREATE TABLE favourite_vets (
   owner_id uuid REFERENCES accounts ON DELETE CASCADE,

@@ -14,7 +14,8 @@ CREATE TABLE reports (
   created_at timestamptz(3) NOT NULL,
   UNIQUE (reporter_id, target_type, target_id)
 );
-CREATE INDEX reports_unresolved ON reports (target_type, target_id) WHERE NOT resolved;
+CREATE INDEX reports_unresolved ON reports (created_at, target_id) WHERE NOT resolved;
+CREATE INDEX reports_unresolved_by_target ON reports (target_type, target_id) WHERE NOT resolved;
 
 CREATE TABLE moderation_decisions (
   -- A sequence, because the order of two decisions matters even within one millisecond.

@@ -1,4 +1,12 @@
-import { formatLongestWait } from './queue-text';
+import { formatLongestWait, formatSegmentLabel } from './queue-text';
+
+it.each([
+  [0, 'Reports'],
+  [99, 'Reports · 99'],
+  [100, 'Reports · 99+'],
+])('labels a queue of %i items "%s"', (itemCount, expectedLabel) => {
+  expect(formatSegmentLabel('Reports', itemCount)).toBe(expectedLabel);
+});
 
 it.each([
   [null, null, 'Nothing is waiting'],

@@ -3,6 +3,15 @@ import dayjs from 'dayjs';
 import { formatCount } from '@/core/format';
 import type { ModerationQueues } from '@/core/queries/moderation';
 
+// The server stops counting at 100.
+const MAX_EXACT_ITEM_COUNT = 99;
+
+/** "Reports · 3" */
+export function formatSegmentLabel(name: string, itemCount = 0): string {
+  if (itemCount === 0) return name;
+  return itemCount > MAX_EXACT_ITEM_COUNT ? `${name} · ${MAX_EXACT_ITEM_COUNT}+` : `${name} · ${itemCount}`;
+}
+
 /** "Oldest item waiting 5 h" */
 export function formatLongestWait({ pendingVets, reportedPosts }: ModerationQueues, now: Date): string {
   const instants = [pendingVets.oldestItemAt, reportedPosts.oldestItemAt].filter(

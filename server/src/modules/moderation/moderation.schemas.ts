@@ -5,8 +5,13 @@ import { postSchema, postTypeSchema } from '../posts/posts.schemas.js';
 import { vetSummarySchema } from '../vets/vets.schemas.js';
 import { reportReasonSchema } from './reports.schemas.js';
 
+export const MAX_QUEUE_COUNT = 100;
+
 const queueSizeSchema = z
-  .object({ count: z.int(), oldestItemAt: instantOutputSchema.nullable() })
+  .object({
+    count: z.int().describe(`Counting stops at ${MAX_QUEUE_COUNT}.`),
+    oldestItemAt: instantOutputSchema.nullable(),
+  })
   .meta({ id: 'QueueSize' });
 export type QueueSize = z.input<typeof queueSizeSchema>;
 

@@ -3,34 +3,33 @@ import { getOnlyRow, type Queryable, type Transaction } from '../../platform/dat
 import { type InstantCursor, PAGE_QUERY_LIMIT } from '../../platform/paging.js';
 import { POSTS, selectPost } from '../posts/post-sql.js';
 import type { PostRow, PostTarget } from '../posts/posts.schemas.js';
-import type { QueueSize } from './moderation.schemas.js';
+import { MAX_QUEUE_COUNT, type QueueSize } from './moderation.schemas.js';
 import type { CreateReportRequest, Report, ReportedPost } from './reports.schemas.js';
 
 type ReportedPostRow = Omit<ReportedPost, 'post'> & { post: PostRow };
 
-// One row for each reported post that the moderator $1 may decide. The WHERE subquery gives NULL for a deleted
-// or unpublished post, whose reports therefore wait until it is published again.
-// OFFSET 0 keeps that subquery after the sort, so a page reads only its own posts.
+// The earliest unresolved report of each post that the moderator $1 may decide. The last subquery gives NULL for a
+// deleted or unpublished post, whose reports therefore wait until it is published again.
 const REPORT_QUEUE = `(
-  SELECT * FROM (
-    SELECT target_type, target_id, count(*) AS report_count, min(created_at) AS first_reported_at
-    FROM reports WHERE NOT resolved
-    GROUP BY target_type, target_id
-    ORDER BY first_reported_at, target_id OFFSET 0
-  ) AS targets
-  WHERE (
-    SELECT NOT hidden AND NOT involved_account_ids @> ARRAY[$1::uuid]
-    FROM ${POSTS} WHERE posts.type = target_type AND posts.id = target_id
-  )
+  SELECT target_type, target_id, created_at AS first_reported_at FROM reports
+  WHERE NOT resolved
+    AND NOT EXISTS (
+      SELECT FROM reports AS earlier
+      WHERE target_type = reports.target_type AND target_id = reports.target_id AND NOT resolved
+        AND (created_at, id) < (reports.created_at, reports.id)
+    )
+    AND (
+      SELECT NOT hidden AND NOT involved_account_ids @> ARRAY[$1::uuid]
+      FROM ${POSTS} WHERE posts.type = target_type AND posts.id = target_id
+    )
 ) AS queue`;
+
+const UNRESOLVED_REPORTS_OF_POST =
+  'reports WHERE target_type = queue.target_type AND target_id = queue.target_id AND NOT resolved';
 
 const REASON_COUNTS_JSON = `(
   SELECT json_agg(reason_counts ORDER BY count DESC, reason)
-  FROM (
-    SELECT reason, count(*) FROM reports
-    WHERE target_type = queue.target_type AND target_id = queue.target_id AND NOT resolved
-    GROUP BY reason
-  ) AS reason_counts
+  FROM (SELECT reason, count(*) FROM ${UNRESOLVED_REPORTS_OF_POST} GROUP BY reason) AS reason_counts
 )`;
 
 @Injectable()
@@ -57,7 +56,8 @@ export class ReportsRepository {
     cursor: InstantCursor,
   ): Promise<ReportedPostRow[]> {
     return database.query(
-      `SELECT report_count, first_reported_at, ${REASON_COUNTS_JSON} AS reason_counts,
+      `SELECT first_reported_at, ${REASON_COUNTS_JSON} AS reason_counts,
+              (SELECT count(*) FROM ${UNRESOLVED_REPORTS_OF_POST}) AS report_count,
               ${selectPost('target_type', 'target_id')} AS post
        FROM ${REPORT_QUEUE}
        WHERE (first_reported_at, target_id) > (coalesce($2, '-infinity'::timestamptz), $3)
@@ -69,7 +69,8 @@ export class ReportsRepository {
 
   async measureQueue(database: Queryable, moderatorId: string): Promise<QueueSize> {
     const rows = await database.query<QueueSize>(
-      `SELECT count(*), min(first_reported_at) AS oldest_item_at FROM ${REPORT_QUEUE}`,
+      `SELECT count(*), min(first_reported_at) AS oldest_item_at
+       FROM (SELECT * FROM ${REPORT_QUEUE} ORDER BY first_reported_at LIMIT ${MAX_QUEUE_COUNT}) AS oldest_items`,
       [moderatorId],
     );
     return getOnlyRow(rows);

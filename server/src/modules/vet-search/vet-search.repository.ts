@@ -15,7 +15,7 @@ export const VET_LISTING_COLUMNS = `
 // The inner query must stay a nearest-neighbour scan of the location index, which stops at the limit:
 // - It orders by distance alone and keeps ties, because the index cannot order by (distance, id).
 // - coalesce hides the filters' selectivity. With a low row estimate, the planner sorts the whole box.
-// - Each (SELECT ...) of parameters runs once instead of once per row.
+// - Each (SELECT ...) of parameters runs once instead of once per row, and lets the planner reuse its plan.
 const SELECT_NEARBY_VETS = `
   SELECT ${VET_LISTING_COLUMNS}, chord_metres, round(chord_metres) / 1000 AS distance_km
   FROM (
@@ -32,13 +32,13 @@ const SELECT_NEARBY_VETS = `
         false
       )
     ORDER BY chord_metres
-    FETCH FIRST $9 ROWS WITH TIES
+    FETCH FIRST (SELECT $9::integer) ROWS WITH TIES
   ) AS nearest
   JOIN vet_profiles USING (account_id)
   JOIN accounts ON accounts.id = account_id
   WHERE chord_metres <= $3
   ORDER BY chord_metres, account_id
-  LIMIT $9`;
+  LIMIT (SELECT $9)`;
 
 @Injectable()
 export class VetSearchRepository {
@@ -78,6 +78,6 @@ export class VetSearchRepository {
 }
 
 /** Returns one LIKE pattern per word of `text`, with the word's wildcard characters escaped. */
-export function createWordPatterns(text: string): string[] {
+function createWordPatterns(text: string): string[] {
   return text.split(/[\s.,]+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
