@@ -7,10 +7,13 @@ import { Database } from './database.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 
 /** Applies the pending migrations in one transaction and returns their names. */
-export async function runMigrations(databaseUrl: string): Promise<string[]> {
+export async function runMigrations(
+  databaseUrl: string,
+  directory = MIGRATIONS_DIRECTORY,
+): Promise<string[]> {
   const migrations = await runner({
     databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
+    dir: directory,
     direction: 'up',
     migrationsTable: 'migrations',
     singleTransaction: true,
