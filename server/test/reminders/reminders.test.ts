@@ -34,6 +34,12 @@ describe('POST /reminders', () => {
     });
   });
 
+  it("collapses the title's whitespace", async () => {
+    const reminder = await createTestReminder(await createTestOwner(server), { title: ' Ear   drops ' });
+
+    expect(reminder.title).toBe('Ear drops');
+  });
+
   it('stores one reminder when a request with an id is repeated', async () => {
     const owner = await createTestOwner(server);
     const id = randomUUID();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../platform/paging.js';
-import { createRequiredTextSchema, idSchema } from '../../platform/validation/text.schemas.js';
+import { createNameSchema, idSchema } from '../../platform/validation/text.schemas.js';
 import {
   instantInputSchema,
   instantOutputSchema,
@@ -36,7 +36,7 @@ export const reminderPageSchema = createPageSchema(reminderSchema).meta({ id: 'R
 export const createReminderSchema = z
   .object({
     id: idSchema.optional(),
-    title: createRequiredTextSchema(120),
+    title: createNameSchema(120),
     dueAt: instantInputSchema,
     repeat: reminderRepeatSchema,
     petId: idSchema.nullable().optional(),
