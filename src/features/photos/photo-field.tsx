@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Field, Grid, useSheetState } from '@/ui';
+import { Column, Field, Grid, useSheetState } from '@/ui';
 
 import { AddPhotoTile } from './add-photo-tile';
 import { getPhotoKey, type Photo } from './photo';
@@ -34,22 +34,24 @@ export function PhotoListField({
 
   return (
     <Field {...fieldProps}>
-      <Grid columnCount={PHOTO_COLUMN_COUNT}>
-        {photos.map((photo, index) => (
-          <PhotoTile
-            key={getPhotoKey(photo)}
-            photo={photo}
-            label={maxCount === 1 ? fieldProps.label : `Photo ${index + 1}`}
-            uploadFraction={uploadProgress[getPhotoKey(photo)]}
-            onPress={() => setViewedIndex(index)}
-            onRemove={() => onChange(photos.filter((otherPhoto) => otherPhoto !== photo))}
-          />
-        ))}
-        {remainingCount > 0 && (
-          <AddPhotoTile label={`Add ${fieldProps.label.toLowerCase()}`} onPress={sourceSheet.open} />
-        )}
-      </Grid>
-      {remainingCount > 0 && <PhotoPermissionBanner />}
+      <Column gap="md">
+        <Grid columnCount={PHOTO_COLUMN_COUNT}>
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={getPhotoKey(photo)}
+              photo={photo}
+              label={maxCount === 1 ? fieldProps.label : `Photo ${index + 1}`}
+              uploadFraction={uploadProgress[getPhotoKey(photo)]}
+              onPress={() => setViewedIndex(index)}
+              onRemove={() => onChange(photos.filter((otherPhoto) => otherPhoto !== photo))}
+            />
+          ))}
+          {remainingCount > 0 && (
+            <AddPhotoTile label={`Add ${fieldProps.label.toLowerCase()}`} onPress={sourceSheet.open} />
+          )}
+        </Grid>
+        {remainingCount > 0 && <PhotoPermissionBanner />}
+      </Column>
       <PhotoSourceSheet
         {...sourceSheet.props}
         selectionLimit={remainingCount}
