@@ -1,4 +1,5 @@
 import type { Actors } from '../support';
+import { transitionBooking } from '../support/bookings';
 import {
   captureScreen,
   captureState,
@@ -6,6 +7,7 @@ import {
   pressButton,
   signInAsNewOwner,
   signInAsOwner,
+  signInAsVet,
 } from './support';
 
 const FREE_SLOT = '2027-04-10T10:00:00.000Z';
@@ -45,6 +47,14 @@ captureState('book-slot-taken', {
     await pressButton(page, /^Request/);
   },
 });
+captureState('book-no-slots', {
+  signIn: async (context) => {
+    const vet = await signInAsVet(context);
+    await vet.api.PUT('/me/availability', { body: { rules: [] } });
+    return signInAsOwner(context);
+  },
+  url: BOOK_URL,
+});
 captureState('book-limit', {
   signIn: async ({ actors }) => {
     await bookAmara(actors, 'owner@tailwell.test', 'clover');
@@ -76,6 +86,19 @@ captureState('booking-confirmed', {
 captureState('booking-rated', { signIn: signInAsOwner, url: getBookingUrl('clover-completed') });
 captureState('booking-declined', { signIn: signInAsOwner, url: getBookingUrl('miso-declined') });
 captureState('booking-expired', { signIn: signInAsOwner, url: getBookingUrl('clover-expired') });
+captureState('booking-cancelled-by-vet', {
+  signIn: async (context) => {
+    const vet = await signInAsVet(context);
+    await transitionBooking(vet, getDemoId('biscuit-confirmed'), 'cancelled', 'Called to an emergency');
+    return signInAsOwner(context);
+  },
+  url: getBookingUrl('biscuit-confirmed'),
+});
+captureState('booking-menu', {
+  signIn: signInAsOwner,
+  url: getBookingUrl('biscuit-confirmed'),
+  preparePage: (page) => pressButton(page, 'More options'),
+});
 captureState('booking-within-2-hours', {
   signIn: async ({ actors, server }) => {
     await server.setTime('2027-04-06T08:30:00Z');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, captureState, getDemoId, signInAsOwner } from './support';
+import { captureScreen, captureState, getDemoId, pressButton, signInAsOwner } from './support';
 
 const REVIEW_LIST = { signIn: signInAsOwner, url: `/vets/${getDemoId('amara')}/reviews` };
 const REVIEW_FORM_URL = `/bookings/${getDemoId('biscuit-completed')}/review`;
@@ -29,7 +29,7 @@ captureScreen('rate', {
 captureState('rate-validation', {
   signIn: signInAsOwner,
   url: REVIEW_FORM_URL,
-  preparePage: (page) => page.getByRole('button', { name: 'Post review' }).click(),
+  preparePage: (page) => pressButton(page, 'Post review'),
 });
 captureState('rate-already-rated', {
   signIn: signInAsOwner,

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { getPositionAtDistance } from '../support';
 import {
   captureScreen,
   captureState,
   getDemoId,
+  pressButton,
   signInAsModerator,
   signInAsOwner,
   signInAsPendingVet,
@@ -12,13 +14,13 @@ import {
 const SEARCH = { signIn: signInAsOwner, url: '/vets' };
 
 async function chooseWells(page: Page) {
-  await page.getByRole('button', { name: /^Search area/ }).click();
+  await pressButton(page, /^Search area/);
   await page.getByRole('searchbox', { name: 'Town or city' }).fill('Wells, England');
-  await page.getByRole('button', { name: /^Wells, England/ }).click();
+  await pressButton(page, /^Wells, England/);
 }
 
 function showMap(page: Page) {
-  return page.getByRole('button', { name: 'Map', exact: true }).click();
+  return pressButton(page, 'Map');
 }
 
 captureScreen('search', SEARCH);
@@ -31,17 +33,38 @@ captureState('map-empty', {
     await showMap(page);
   },
 });
+captureState('map-shared-clinic', {
+  ...SEARCH,
+  signIn: async ({ actors }) => {
+    await actors.createVerifiedVet({ name: 'Dr Owen Price', ...getPositionAtDistance(0.6) });
+    await actors.createVerifiedVet({ name: 'Dr Lucy Tran', ...getPositionAtDistance(0.6) });
+    return actors.createOwner();
+  },
+  preparePage: showMap,
+});
+captureState('search-no-match', {
+  ...SEARCH,
+  preparePage: async (page) => {
+    await page.getByRole('searchbox', { name: 'Vet or clinic name' }).fill('Dolittle');
+    await page.getByRole('button', { name: 'Clear filters' }).waitFor();
+  },
+});
+captureState('search-no-origin', {
+  ...SEARCH,
+  signIn: ({ actors }) => actors.createOwner({ city: 'Little Whinging' }),
+  permissions: { location: 'denied' },
+});
 captureState('search-sort', {
   ...SEARCH,
-  preparePage: (page) => page.getByRole('button', { name: 'Nearest first' }).click(),
+  preparePage: (page) => pressButton(page, 'Nearest first'),
 });
 captureState('search-specialty', {
   ...SEARCH,
-  preparePage: (page) => page.getByRole('button', { name: 'Specialty' }).click(),
+  preparePage: (page) => pressButton(page, 'Specialty'),
 });
 captureState('search-area', {
   ...SEARCH,
-  preparePage: (page) => page.getByRole('button', { name: /^Search area/ }).click(),
+  preparePage: (page) => pressButton(page, /^Search area/),
 });
 captureState('search-end-of-day', {
   ...SEARCH,

@@ -1,7 +1,7 @@
 import { readData } from '@/core/api/client';
 import type { Schemas } from '@/core/api/types';
 
-import type { Actor } from './actors';
+import type { Actor, Session } from './actors';
 import type { TestServer } from './test-server';
 
 type OwnerWithPet = Actor & { pet: { id: string } };
@@ -14,13 +14,13 @@ export function requestBooking(owner: OwnerWithPet, vet: Actor, startsAt = TUESD
 }
 
 export function transitionBooking(
-  actor: Actor,
+  { api }: Session,
   id: string,
   status: Schemas['TransitionBookingRequest']['status'],
   reason?: string,
 ) {
   return readData(
-    actor.api.POST('/bookings/{id}/transition', { params: { path: { id } }, body: { status, reason } }),
+    api.POST('/bookings/{id}/transition', { params: { path: { id } }, body: { status, reason } }),
   );
 }
 
