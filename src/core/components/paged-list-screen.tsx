@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { isUnavailableError } from '@/core/api';
 import type { PagedQuery } from '@/core/queries/use-paged-query';
-import { Button, CardSkeleton, ListScreen, type ListScreenProps } from '@/ui';
+import { CardSkeleton, ListScreen, type ListScreenProps } from '@/ui';
 
+import { LoadMoreButton } from './load-more-button';
 import { OfflineBanner } from './offline-banner';
 import { QueryView } from './query-view';
 
@@ -47,7 +48,7 @@ export function PagedListScreen<Item>({
       listFooter={
         <>
           {query.isFetchNextPageError && !query.isFetching && (
-            <Button label="Load more" variant="soft" size="small" onPress={loadNextPage} />
+            <LoadMoreButton query={query} label="Load more" />
           )}
           {listFooter}
         </>
