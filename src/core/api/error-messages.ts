@@ -51,8 +51,10 @@ const MESSAGES_BY_ERROR_CODE: Record<ErrorCode, string> = {
   cancellation_cutoff_passed: 'This visit starts in less than 2 hours, so it can only be changed by phone.',
   invalid_transition: 'This booking has just changed. Check its latest status.',
 
-  // Reminders
+  // Visit summaries
   record_access_ended: "This pet's record is closed to you now, so a summary can't be sent.",
+
+  // Reminders
   reminder_limit_reached: 'You can have up to 1,000 reminders. Delete one to add another.',
 
   // Reviews and moderation
