@@ -1,6 +1,7 @@
-import { applyExpiry, applyTransition, getInitialState } from '../../src/modules/bookings/booking-state.js';
+import { applyExpiry, applyTransition } from '../../src/modules/bookings/booking-state.js';
 import { BookingsRepository } from '../../src/modules/bookings/bookings.repository.js';
 import type { BookingRow, BookingStatus } from '../../src/modules/bookings/bookings.schemas.js';
+import { buildBooking } from '../../src/modules/bookings/new-booking.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/platform/clock.js';
 import { getDemoId } from './demo-id.js';
 import { DEMO_TIME_ZONE, type DemoSeeder } from './demo-seeder.js';
@@ -8,6 +9,8 @@ import { DEMO_TIME_ZONE, type DemoSeeder } from './demo-seeder.js';
 const BOOKING_DURATION_MS = 30 * MINUTE_MS;
 const RESPONSE_DELAY_MS = 47 * MINUTE_MS;
 const BOOKING_LEAD_TIME_MS = DAY_MS - 72 * MINUTE_MS;
+// A booking stores only the ids of its owner, vet and pet.
+const PARTIES = { owner: null, vet: null, pet: null, timeZone: DEMO_TIME_ZONE, isAutoAcceptEnabled: false };
 
 export interface DemoBooking {
   /** Needed only when other demo data refers to the booking. */
@@ -34,20 +37,19 @@ export async function insertDemoBooking(seeder: DemoSeeder, demo: DemoBooking): 
     ? seeder.getInstantHoursAgo(demo.createdHoursAgo)
     : addMilliseconds(startsAt < seeder.now ? startsAt : seeder.now, -BOOKING_LEAD_TIME_MS);
 
-  const request = await repository.insertBooking(seeder.transaction, {
-    ...slot,
-    ...getInitialState(slot, false, createdAt),
+  const request = {
     id: getDemoId(key),
     ownerId: pet.ownerId,
     vetId: getDemoId(demo.vetKey),
     petId: pet.id,
-    timeZone: DEMO_TIME_ZONE,
+    startsAt,
     reason: demo.reason,
-  });
-  if (!request) {
+  };
+  const booking = buildBooking(request, PARTIES, slot, createdAt);
+  if (!(await repository.insertBooking(seeder.transaction, booking))) {
     throw new Error(`Demo booking ${key} conflicts with another booking`);
   }
-  await repository.updateState(seeder.transaction, applyHistory(request, demo, seeder.now));
+  await repository.updateState(seeder.transaction, applyHistory(booking, demo, seeder.now));
 }
 
 function applyHistory(request: BookingRow, { status, declineReason }: DemoBooking, now: Date): BookingRow {

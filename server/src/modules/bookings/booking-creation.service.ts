@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { addMilliseconds, Clock } from '../../platform/clock.js';
 import { Database, type Transaction } from '../../platform/database/database.js';
@@ -7,16 +6,11 @@ import { AvailabilityService } from '../availability/availability.service.js';
 import { BookingExpiryService } from './booking-expiry.service.js';
 import { composeCreationNotification } from './booking-notifications.js';
 import { BookingNotifier } from './booking-notifier.js';
-import { getInitialState } from './booking-state.js';
 import { createBookingView } from './booking-view.js';
-import { BookingsRepository, type NewBooking } from './bookings.repository.js';
-import type { Booking, BookingRow, CreateBookingRequest } from './bookings.schemas.js';
+import { BookingsRepository } from './bookings.repository.js';
+import type { Booking, CreateBookingRequest } from './bookings.schemas.js';
+import { buildBooking, type NewBooking, type SlotRequest } from './new-booking.js';
 import { assertWithinOwnerLimits, UNCLOSED_BOOKING_TIMEOUT_MS } from './owner-limits.js';
-
-interface SlotRequest extends CreateBookingRequest {
-  ownerId: string;
-  rescheduledFromId?: string;
-}
 
 @Injectable()
 export class BookingCreationService {
@@ -49,16 +43,16 @@ export class BookingCreationService {
   }
 
   async bookSlot(transaction: Transaction, request: SlotRequest): Promise<Booking> {
-    const { id = randomUUID(), ownerId, vetId, petId, startsAt } = request;
+    const { ownerId, vetId, petId, startsAt } = request;
     const now = this.clock.now();
     const minEndsAt = addMilliseconds(now, -UNCLOSED_BOOKING_TIMEOUT_MS);
     // The statements run in this order, so both reads see what the previous holder of the locks committed.
-    const [vet, slot, bookedSlots] = await Promise.all([
+    const [parties, slot, bookedSlots] = await Promise.all([
       this.repository.lockParties(transaction, request),
       this.availability.findOfferedSlot(transaction, vetId, startsAt),
       this.repository.listBookedSlots(transaction, ownerId, minEndsAt, now),
     ]);
-    if (!vet) {
+    if (!parties) {
       throw new AppError('not_found', `Vet ${vetId} or pet ${petId} was not found`);
     }
     if (!slot) {
@@ -66,27 +60,23 @@ export class BookingCreationService {
     }
     assertWithinOwnerLimits(bookedSlots, petId, slot);
 
-    const booking = await this.insertBooking(transaction, {
-      ...request,
-      ...slot,
-      ...getInitialState(slot, vet.isAutoAcceptEnabled, now),
-      id,
-      timeZone: vet.timeZone,
-    });
-    await this.notifier.notifyParties(transaction, booking, composeCreationNotification(booking));
+    const booking = buildBooking(request, parties, slot, now);
+    await Promise.all([
+      this.insertBooking(transaction, booking),
+      this.notifier.notifyParties(transaction, booking, composeCreationNotification(booking)),
+    ]);
     return createBookingView(booking, 'owner', now);
   }
 
-  private async insertBooking(transaction: Transaction, newBooking: NewBooking): Promise<BookingRow> {
-    let booking = await this.repository.insertBooking(transaction, newBooking);
-    if (!booking) {
-      await this.expiry.releaseExpiredSlots(transaction, newBooking.vetId, newBooking.petId);
-      booking = await this.repository.insertBooking(transaction, newBooking);
+  private async insertBooking(transaction: Transaction, booking: NewBooking): Promise<void> {
+    let isInserted = await this.repository.insertBooking(transaction, booking);
+    if (!isInserted) {
+      await this.expiry.releaseExpiredSlots(transaction, booking.vetId, booking.petId);
+      isInserted = await this.repository.insertBooking(transaction, booking);
     }
-    if (!booking) {
-      throw createSlotTakenError(newBooking.startsAt);
+    if (!isInserted) {
+      throw createSlotTakenError(booking.startsAt);
     }
-    return booking;
   }
 }
 

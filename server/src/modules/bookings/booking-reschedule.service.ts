@@ -44,7 +44,7 @@ export class BookingRescheduleService {
 
       await this.vets.lockVetProfile(transaction, vetId);
       await this.cancelWithoutNotification(transaction, owner.id, bookingId);
-      const request = { ownerId: owner.id, vetId, petId, startsAt, reason, rescheduledFromId: bookingId };
+      const request = { ownerId: owner.id, vetId, petId, startsAt, reason, rescheduledFrom: booking };
       return this.creation.bookSlot(transaction, request);
     });
   }

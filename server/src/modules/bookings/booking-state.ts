@@ -3,23 +3,13 @@ import type { Slot } from '../availability/availability.schemas.js';
 import type { BookingActor, BookingRow, TransitionBookingRequest } from './bookings.schemas.js';
 import { getNextReminderTime } from './booking-reminder-times.js';
 
-const REQUEST_TIMEOUT_MS = DAY_MS;
 const RECORD_ACCESS_DURATION_MS = 7 * DAY_MS;
 
 export interface Transition extends TransitionBookingRequest {
   actor: BookingActor;
 }
 
-type ActiveState = Pick<BookingRow, 'status' | 'acceptedAt' | 'recordAccessEndsAt' | 'nextReminderAt'>;
-export type InitialState = ActiveState & Pick<BookingRow, 'createdAt' | 'expiresAt'>;
-
-export function getInitialState(slot: Slot, isAutoAccepted: boolean, now: Date): InitialState {
-  const expiresAt = new Date(Math.min(now.getTime() + REQUEST_TIMEOUT_MS, slot.startsAt.getTime()));
-  const state: ActiveState = isAutoAccepted
-    ? getAcceptedState(slot, now)
-    : { status: 'requested', acceptedAt: null, recordAccessEndsAt: expiresAt, nextReminderAt: null };
-  return { ...state, createdAt: now, expiresAt };
-}
+type AcceptedState = Pick<BookingRow, 'status' | 'acceptedAt' | 'recordAccessEndsAt' | 'nextReminderAt'>;
 
 /** Returns the booking after `transition`. It does not check that the transition is allowed. */
 export function applyTransition(booking: BookingRow, transition: Transition, now: Date): BookingRow {
@@ -63,7 +53,7 @@ export function hasRecordAccess({ recordAccessEndsAt }: BookingRow, now: Date): 
   return recordAccessEndsAt !== null && now < recordAccessEndsAt;
 }
 
-function getAcceptedState({ startsAt, endsAt }: Slot, now: Date): ActiveState {
+export function getAcceptedState({ startsAt, endsAt }: Slot, now: Date): AcceptedState {
   return {
     status: 'accepted',
     acceptedAt: now,

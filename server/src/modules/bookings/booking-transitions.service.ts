@@ -71,8 +71,10 @@ export class BookingTransitionsService {
     booking: BookingRow,
     notification?: NewNotification,
   ): Promise<void> {
-    await this.repository.updateState(transaction, booking);
-    await this.notifications.deleteNotifications(transaction, [booking.id]);
-    await this.notifier.notifyParties(transaction, booking, notification);
+    await Promise.all([
+      this.repository.updateState(transaction, booking),
+      this.notifications.deleteNotifications(transaction, [booking.id]),
+      this.notifier.notifyParties(transaction, booking, notification),
+    ]);
   }
 }

@@ -1,28 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import type { Queryable, Transaction } from '../../platform/database/database.js';
 import type { Account } from '../accounts/accounts.schemas.js';
-import type { Slot } from '../availability/availability.schemas.js';
-import type { VetProfile } from '../vets/vets.schemas.js';
-import { ACCOUNT_COLUMN_BY_ROLE, BOOKING_COLUMNS, createActiveCondition } from './booking-sql.js';
-import type { InitialState } from './booking-state.js';
+import {
+  ACCOUNT_COLUMN_BY_ROLE,
+  BOOKING_COLUMNS,
+  createActiveCondition,
+  selectOwner,
+  selectPet,
+  selectVet,
+} from './booking-sql.js';
 import type { BookingRow } from './bookings.schemas.js';
+import type { BookingParties, NewBooking, SlotRequest } from './new-booking.js';
 
 export type BookedSlot = Pick<BookingRow, 'petId' | 'startsAt' | 'endsAt'>;
-
-type VetSettings = Pick<VetProfile, 'timeZone' | 'isAutoAcceptEnabled'>;
-
-interface PartyIds {
-  ownerId: string;
-  vetId: string;
-  petId: string;
-}
-
-export interface NewBooking extends PartyIds, Slot, InitialState {
-  id: string;
-  timeZone: string;
-  reason?: string | null;
-  rescheduledFromId?: string;
-}
 
 @Injectable()
 export class BookingsRepository {
@@ -46,21 +36,19 @@ export class BookingsRepository {
   }
 
   /**
-   * Locks the owner's account and then the vet's profile.
+   * Locks the owner's account, the vet's profile and the pet, in that order.
    * Returns undefined unless the pet is the owner's and the vet is verified.
    */
-  async lockParties(
-    transaction: Transaction,
-    { ownerId, vetId, petId }: PartyIds,
-  ): Promise<VetSettings | undefined> {
-    const [vet] = await transaction.query<VetSettings>(
-      `SELECT vet_profiles.time_zone, is_auto_accept_enabled FROM accounts, vet_profiles
-       WHERE accounts.id = $1 AND account_id = $2 AND status = 'verified'
-         AND EXISTS (SELECT FROM pets WHERE id = $3 AND owner_id = $1)
-       FOR NO KEY UPDATE OF accounts, vet_profiles`,
-      [ownerId, vetId, petId],
+  async lockParties(transaction: Transaction, request: SlotRequest): Promise<BookingParties | undefined> {
+    const [parties] = await transaction.query<BookingParties>(
+      `SELECT ${selectOwner('$1')} AS owner, ${selectVet('$2')} AS vet, ${selectPet('$3')} AS pet,
+              vet_profiles.time_zone, is_auto_accept_enabled
+       FROM accounts JOIN pets ON owner_id = accounts.id, vet_profiles
+       WHERE accounts.id = $1 AND account_id = $2 AND pets.id = $3 AND status = 'verified'
+       FOR NO KEY UPDATE OF accounts, vet_profiles, pets`,
+      [request.ownerId, request.vetId, request.petId],
     );
-    return vet;
+    return parties;
   }
 
   async lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow | undefined> {
@@ -123,14 +111,14 @@ export class BookingsRepository {
     );
   }
 
-  /** Returns undefined when the booking overlaps an active booking of its vet or its pet. */
-  async insertBooking(transaction: Transaction, booking: NewBooking): Promise<BookingRow | undefined> {
-    const [insertedBooking] = await transaction.query<BookingRow>(
+  /** Returns false when the id is in use, or the booking overlaps an active booking of its vet or its pet. */
+  async insertBooking(transaction: Transaction, booking: NewBooking): Promise<boolean> {
+    const rows = await transaction.query(
       `INSERT INTO bookings (id, owner_id, vet_id, pet_id, starts_at, ends_at, time_zone, reason, status, created_at,
                              expires_at, accepted_at, record_access_ends_at, next_reminder_at, rescheduled_from_id)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
        ON CONFLICT DO NOTHING
-       RETURNING ${BOOKING_COLUMNS}`,
+       RETURNING id`,
       [
         booking.id,
         booking.ownerId,
@@ -149,7 +137,7 @@ export class BookingsRepository {
         booking.rescheduledFromId,
       ],
     );
-    return insertedBooking;
+    return rows.length > 0;
   }
 
   async updateState(transaction: Transaction, booking: BookingRow): Promise<void> {
