@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+
+import { goOffline } from '../support';
 import { hidePost } from '../support/moderation';
 import {
   captureScreen,
@@ -8,32 +11,51 @@ import {
   signInAsVet,
 } from './support';
 
+const ARTICLES_TAB = { signIn: signInAsOwner, url: '/articles' };
 const ARTICLE_URL = `/articles/${getDemoId('article-changing-food')}`;
 
-captureScreen('articles', { signIn: signInAsOwner, url: '/articles' });
-captureState('articles-search', {
-  signIn: signInAsOwner,
-  url: '/articles',
-  preparePage: async (page) => {
-    await page.getByRole('button', { name: 'Search' }).click();
-    await page.getByRole('searchbox').fill('painkill');
-    await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
-  },
-});
+async function searchArticles(page: Page, searchText: string) {
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill(searchText);
+  await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
+}
+
+async function searchCachedArticles(page: Page, searchText: string) {
+  await page.getByRole('button', { name: 'Changing food' }).waitFor();
+  await goOffline(page);
+  await searchArticles(page, searchText);
+}
+
+captureScreen('articles', ARTICLES_TAB);
+captureState('articles-search', { ...ARTICLES_TAB, preparePage: (page) => searchArticles(page, 'painkill') });
 captureState('articles-no-matches', {
-  signIn: signInAsOwner,
-  url: '/articles',
-  preparePage: async (page) => {
-    await page.getByRole('button', { name: 'Search' }).click();
-    await page.getByRole('searchbox').fill('axolotl');
-    await page.getByRole('button', { name: 'Changing food' }).waitFor({ state: 'hidden' });
-  },
+  ...ARTICLES_TAB,
+  preparePage: (page) => searchArticles(page, 'axolotl'),
+});
+captureState('articles-search-offline', {
+  ...ARTICLES_TAB,
+  preparePage: (page) => searchCachedArticles(page, 'painkill'),
+});
+captureState('articles-no-matches-offline', {
+  ...ARTICLES_TAB,
+  preparePage: (page) => searchCachedArticles(page, 'axolotl'),
 });
 captureScreen('reader', { signIn: signInAsOwner, url: ARTICLE_URL, isScrollable: true });
 captureScreen('articles-by-vet', { signIn: signInAsOwner, url: `/vets/${getDemoId('amara')}/articles` });
 
 captureScreen('own-articles', { signIn: signInAsVet, url: '/articles' });
 captureState('own-articles-empty', { signIn: signInAsPendingVet, url: '/articles' });
+captureState('own-articles-unverified', {
+  url: '/articles',
+  signIn: async ({ actors }) => {
+    const moderator = await actors.createModerator();
+    await moderator.api.POST('/moderation/vets/{id}/revoke', {
+      params: { path: { id: getDemoId('amara') } },
+      body: { reason: 'The licence has expired.' },
+    });
+    return actors.signInAs('vet@tailwell.test');
+  },
+});
 captureScreen('editor', {
   signIn: signInAsVet,
   url: `/articles/${getDemoId('article-fireworks')}/edit`,

@@ -11,19 +11,16 @@ import {
 import { readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
 
+import { type ArticleFilters, filterArticles } from './article-search';
 import { queryKeys } from './query-keys';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { useIsOnline } from './use-is-online';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 export type Article = Schemas['Article'];
 export type Category = Schemas['Category'];
 
 type CachedList = InfiniteData<Schemas['ArticlePage'], string | null>;
-
-interface ArticleFilters {
-  category?: Category;
-  search?: string;
-}
 
 /** The query options that start a query from data that another query fetched. */
 interface InitialDataOptions<Data> {
@@ -34,12 +31,13 @@ interface InitialDataOptions<Data> {
 const LISTS_KEY = [...queryKeys.articles, 'list'];
 const DETAILS_KEY = [...queryKeys.articles, 'detail'];
 
-/** A category starts from its articles in the cached unfiltered list, so it opens at once, and offline. */
+/** A filtered list starts from its matches in the cached unfiltered list, so filters also work offline. */
 export function useArticles(filters: ArticleFilters = {}): PagedQuery<Article> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   return usePagedQuery({
-    ...findCachedCategory(queryClient, filters),
+    ...findCachedMatches(queryClient, filters, isOnline),
     queryKey: getPublishedListKey(filters),
     fetchPage: (cursor) => readData(api.GET('/articles', { params: { query: { ...filters, cursor } } })),
     meta: { isPersisted: !filters.search },
@@ -101,7 +99,8 @@ export function useDeleteArticle(id: string): ApiMutation<unknown> {
   const api = useApi();
   return useApiMutation({
     mutationFn: () => api.DELETE('/articles/{id}', { params: { path: { id } } }),
-    invalidatedKeys: [queryKeys.articles],
+    // The reader may still be open, and a refetch of its article would return 404.
+    invalidatedKeys: [LISTS_KEY],
   });
 }
 
@@ -109,19 +108,18 @@ function getPublishedListKey(filters: ArticleFilters): QueryKey {
   return [...LISTS_KEY, 'published', filters];
 }
 
-function findCachedCategory(
+/** Online, a search and a category without cached articles wait for the server instead. */
+function findCachedMatches(
   queryClient: QueryClient,
-  { category, search }: ArticleFilters,
+  filters: ArticleFilters,
+  isOnline: boolean,
 ): InitialDataOptions<CachedList> | undefined {
   const state = queryClient.getQueryState<CachedList>(getPublishedListKey({}));
-  if (!category || search || !state?.data) return undefined;
+  if (!state?.data || (isOnline && filters.search)) return undefined;
 
   // Both lists have the same sort order, so the cursors stay valid.
-  const pages = state.data.pages.map((page) => ({
-    ...page,
-    items: page.items.filter((article) => article.category === category),
-  }));
-  if (pages.every((page) => page.items.length === 0)) return undefined;
+  const pages = state.data.pages.map((page) => ({ ...page, items: filterArticles(page.items, filters) }));
+  if (isOnline && pages.every((page) => page.items.length === 0)) return undefined;
   return { initialData: { ...state.data, pages }, initialDataUpdatedAt: state.dataUpdatedAt };
 }
 

@@ -44,6 +44,17 @@ describe('for an owner', () => {
     expect(screen.queryByRole('button', { name: 'Changing food' })).toBeNull();
   });
 
+  it('searches the cached articles offline', async () => {
+    const { user, setOnline } = await renderArticles();
+    await setOnline(false);
+
+    await user.press(screen.getByRole('button', { name: 'Search' }));
+    await user.paste(screen.getByLabelText('Search articles'), 'tangles');
+    await waitForElementToBeRemoved(() => screen.getByText('Changing food'));
+
+    expect(screen.getByText('Bath time')).toBeOnTheScreen();
+  });
+
   it('opens a listed article after an offline restart', async () => {
     const { user, setOnline, restartApp } = await renderArticles();
     await setOnline(false);
@@ -92,6 +103,16 @@ describe('for the author', () => {
     await user.press(screen.getByRole('button', { name: 'Delete article' }));
 
     expect(await screen.findByText('Write your first article')).toBeOnTheScreen();
+  });
+
+  it('says that owners cannot see a published article while the licence is unverified', async () => {
+    const api = createInMemoryApi();
+    const account = buildVetAccount({ vetStatus: 'pending' });
+    api.articles.push(buildArticle({ vet: buildVetSummary({ id: account.id }) }));
+
+    await renderApp({ url: '/articles', api, account });
+
+    expect(screen.getByText(/Owners can't see your articles/)).toBeOnTheScreen();
   });
 
   it('offers only Delete for a hidden article', async () => {

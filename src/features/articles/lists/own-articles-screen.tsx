@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { PagedListScreen } from '@/core/components';
 import { type Article, useOwnArticles } from '@/core/queries/articles';
+import { useAccount } from '@/core/session';
 import { formatDate, getCalendarDate } from '@/core/time';
-import { AppText, Badge, Button, EmptyState, Row, spacing, TabHeader } from '@/ui';
+import { AppText, Badge, Banner, Button, Column, EmptyState, Row, spacing, TabHeader } from '@/ui';
 
 import { OwnArticleMenu } from '../own-article-menu';
 import { ArticleRow } from './article-row';
@@ -20,6 +21,8 @@ const STATUS_BADGES = {
 
 export function OwnArticlesScreen({ listSelector }: { listSelector: ReactNode }): ReactElement {
   const query = useOwnArticles();
+  const isVerified = useAccount().vetStatus === 'verified';
+  const hasPublishedArticle = query.data?.some((article) => article.status === 'published');
   return (
     <PagedListScreen
       isTab
@@ -31,8 +34,19 @@ export function OwnArticlesScreen({ listSelector }: { listSelector: ReactNode })
           actions={<Button label="Write" icon={PlusIcon} size="small" onPress={openEditor} />}
         />
       }
-      listHeader={listSelector}
-      renderItem={(article) => <ArticleRow article={article} footer={<StatusLine article={article} />} />}
+      listHeader={
+        <>
+          {listSelector}
+          {!isVerified && hasPublishedArticle && (
+            <Banner tone="warning" message="Owners can't see your articles until your licence is verified." />
+          )}
+        </>
+      }
+      renderItem={(article) => (
+        <Column style={styles.row}>
+          <ArticleRow article={article} footer={<StatusLine article={article} />} />
+        </Column>
+      )}
       getItemKey={(article) => article.id}
       skeleton={<ArticlesSkeleton rowCount={4} />}
       empty={
@@ -66,6 +80,7 @@ function openEditor(): void {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
   // The margins absorb the empty part of the menu button's touch target.
   statusLine: { marginTop: -spacing.xs, marginBottom: -spacing.sm, marginRight: -spacing.md },
 });

@@ -4,9 +4,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { PagedListScreen } from '@/core/components';
 import { useArticles } from '@/core/queries/articles';
+import { useIsOnline } from '@/core/queries/use-is-online';
 import { CategoryFilter } from '@/features/categories/category-filter';
 import { useListFilters } from '@/features/categories/use-list-filters';
-import { Column, EmptyState, IconButton, SearchField, TabHeader } from '@/ui';
+import { EmptyState, IconButton, SearchField, TabHeader } from '@/ui';
 
 import { ArticleCard } from './article-card';
 import { ArticleRow } from './article-row';
@@ -30,17 +31,15 @@ export function PublishedArticlesScreen({ listSelector }: { listSelector?: React
 
   return (
     <PagedListScreen
+      // A new key scrolls the list to its top, where the search field is.
+      key={String(isSearchOpen)}
       isTab
       query={query}
-      header={
-        <Column gap="md">
-          <TabHeader title="Articles" subtitle="Written by vets" actions={searchButton} />
-          {isSearchOpen && <SearchField placeholder="Search articles" autoFocus {...searchFieldProps} />}
-        </Column>
-      }
+      header={<TabHeader title="Articles" subtitle="Written by vets" actions={searchButton} />}
       listHeader={
         <>
           {listSelector}
+          {isSearchOpen && <SearchField placeholder="Search articles" autoFocus {...searchFieldProps} />}
           <CategoryFilter category={category} onChange={setCategory} />
         </>
       }
@@ -51,12 +50,7 @@ export function PublishedArticlesScreen({ listSelector }: { listSelector?: React
       skeleton={<ArticlesSkeleton rowCount={3} hasLeadArticle={!isSearchOpen} />}
       empty={
         category || search ? (
-          <EmptyState
-            artwork="articles"
-            title="No articles found"
-            message={search ? 'Try fewer or different words.' : 'No vet has written in this category yet.'}
-            action={{ label: 'Show all articles', onPress: clearFilters }}
-          />
+          <NoMatchesState hasSearch={search !== undefined} onClearFilters={clearFilters} />
         ) : (
           <EmptyState
             artwork="articles"
@@ -65,6 +59,26 @@ export function PublishedArticlesScreen({ listSelector }: { listSelector?: React
           />
         )
       }
+    />
+  );
+}
+
+interface NoMatchesStateProps {
+  hasSearch: boolean;
+  onClearFilters: () => void;
+}
+
+function NoMatchesState({ hasSearch, onClearFilters }: NoMatchesStateProps): ReactElement {
+  const isOnline = useIsOnline();
+  const onlineMessage = hasSearch
+    ? 'Try fewer or different words.'
+    : 'No vet has written in this category yet.';
+  return (
+    <EmptyState
+      artwork="articles"
+      title="No articles found"
+      message={isOnline ? onlineMessage : "None on this phone match. There may be more once you're online."}
+      action={{ label: 'Show all articles', onPress: onClearFilters }}
     />
   );
 }

@@ -1,0 +1,27 @@
+import type { Schemas } from '@/core/api';
+
+export interface ArticleFilters {
+  category?: Schemas['Category'];
+  search?: string;
+}
+
+/** Approximates the server's filters for cached articles: each word of `search` must occur in the text. */
+export function filterArticles(
+  articles: Schemas['Article'][],
+  { category, search = '' }: ArticleFilters,
+): Schemas['Article'][] {
+  const words = normalizeText(search)
+    .split(/[\s,.?!]+/)
+    .filter(Boolean);
+  return articles
+    .filter((article) => category === undefined || article.category === category)
+    .filter(({ title, body }) => words.every((word) => normalizeText(`${title} ${body}`).includes(word)));
+}
+
+/** Removes the differences in case, accents and apostrophes. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
