@@ -29,14 +29,17 @@ describe('parseArticleBody', () => {
 });
 
 it.each([
-  ['', 0, '# '],
-  ['One\nTwo', 3, '# One\nTwo'],
-  ['One\nTwo', 4, 'One\n# Two'],
-  ['One\n# Two', 9, 'One\nTwo'],
-  ['## One', 0, 'One'],
-])('toggleHeading(%j, %i) returns %j', (body, cursorIndex, expectedBody) => {
-  expect(toggleHeading(body, cursorIndex)).toBe(expectedBody);
-});
+  ['', 0, '# ', 2],
+  ['One\nTwo', 3, '# One\nTwo', 5],
+  ['One\nTwo', 4, 'One\n# Two', 6],
+  ['One\n# Two', 9, 'One\nTwo', 7],
+  ['One\n## Two', 5, 'One\nTwo', 4],
+])(
+  'toggleHeading(%j, %i) returns %j with the cursor at %i',
+  (body, cursorIndex, expectedBody, expectedIndex) => {
+    expect(toggleHeading(body, cursorIndex)).toEqual({ body: expectedBody, cursorIndex: expectedIndex });
+  },
+);
 
 it.each([
   [0, '1 min'],

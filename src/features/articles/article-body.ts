@@ -23,14 +23,20 @@ function parseSegment(segment: string): ArticleBlock[] {
   return [{ type, text: segment.replace(HEADING_MARKER_PATTERN, '') }];
 }
 
-/** Adds a heading marker to the line that contains `cursorIndex`, or removes the marker that it has. */
-export function toggleHeading(body: string, cursorIndex: number): string {
+/**
+ * Adds a heading marker to the line that contains `cursorIndex`, or removes the marker that it has.
+ * The returned cursor keeps its position in the line's text.
+ */
+export function toggleHeading(body: string, cursorIndex: number): { body: string; cursorIndex: number } {
   const lineStartIndex = body.slice(0, cursorIndex).lastIndexOf('\n') + 1;
   const remainder = body.slice(lineStartIndex);
   const toggledRemainder = HEADING_MARKER_PATTERN.test(remainder)
     ? remainder.replace(HEADING_MARKER_PATTERN, '')
     : `# ${remainder}`;
-  return body.slice(0, lineStartIndex) + toggledRemainder;
+  return {
+    body: body.slice(0, lineStartIndex) + toggledRemainder,
+    cursorIndex: Math.max(lineStartIndex, cursorIndex + toggledRemainder.length - remainder.length),
+  };
 }
 
 /** "4 min". It counts characters, because some scripts have no spaces between words. */

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { TextHIcon } from 'phosphor-react-native/src/icons/TextH';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { WriteErrorBanner } from '@/core/components';
-import { showFieldErrors, UnsavedChangesGuard, useFormDraft } from '@/core/forms';
+import { showFieldErrors, UnsavedChangesGuard, useFormDraft, useInvalidFormToast } from '@/core/forms';
 import type { Article } from '@/core/queries/articles';
 import { useAccount } from '@/core/session';
 import { Banner, Column, FormScreen, goBack, IconButton, Row, StackHeader, useToast } from '@/ui';
 
-import { toggleHeading } from '../article-body';
 import { ArticleFields } from './article-fields';
 import {
   articleFormSchema,
@@ -20,6 +19,7 @@ import {
 import { PreviewButton } from './preview-button';
 import { SaveButtons } from './save-buttons';
 import { StoredDraftBanner } from './stored-draft-banner';
+import { useHeadingToggle } from './use-heading-toggle';
 import { useSaveArticle } from './use-save-article';
 
 /** Edits `article`, or a new article without it. */
@@ -31,23 +31,17 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
   });
   const { getDraftId, clearDraft } = useFormDraft(`article:${article?.id ?? 'new'}`, form);
   const [restoredDraftId] = useState(getDraftId);
-  const save = useSaveArticle(article?.id);
+  const saveMutation = useSaveArticle(article?.id);
   const { showToast } = useToast();
-  const cursorIndexRef = useRef(0);
-
-  function toggleHeadingAtCursor(): void {
-    form.setValue('body', toggleHeading(form.getValues('body'), cursorIndexRef.current), {
-      shouldDirty: true,
-    });
-    form.setFocus('body');
-  }
+  const showInvalidFormToast = useInvalidFormToast();
+  const { toggleHeadingAtCursor, bodySelectionProps } = useHeadingToggle(form);
 
   function saveArticle(values: ArticleFormValues, status: EditableStatus): void {
     if (status === 'published' && values.body === '') {
       form.setError('body', { message: 'Write some text before you publish.' }, { shouldFocus: true });
       return;
     }
-    save.mutate(
+    saveMutation.mutate(
       { ...values, status, draftId: getDraftId() },
       { onSuccess: handleSaved, onError: (error) => showFieldErrors(form, error) },
     );
@@ -69,7 +63,7 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
           actions={<PreviewButton form={form} />}
         />
       }
-      banner={<WriteErrorBanner error={save.error} />}
+      banner={<WriteErrorBanner error={saveMutation.error} />}
       footer={
         <Row gap="sm" align="flex-start">
           <IconButton icon={TextHIcon} iconWeight="bold" label="Heading" onPress={toggleHeadingAtCursor} />
@@ -77,8 +71,10 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
             <SaveButtons
               canPublish={canPublish}
               isPublished={article?.status === 'published'}
-              pendingStatus={save.isPending ? save.variables.status : undefined}
-              onSave={(status) => form.handleSubmit((values) => saveArticle(values, status))()}
+              pendingStatus={saveMutation.isPending ? saveMutation.variables.status : undefined}
+              onSave={(status) =>
+                form.handleSubmit((values) => saveArticle(values, status), showInvalidFormToast)()
+              }
             />
           </Column>
         </Row>
@@ -90,10 +86,14 @@ export function ArticleEditor({ article }: { article?: Article }): ReactElement 
       {restoredDraftId !== undefined && <StoredDraftBanner draftId={restoredDraftId} />}
       <ArticleFields
         control={form.control}
-        uploadProgress={save.uploadProgress}
-        onCursorChange={(cursorIndex) => (cursorIndexRef.current = cursorIndex)}
+        uploadProgress={saveMutation.uploadProgress}
+        bodySelectionProps={bodySelectionProps}
       />
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty} mutation={save} onDiscard={clearDraft} />
+      <UnsavedChangesGuard
+        hasChanges={form.formState.isDirty}
+        mutation={saveMutation}
+        onDiscard={clearDraft}
+      />
     </FormScreen>
   );
 }

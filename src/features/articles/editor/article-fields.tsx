@@ -8,14 +8,19 @@ import { PhotoField } from '@/features/photos/photo-field';
 import type { UploadProgress } from '@/features/photos/use-photo-mutation';
 
 import type { ArticleFormValues } from './article-form';
+import type { SelectionProps } from './use-heading-toggle';
 
 interface ArticleFieldsProps {
   control: Control<ArticleFormValues>;
   uploadProgress: UploadProgress;
-  onCursorChange: (cursorIndex: number) => void;
+  bodySelectionProps: SelectionProps;
 }
 
-export function ArticleFields({ control, uploadProgress, onCursorChange }: ArticleFieldsProps): ReactElement {
+export function ArticleFields({
+  control,
+  uploadProgress,
+  bodySelectionProps,
+}: ArticleFieldsProps): ReactElement {
   return (
     <>
       <FormTextField
@@ -37,7 +42,7 @@ export function ArticleFields({ control, uploadProgress, onCursorChange }: Artic
         minLineCount={8}
         scrollEnabled={false}
         characterLimit={limits.CreateArticleRequest.body}
-        onSelectionChange={(event) => onCursorChange(event.nativeEvent.selection.start)}
+        {...bodySelectionProps}
       />
       <Controller
         control={control}
