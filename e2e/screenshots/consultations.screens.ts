@@ -38,6 +38,7 @@ captureState('question-close-sheet', {
   url: getQuestionUrl('left-alone'),
   preparePage: (page) => page.getByRole('button', { name: 'Close this question' }).click(),
 });
+captureState('question-closed', { signIn: signInAsOwner, url: getQuestionUrl('tick') });
 captureState('question-hidden', {
   url: getQuestionUrl('left-alone'),
   signIn: async ({ actors }) => {
@@ -88,8 +89,20 @@ captureState('ask-limit', {
 
 captureScreen('vet-questions', { signIn: signInAsVet, url: '/questions' });
 captureState('vet-questions-pending', { signIn: signInAsPendingVet, url: '/questions' });
+captureState('vet-questions-mine', {
+  signIn: signInAsVet,
+  url: '/questions',
+  preparePage: (page) => page.getByRole('radio', { name: 'Mine' }).click(),
+});
 captureState('vet-question', { signIn: signInAsVet, url: getQuestionUrl('left-alone') });
 captureState('vet-question-pending', { signIn: signInAsPendingVet, url: getQuestionUrl('seed-diet') });
+captureState('answer-hidden', {
+  url: getQuestionUrl('thirst'),
+  signIn: async ({ actors }) => {
+    await hidePost(actors, { targetType: 'answer', targetId: getDemoId('question-thirst-answer-amara') });
+    return actors.signInAs('vet@tailwell.test');
+  },
+});
 captureScreen('answer', {
   signIn: signInAsVet,
   url: `${getQuestionUrl('seed-diet')}/answer`,

@@ -1,11 +1,10 @@
-import { type ReactElement, useImperativeHandle } from 'react';
+import type { ReactElement } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { categoryLabels, listOptions } from '@/core/format';
 import type { Category } from '@/core/queries/articles';
-import { Chip, Field, Row, useToast } from '@/ui';
+import { Chip, Field, Row } from '@/ui';
 
 const OPTIONS = listOptions(categoryLabels);
 
@@ -20,20 +19,7 @@ interface CategoryFieldProps<Values extends FieldValues> {
 }
 
 export function CategoryField<Values extends FieldValues>(props: CategoryFieldProps<Values>): ReactElement {
-  const {
-    field: { ref, value: selectedCategory, onChange },
-    fieldState,
-  } = useController(props);
-  const { showToast } = useToast();
-
-  // The form focuses its first invalid field. Chips take no focus, so their error can be out of view.
-  useImperativeHandle(ref, () => ({
-    focus: (): void => {
-      Keyboard.dismiss();
-      showToast({ message: 'Choose a category first.', tone: 'error' });
-    },
-  }));
-
+  const { field, fieldState } = useController(props);
   return (
     <Field label="Category" error={fieldState.error?.message}>
       <Row role="radiogroup" aria-label="Category" gap="sm" isWrapping>
@@ -41,8 +27,8 @@ export function CategoryField<Values extends FieldValues>(props: CategoryFieldPr
           <Chip
             key={value}
             label={label}
-            isSelected={value === selectedCategory}
-            onPress={() => onChange(value)}
+            isSelected={value === field.value}
+            onPress={() => field.onChange(value)}
           />
         ))}
       </Row>

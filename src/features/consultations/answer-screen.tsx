@@ -68,6 +68,7 @@ export function AnswerScreen({ questionId }: { questionId: string }): ReactEleme
         label="Your answer"
         placeholder="What can the owner do now, and when should they see a vet?"
         hint="Answers are public, carry your name and can't be edited."
+        autoFocus
         multiline
         minLineCount={7}
         characterLimit={limits.CreateAnswerRequest.body}

@@ -63,7 +63,7 @@ it('announces a missing category, whose field can be out of view', async () => {
 
   await postQuestion(user);
 
-  expect(screen.getByText('Choose a category first.')).toBeOnTheScreen();
+  expect(screen.getByText('Check the highlighted fields.')).toBeOnTheScreen();
 });
 
 it('shows the first whole minute at which the next question is allowed', async () => {

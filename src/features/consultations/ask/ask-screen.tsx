@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { EarlierVersionStoredError } from '@/core/api';
-import { showFieldErrors, useFormDraft } from '@/core/forms';
+import { showFieldErrors, useFormDraft, useInvalidFormToast } from '@/core/forms';
 import { usePets } from '@/core/queries/pets';
 import { useCreateQuestion } from '@/core/queries/questions';
 import { usePhotoMutation } from '@/features/photos/use-photo-mutation';
@@ -26,6 +26,7 @@ export function AskScreen(): ReactElement {
   });
   const { getDraftId, renewDraftId, clearDraft, discardDraft } = useFormDraft('question', form);
   const { showToast } = useToast();
+  const showInvalidFormToast = useInvalidFormToast();
   const createQuestion = useCreateQuestion();
 
   const postQuestion = usePhotoMutation(async ({ photos, ...values }: QuestionFormValues, uploadPhoto) =>
@@ -54,8 +55,9 @@ export function AskScreen(): ReactElement {
     postQuestion.reset();
   }
 
-  const submitForm = form.handleSubmit((values) =>
-    postQuestion.mutate(values, { onSuccess: handlePosted, onError: handleError }),
+  const submitForm = form.handleSubmit(
+    (values) => postQuestion.mutate(values, { onSuccess: handlePosted, onError: handleError }),
+    showInvalidFormToast,
   );
 
   return (

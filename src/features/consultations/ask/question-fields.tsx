@@ -32,6 +32,8 @@ export function QuestionFields({
         name="title"
         label="Your question"
         placeholder="Why is my cat drinking so much?"
+        multiline
+        minLineCount={1}
         characterLimit={QUESTION_LIMITS.title}
         returnKeyType="next"
         submitBehavior="submit"

@@ -6,7 +6,10 @@ import { categorySchema } from '@/features/categories/category-field';
 import { photoSchema } from '@/features/photos/photo';
 
 export const questionFormSchema = z.object({
-  title: createRequiredTextSchema(limits.CreateQuestionRequest.title, 'Sum up your question in a few words.'),
+  title: createRequiredTextSchema(
+    limits.CreateQuestionRequest.title,
+    'Sum up your question in a few words.',
+  ).overwrite((title) => title.replace(/\s+/g, ' ')),
   body: createRequiredTextSchema(limits.CreateQuestionRequest.body, 'Describe what you have noticed.'),
   category: categorySchema,
   petId: z.string().nullable(),

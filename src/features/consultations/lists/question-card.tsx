@@ -12,6 +12,12 @@ import { HelpfulBadge, QuestionStatusBadge } from '../question-badges';
 import { QuestionCaption } from '../question-caption';
 import { formatShortVetName, formatSpeciesAndAge } from '../question-text';
 
+const NO_ANSWER_LABELS = {
+  open: 'No answers yet',
+  answered: 'Vet blocked',
+  closed: 'No answers',
+};
+
 interface QuestionCardProps {
   question: QuestionSummary;
   now: Date;
@@ -52,10 +58,10 @@ export function QuestionCard({ question, now, hasStatusBadge }: QuestionCardProp
 }
 
 function AnswerSummary({ question }: { question: QuestionSummary }): ReactElement {
-  const { topAnswer, answerCount, photoPaths } = question;
+  const { topAnswer, answerCount, photoPaths, status } = question;
   if (!topAnswer) {
     const photoCountText = photoPaths.length > 0 && formatCount(photoPaths.length, 'photo');
-    return <IconLabel icon={ChatTextIcon} label={joinDetails('No answers', photoCountText)} />;
+    return <IconLabel icon={ChatTextIcon} label={joinDetails(NO_ANSWER_LABELS[status], photoCountText)} />;
   }
 
   const vetName = formatShortVetName(topAnswer.vet?.name ?? DELETED_ACCOUNT_NAME);
