@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { readData, type Schemas } from '@/core/api';
 import { useApi } from '@/core/services';
@@ -25,6 +25,7 @@ export function useVerifiedVetSearch(query: string): PagedQuery<VetProfile> {
     queryKey: [...queryKeys.moderation, 'verifiedVets', query],
     fetchPage: () => readData(api.GET('/moderation/verified-vets', { params: { query: { query } } })),
     enabled: query !== '',
+    placeholderData: query === '' ? undefined : keepPreviousData,
   });
 }
 

@@ -11,7 +11,7 @@ import { IconButton, SegmentedControl, TabHeader } from '@/ui';
 
 import { DecisionList } from './history/decision-list';
 import { ReportedPostList } from './posts/reported-post-list';
-import { formatLongestWait } from './queue-text';
+import { formatLongestWait, formatSegmentLabel } from './queue-text';
 import { PendingVetList } from './vets/pending-vet-list';
 
 const LISTS_BY_SEGMENT = { vets: PendingVetList, reports: ReportedPostList, history: DecisionList };
@@ -25,35 +25,31 @@ export function ModerationScreen(): ReactElement {
   useRefetchOnFocus(queryKeys.moderation);
 
   const header = (
-    <>
-      <TabHeader
-        title="Moderation"
-        subtitle={queues ? formatLongestWait(queues, now) : 'Vets and reports to check'}
-        actions={
-          <IconButton
-            icon={MagnifyingGlassIcon}
-            label="Find a verified vet"
-            onPress={() => router.navigate('/moderation/vets')}
-          />
-        }
-      />
-      <SegmentedControl<Segment>
-        label="List"
-        options={[
-          { value: 'vets', label: formatSegmentLabel('Vets', queues?.pendingVets.count) },
-          { value: 'reports', label: formatSegmentLabel('Reports', queues?.reportedPosts.count) },
-          { value: 'history', label: 'History' },
-        ]}
-        value={segment}
-        onChange={setSegment}
-      />
-    </>
+    <TabHeader
+      title="Moderation"
+      subtitle={queues ? formatLongestWait(queues, now) : 'Vets and reports to check'}
+      actions={
+        <IconButton
+          icon={MagnifyingGlassIcon}
+          label="Find a verified vet"
+          onPress={() => router.navigate('/moderation/vets')}
+        />
+      }
+    />
+  );
+  const listSelector = (
+    <SegmentedControl<Segment>
+      label="List"
+      options={[
+        { value: 'vets', label: formatSegmentLabel('Vets', queues?.pendingVets.count) },
+        { value: 'reports', label: formatSegmentLabel('Reports', queues?.reportedPosts.count) },
+        { value: 'history', label: 'History' },
+      ]}
+      value={segment}
+      onChange={setSegment}
+    />
   );
 
   const List = LISTS_BY_SEGMENT[segment];
-  return <List header={header} onRefresh={refreshQueues} />;
-}
-
-function formatSegmentLabel(name: string, itemCount = 0): string {
-  return itemCount === 0 ? name : `${name} · ${itemCount}`;
+  return <List header={header} listHeader={listSelector} onRefresh={refreshQueues} />;
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
@@ -7,28 +6,18 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { SealWarningIcon } from 'phosphor-react-native/src/icons/SealWarning';
 import type { ReactElement } from 'react';
 
-import { DELETED_ACCOUNT_NAME, joinDetails } from '@/core/format';
+import { joinDetails } from '@/core/format';
 import type { Decision, Post } from '@/core/queries/moderation';
 import { formatTimeAgo, useNow } from '@/core/time';
 import { reportReasonLabels } from '@/features/reports/report-reasons';
-import {
-  AppIcon,
-  AppText,
-  BoldText,
-  Button,
-  Card,
-  Column,
-  type IconComponent,
-  IconTile,
-  Row,
-  type Tone,
-} from '@/ui';
+import { AppText, BoldText, Button, Card, Column, type IconComponent, IconTile, Row, type Tone } from '@/ui';
 
 import { PostPreview } from '../posts/post-preview';
 import { postTypeLabels } from '../posts/post-text';
+import { VetSummaryRow } from '../vets/vet-summary-row';
 
 const ACTION_APPEARANCES: Record<Decision['action'], { outcome: string; icon: IconComponent; tone: Tone }> = {
-  verify: { outcome: 'verified', icon: SealCheckIcon, tone: 'primary' },
+  verify: { outcome: 'approved', icon: SealCheckIcon, tone: 'primary' },
   reject: { outcome: 'rejected', icon: SealWarningIcon, tone: 'danger' },
   revoke: { outcome: 'revoked', icon: SealWarningIcon, tone: 'danger' },
   hide: { outcome: 'hidden', icon: EyeSlashIcon, tone: 'danger' },
@@ -50,9 +39,14 @@ export function DecisionCard({ decision, restoringPostId, onRestore }: DecisionC
     <Card onPress={vet ? () => router.navigate(`/moderation/vets/${vet.id}`) : undefined}>
       <DecisionHeading decision={decision} />
       {post && <PostPreview post={post} />}
-      {postType && !post && (
+      {vet && (
+        <Card variant="muted" padding="md">
+          <VetSummaryRow vet={vet} />
+        </Card>
+      )}
+      {!post && !vet && (
         <AppText variant="bodySmall" color="textMuted">
-          This {postType} has since been removed.
+          This {postType ?? 'account'} has since been removed.
         </AppText>
       )}
       {reason !== null && (
@@ -77,9 +71,7 @@ export function DecisionCard({ decision, restoringPostId, onRestore }: DecisionC
 function DecisionHeading({ decision }: { decision: Decision }): ReactElement {
   const now = useNow();
   const { outcome, icon, tone } = ACTION_APPEARANCES[decision.action];
-  const targetName = decision.postType
-    ? postTypeLabels[decision.postType]
-    : (decision.vet?.name ?? DELETED_ACCOUNT_NAME);
+  const targetName = decision.postType ? postTypeLabels[decision.postType] : 'Verification';
 
   return (
     <Row gap="md">
@@ -90,7 +82,6 @@ function DecisionHeading({ decision }: { decision: Decision }): ReactElement {
           {joinDetails(`By ${decision.moderatorName}`, formatTimeAgo(decision.createdAt, now))}
         </AppText>
       </Column>
-      {decision.vet && <AppIcon icon={CaretRightIcon} size="sm" color="iconMuted" />}
     </Row>
   );
 }

@@ -38,6 +38,17 @@ it('restores a hidden post with Undo', async () => {
   expect(post.isHidden).toBe(false);
 });
 
+it('reports that Undo failed after the moderator has left the queue', async () => {
+  const { user, setOnline } = await openReportQueue();
+  await hideReview(user);
+  await pressControl(user, 'radio', 'History');
+  await setOnline(false);
+
+  await pressControl(user, 'button', 'Undo');
+
+  expect(screen.getByText(/You're offline. Check your connection/)).toBeOnTheScreen();
+});
+
 it('restores a hidden post from History', async () => {
   const { post, user } = await openReportQueue();
   await hideReview(user);

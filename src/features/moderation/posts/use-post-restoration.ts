@@ -14,11 +14,12 @@ export function usePostRestoration(): PostRestoration {
   const { showToast } = useToast();
   const showErrorToast = useErrorToast();
 
+  // A toast's Undo can outlive the caller, and `mutate` drops its callbacks on unmount.
   function restorePost(post: Post): void {
-    mutation.mutate(post, {
-      onSuccess: () => showToast({ message: `${postTypeLabels[post.type]} restored` }),
-      onError: showErrorToast,
-    });
+    mutation
+      .mutateAsync(post)
+      .then(() => showToast({ message: `${postTypeLabels[post.type]} restored` }))
+      .catch(showErrorToast);
   }
 
   return { restorePost, pendingPostId: mutation.isPending ? mutation.variables.id : undefined };

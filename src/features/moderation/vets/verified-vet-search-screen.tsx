@@ -20,7 +20,9 @@ export function VerifiedVetSearchScreen(): ReactElement {
       query={query}
       onRefresh={refreshResults}
       header={<StackHeader title="Verified vets" fallbackHref="/moderation" />}
-      listHeader={<SearchField placeholder="Name, clinic or licence number" {...searchFieldProps} />}
+      listHeader={
+        <SearchField placeholder="Name, clinic or licence number" autoFocus {...searchFieldProps} />
+      }
       getItemKey={(vet) => vet.id}
       renderItem={(vet) => <SubmissionCard vet={vet} />}
       skeleton={searchText === '' ? <SearchPrompt /> : <CardSkeleton />}
