@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { OfflineError } from '@/core/api';
+import { useSession } from '@/core/session';
 import { flushRequests, renderAppHook } from '@dev/testing';
 
 import { useApiMutation } from './use-api-mutation';
@@ -24,4 +25,18 @@ it('uses a new client id after a success', async () => {
   const [firstId, secondId] = await listClientIdsOfTwoCalls(jest.fn().mockResolvedValue({}));
 
   expect(secondId).not.toMatch(firstId);
+});
+
+it('skips onSuccess when the session ends before the response', async () => {
+  const onSuccess = jest.fn();
+  const { getResult, getPathname } = await renderAppHook(() => {
+    const { endSession } = useSession();
+    return useApiMutation({ mutationFn: () => endSession('signedOut'), invalidatedKeys: [], onSuccess });
+  });
+
+  act(() => getResult().mutate());
+  await flushRequests();
+
+  expect(getPathname()).toBe('/welcome');
+  expect(onSuccess).not.toHaveBeenCalled();
 });

@@ -1,14 +1,9 @@
-import {
-  hashKey,
-  type QueryKey,
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { hashKey, type QueryKey, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import { OfflineError } from '@/core/api';
+import { useServices } from '@/core/services';
 
 import { invalidateKeys } from './query-client';
 
@@ -36,7 +31,7 @@ export function useApiMutation<Data, Variables = void>({
   invalidatedKeys,
   onSuccess,
 }: ApiMutationOptions<Data, Variables>): ApiMutation<Data, Variables> {
-  const queryClient = useQueryClient();
+  const { queryClient, sessionStore } = useServices();
   const [clientId, setClientId] = useState(randomUUID);
   const attemptHashes = useRef(new Set<string>());
 
@@ -47,10 +42,13 @@ export function useApiMutation<Data, Variables = void>({
       const data = await mutationFn(variables, clientId);
       return reconcileRecord && hasChangedVariables ? reconcileRecord(data, variables) : data;
     },
-    onSuccess: (data, variables) => {
+    onMutate: () => sessionStore.getState().token,
+    onSuccess: (data, variables, requestToken) => {
       setClientId(randomUUID());
       attemptHashes.current.clear();
-      return onSuccess?.(data, variables);
+      // A response that arrives after sign-out must not put the account's data back in the cache.
+      const isSameSession = requestToken === sessionStore.getState().token;
+      return isSameSession ? onSuccess?.(data, variables) : undefined;
     },
     onSettled: (_data, error) => {
       // Not awaited: the refetch may unmount the caller, which would drop the callbacks passed to `mutate`.
