@@ -57,3 +57,31 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
+
+describe('when another device changes the weight during an edit', () => {
+  async function renderEditedForm() {
+    const app = await renderPetRoute('/edit', { pet: { weightKg: 12.4 } });
+    await app.setOnline(false);
+    await app.user.paste(screen.getByLabelText('Breed'), 'Beagle');
+    app.api.pets[0].weightKg = 13;
+    await app.setOnline(true);
+    return app;
+  }
+
+  it('saves the edit without reverting the weight', async () => {
+    const { api, user } = await renderEditedForm();
+
+    await user.press(getSaveButton());
+    await screen.findByText('Changes saved');
+
+    expect(api.pets).toMatchObject([{ breed: 'Beagle', weightKg: 13 }]);
+  });
+
+  it('still asks before discarding the edit', async () => {
+    const { user } = await renderEditedForm();
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText(/^Discard .*\?$/)).toBeOnTheScreen();
+  });
+});

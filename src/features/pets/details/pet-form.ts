@@ -39,24 +39,39 @@ type PetFormValues = z.input<typeof petFormSchema>;
 type PetFormOutput = z.output<typeof petFormSchema>;
 export type PetFormControl = Control<PetFormValues, unknown, PetFormOutput>;
 
+const NEW_PET_VALUES: Partial<PetFormValues> = {
+  name: '',
+  birthDate: null,
+  isBirthDateEstimated: false,
+  sex: 'unknown',
+  weightKg: '',
+  breed: '',
+  allergies: '',
+  microchipNo: '',
+  notes: '',
+};
+
 export function usePetForm(pet?: Pet): UseFormReturn<PetFormValues, unknown, PetFormOutput> {
   return useForm<PetFormValues, unknown, PetFormOutput>({
     resolver: zodResolver(pet?.weightKg ? weighedPetFormSchema : petFormSchema),
-    defaultValues: getDefaultValues(pet),
+    defaultValues: pet ? getFormValues(pet) : NEW_PET_VALUES,
+    // A cached pet may be stale. Its refetch updates the unedited fields, which Save would otherwise revert.
+    values: pet && getFormValues(pet),
+    resetOptions: { keepDirtyValues: true },
   });
 }
 
-function getDefaultValues(pet?: Pet): Partial<PetFormValues> {
+function getFormValues(pet: Pet): PetFormValues {
   return {
-    name: pet?.name ?? '',
-    species: pet?.species,
-    birthDate: pet?.birthDate ?? null,
-    isBirthDateEstimated: pet?.isBirthDateEstimated ?? false,
-    sex: pet?.sex ?? 'unknown',
-    weightKg: pet?.weightKg?.toString() ?? '',
-    breed: pet?.breed ?? '',
-    allergies: pet?.allergies ?? '',
-    microchipNo: pet?.microchipNo ?? '',
-    notes: pet?.notes ?? '',
+    name: pet.name,
+    species: pet.species,
+    birthDate: pet.birthDate,
+    isBirthDateEstimated: pet.isBirthDateEstimated,
+    sex: pet.sex,
+    weightKg: pet.weightKg?.toString() ?? '',
+    breed: pet.breed ?? '',
+    allergies: pet.allergies ?? '',
+    microchipNo: pet.microchipNo ?? '',
+    notes: pet.notes ?? '',
   };
 }
