@@ -15,6 +15,11 @@ function signInAsRejectedVet({ actors }: { actors: Actors }) {
 
 captureScreen('setup-personal', { ...SETUP, states: ['content', 'small'] });
 captureState('setup-resumed', { ...SETUP, signIn: ({ actors }) => actors.createVetWithoutProfile() });
+captureState('setup-menu', {
+  ...SETUP,
+  signIn: ({ actors }) => actors.createVetWithoutProfile(),
+  preparePage: (page) => page.getByRole('button', { name: 'More options' }).click(),
+});
 captureState('setup-validation', {
   ...SETUP,
   preparePage: (page) => page.getByRole('button', { name: 'Continue' }).click(),

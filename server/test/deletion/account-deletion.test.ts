@@ -20,7 +20,7 @@ import { addTestPhoto, createOwnerWithPet } from '../support/pets.js';
 import { getRating, listReviews, setUpCompletedBooking, setUpReview } from '../support/reviews.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { useTestServer } from '../support/use-test-server.js';
-import { createPendingVet, createVerifiedVet } from '../support/vets.js';
+import { createPendingVet, createVerifiedVet, createVetWithoutProfile } from '../support/vets.js';
 
 const server = await useTestServer();
 
@@ -188,6 +188,14 @@ describe("deleting a vet's account", () => {
     await vet.delete('/me');
 
     expect(listStoredFiles(server)).toEqual([]);
+  });
+
+  it('deletes an account that has no profile yet', async () => {
+    const vet = await createVetWithoutProfile(server);
+
+    const response = await vet.delete('/me');
+
+    expect(response.status).toBe(204);
   });
 
   it('declines the requests', async () => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useSignOut } from '@/core/queries/auth';
 import { useOptionalAccount } from '@/core/session';
-import { Button, Column, Logo, ProgressBar, Row, StackHeader } from '@/ui';
+import { Column, Logo, ProgressBar, Row, StackHeader } from '@/ui';
 
+import { SetupMenu } from './setup-menu';
 import { SETUP_STEPS } from './setup-steps';
 
 interface SetupHeaderProps {
@@ -13,7 +13,6 @@ interface SetupHeaderProps {
 
 export function SetupHeader({ stepIndex, onPreviousStep }: SetupHeaderProps): ReactElement {
   const account = useOptionalAccount();
-  const signOut = useSignOut();
   const stepLabel = `Step ${stepIndex + 1} of ${SETUP_STEPS.length}`;
   // Once the account exists its role is fixed, so there is no role choice to go back to.
   const canGoBack = stepIndex > 0 || account === null;
@@ -29,7 +28,7 @@ export function SetupHeader({ stepIndex, onPreviousStep }: SetupHeaderProps): Re
       ) : (
         <Row justify="space-between">
           <Logo />
-          <Button label="Sign out" variant="text" size="small" onPress={() => signOut.mutate()} />
+          <SetupMenu />
         </Row>
       )}
       <ProgressBar label={stepLabel} value={(stepIndex + 1) / SETUP_STEPS.length} />

@@ -137,3 +137,13 @@ it('restores the input after a restart', async () => {
 
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Tortoises and lizards.');
 });
+
+it('deletes an account whose setup is unfinished', async () => {
+  const { api, user } = await renderApp({ account: buildVetAccount({ vetStatus: null }) });
+
+  await pressButton('More options');
+  await user.press(screen.getByRole('menuitem', { name: 'Delete account' }));
+  await pressButton('Delete permanently');
+
+  expect(api.accounts).toEqual([]);
+});
