@@ -14,7 +14,7 @@ import {
   TUESDAY_2_PM,
   TUESDAY_3_PM,
 } from '../support/bookings.js';
-import { createOwnerWithPet, createTestPet } from '../support/pets.js';
+import { createTestPet } from '../support/pets.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const server = await useTestServer();

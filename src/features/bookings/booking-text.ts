@@ -16,9 +16,9 @@ export function getPetName({ pet }: Booking): string {
   return pet?.name ?? 'Deleted pet';
 }
 
-/** "Biscuit · Limping on back leg" */
+/** "Biscuit · Limping on back leg", without the line breaks of the reason. */
 export function formatPetAndReason(booking: Booking): string {
-  return joinDetails(getPetName(booking), booking.reason);
+  return joinDetails(getPetName(booking), booking.reason?.replace(/\s+/g, ' '));
 }
 
 /** "30 minutes" */

@@ -125,13 +125,14 @@ describe('choosing a slot', () => {
     expect(screen.queryAllByText('Starts within 2 hours.')).toHaveLength(expectedCount);
   });
 
-  it('suggests another vet when no day has a slot', async () => {
+  it('suggests another vet instead of the form when no day has a slot', async () => {
     const api = createInMemoryApi();
     api.slots.days = [{ date: '2027-01-12', isClosed: true, slots: [] }];
 
     await renderBookScreen({ api, query: '' });
 
     expect(screen.getByRole('button', { name: 'Find another vet' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Reason (optional)')).toBeNull();
   });
 });
 

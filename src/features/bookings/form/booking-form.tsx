@@ -11,6 +11,7 @@ import { FormScreen, playWarningHaptic, useToast } from '@/ui';
 
 import { BookingFooter } from './booking-footer';
 import { BookingLimitBanner, MAX_ACTIVE_BOOKING_COUNT } from './booking-limit-banner';
+import { NoSlotsScreen } from './no-slots-screen';
 import { PetSection } from './pet-section';
 import { SlotErrorBanner } from './slot-error-banner';
 import { SlotPicker } from './slot-picker';
@@ -45,6 +46,7 @@ export function BookingForm({
     isPreselected: true,
   });
   const petSelection = usePetSelection(defaults.petId);
+  if (slotSelection === null) return <NoSlotsScreen header={header} vet={vet} />;
 
   // After an attempt, the upcoming bookings may include the one that it created.
   const isLimitReached = createBooking.isIdle && upcomingBookings.length >= MAX_ACTIVE_BOOKING_COUNT;

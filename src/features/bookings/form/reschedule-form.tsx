@@ -7,6 +7,7 @@ import { formatDateTime } from '@/core/time';
 import { AppText, FormScreen, ListRow, playWarningHaptic, RowGroup, useToast } from '@/ui';
 
 import { getPetName } from '../booking-text';
+import { NoSlotsScreen } from './no-slots-screen';
 import { SlotErrorBanner } from './slot-error-banner';
 import { SlotPicker } from './slot-picker';
 import { SlotSubmitButton } from './slot-submit-button';
@@ -26,6 +27,7 @@ export function RescheduleForm({
     isPreselected: false,
   });
   const { showToast } = useToast();
+  if (selection === null) return <NoSlotsScreen header={header} vet={vet} />;
 
   function openReplacement(replacement: Booking): void {
     showToast({

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useAdapters } from '@/core/device/adapters';
 import type { VetSlots } from '@/core/queries/slots';
 import { formatDate } from '@/core/time';
-import { openVetSearch } from '@/features/vets/open-vet-search';
-import { DayStrip, EmptyState, Section, useSheetState } from '@/ui';
+import { DayStrip, Section, useSheetState } from '@/ui';
 
 import { NoSlotsCard } from './no-slots-card';
 import { convertToDayStripItems, hasFreeSlot } from './slot-days';
@@ -21,17 +20,6 @@ export function SlotPicker({ slots: { days, timeZone }, selection }: SlotPickerP
   const calendar = useSheetState();
   const { day, startsAt, selectDate, selectSlot } = selection;
 
-  if (!day) {
-    return (
-      <EmptyState
-        variant="compact"
-        artwork="bookings"
-        title="No free times"
-        message="This vet has nothing free in the next 30 days."
-        action={{ label: 'Find another vet', onPress: openVetSearch }}
-      />
-    );
-  }
   return (
     <Section title={formatDate(day.date, 'month')} action={{ label: 'Calendar', onPress: calendar.open }}>
       <DayStrip days={convertToDayStripItems(days)} value={day.date} onChange={selectDate} />

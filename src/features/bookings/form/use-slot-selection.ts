@@ -19,8 +19,7 @@ interface InitialSelection {
 }
 
 export interface SlotSelection {
-  /** Undefined when the vet has no free slot. */
-  day: SlotDay | undefined;
+  day: SlotDay;
   /** Null until a slot is selected, and once the selected slot is taken. */
   startsAt: string | null;
   isSlotTaken: boolean;
@@ -28,12 +27,15 @@ export interface SlotSelection {
   selectSlot: (startsAt: string) => void;
 }
 
-/** `mutation` books the selected slot. A new selection clears its error. */
+/**
+ * Returns null when there is no day to select, because the vet has no free slot.
+ * `mutation` books the selected slot. A new selection clears its error.
+ */
 export function useSlotSelection(
   days: SlotDay[],
   mutation: SlotMutation,
   { preferredStartsAt, isPreselected }: InitialSelection,
-): SlotSelection {
+): SlotSelection | null {
   const [date, setDate] = useState(() => findInitialDay(days, preferredStartsAt)?.date);
   const [startsAt, setStartsAt] = useState(isPreselected && preferredStartsAt ? preferredStartsAt : null);
 
@@ -56,11 +58,7 @@ export function useSlotSelection(
     selectSlot(null);
   }
 
-  return {
-    day: days.find((day) => day.date === date) ?? findInitialDay(days),
-    startsAt: isSlotTaken ? null : startsAt,
-    isSlotTaken,
-    selectDate,
-    selectSlot,
-  };
+  const selectedDay = days.find((day) => day.date === date) ?? findInitialDay(days);
+  if (selectedDay === undefined) return null;
+  return { day: selectedDay, startsAt: isSlotTaken ? null : startsAt, isSlotTaken, selectDate, selectSlot };
 }

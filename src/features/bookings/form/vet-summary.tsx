@@ -10,10 +10,10 @@ import { formatSlotDuration } from '../booking-text';
 import type { SlotSelection } from './use-slot-selection';
 
 export function VetSummary({ vet, selection }: { vet: Vet; selection: SlotSelection }): ReactElement {
-  const daySlots = selection.day?.slots ?? [];
+  const daySlots = selection.day.slots;
   const slot = daySlots.find(({ startsAt }) => startsAt === selection.startsAt) ?? daySlots[0];
   return (
-    <Row gap="md" align="flex-start">
+    <Row gap="md">
       <VetAvatar vet={vet} size="lg" />
       <Column flex={1}>
         <AppText variant="subheading" numberOfLines={2}>
