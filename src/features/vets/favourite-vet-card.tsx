@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { joinDetails } from '@/core/format';
 import type { FavouriteVet } from '@/core/queries/vets';
-import { formatDate, formatRelativeDateTime, formatTimeZoneLabel, getCalendarDate } from '@/core/time';
+import { formatDate, getCalendarDate } from '@/core/time';
 import { AppText, Button, Card, Column, Divider, Row } from '@/ui';
 
+import { formatNextSlot } from './next-slot-text';
 import { openBookingForm } from './open-booking-form';
 import { SaveVetButton } from './save-vet-button';
 import { VetProfileLink } from './vet-profile-link';
@@ -21,7 +21,7 @@ export function FavouriteVetCard({ vet, now }: FavouriteVetCardProps): ReactElem
       <VetProfileLink vet={vet} />
       <Divider />
       <Column gap="xs">
-        <NextSlotRow vet={vet} now={now} />
+        <DetailRow label="Next free" value={formatNextSlot(vet, now)} />
         {vet.lastBookingAt !== null && (
           <DetailRow
             label="Last visit"
@@ -42,21 +42,6 @@ export function FavouriteVetCard({ vet, now }: FavouriteVetCardProps): ReactElem
         <SaveVetButton vet={vet} />
       </Row>
     </Card>
-  );
-}
-
-function NextSlotRow({ vet: { nextSlots, timeZone }, now }: FavouriteVetCardProps): ReactElement {
-  if (nextSlots.length === 0) return <DetailRow label="Next free" value="None in 30 days" />;
-
-  // The offline cache can hold slots that have passed since it was written.
-  const nextSlot = nextSlots.find(({ startsAt }) => new Date(startsAt) > now);
-  if (nextSlot === undefined) return <DetailRow label="Next free" value="Shown when online" />;
-
-  return (
-    <DetailRow
-      label={joinDetails('Next free', formatTimeZoneLabel(nextSlot.startsAt, timeZone))}
-      value={formatRelativeDateTime(nextSlot.startsAt, now, timeZone)}
-    />
   );
 }
 

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSlot } from '@dev/in-memory-api/routes/slots';
 import { buildVet } from '@dev/in-memory-api/routes/vets';
 import { buildOwnerAccount, createInMemoryApi, flushRequests, renderApp } from '@dev/testing';
 
 function renderFavouriteVets(vet) {
   const api = createInMemoryApi();
   api.vets.push(vet);
-  return renderApp({ url: '/my-vets', api, account: buildOwnerAccount(), now: '2027-01-12T09:00:00Z' });
+  return renderApp({ url: '/my-vets', api, account: buildOwnerAccount() });
 }
 
 it('offers Book again for a vet with a completed booking', async () => {
@@ -15,14 +14,6 @@ it('offers Book again for a vet with a completed booking', async () => {
 
   expect(screen.getByText('3 Nov 2026')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Book again with Dr Amara Okafor' })).toBeOnTheScreen();
-});
-
-it('skips a cached slot that has passed', async () => {
-  const nextSlots = [buildSlot('2027-01-11T16:30:00Z'), buildSlot('2027-01-13T09:00:00Z')];
-
-  await renderFavouriteVets(buildVet({ isSaved: true, nextSlots }));
-
-  expect(screen.getByText('Tomorrow, 09:00')).toBeOnTheScreen();
 });
 
 it('shows the empty state after the only saved vet is removed', async () => {

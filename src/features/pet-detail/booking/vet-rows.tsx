@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { formatDistance, joinDetails } from '@/core/format';
 import type { FavouriteVet, NearbyVet } from '@/core/queries/vets';
-import { formatRelativeDateTime, formatTimeZoneLabel, useNow } from '@/core/time';
+import { useNow } from '@/core/time';
 import { VetAvatar } from '@/features/photos/vet-avatar';
+import { formatNextSlot } from '@/features/vets/next-slot-text';
 import { BoldText, ListRow, RowGroup } from '@/ui';
 
-type ListedVet = FavouriteVet | NearbyVet;
-
 interface VetRowsProps {
-  vets: ListedVet[];
+  vets: (FavouriteVet | NearbyVet)[];
   onSelect: (vetId: string) => void;
 }
 
@@ -26,25 +25,12 @@ export function VetRows({ vets, onSelect }: VetRowsProps): ReactElement {
             <>
               {joinDetails(vet.clinicName, 'distanceKm' in vet && formatDistance(vet.distanceKm))}
               {'\n'}
-              <NextSlotLabel vet={vet} now={now} />
+              Next free: <BoldText color="primary">{formatNextSlot(vet, now)}</BoldText>
             </>
           }
           onPress={() => onSelect(vet.id)}
         />
       ))}
     </RowGroup>
-  );
-}
-
-function NextSlotLabel({ vet: { nextSlots, timeZone }, now }: { vet: ListedVet; now: Date }): ReactElement {
-  const startsAt = nextSlots.at(0)?.startsAt;
-  if (startsAt === undefined) return <>No free times in the next 30 days</>;
-
-  const dateTime = formatRelativeDateTime(startsAt, now, timeZone);
-  return (
-    <>
-      Next free:{' '}
-      <BoldText color="primary">{joinDetails(dateTime, formatTimeZoneLabel(startsAt, timeZone))}</BoldText>
-    </>
   );
 }
