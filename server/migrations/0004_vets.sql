@@ -29,7 +29,10 @@ CREATE TABLE vet_profiles (
 );
 -- The included columns let a search filter the vets of a whole city without reading the table.
 CREATE INDEX vet_profiles_by_location ON vet_profiles USING gist (earth_point)
-  INCLUDE (account_id, specialty, rating_avg, search_text) WHERE status = 'verified';
+  INCLUDE (account_id, rating_avg, search_text) WHERE status = 'verified';
+-- IS NOT NULL keeps the planner from choosing this index for a search without a specialty.
+CREATE INDEX vet_profiles_by_specialty ON vet_profiles USING gist (specialty, earth_point)
+  INCLUDE (account_id, rating_avg, search_text) WHERE status = 'verified' AND specialty IS NOT NULL;
 CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
 
 -- For the moderators' search. The licence's digits are also a term of their own, so 4471 finds BY4471.

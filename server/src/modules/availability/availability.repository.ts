@@ -8,7 +8,8 @@ interface VetCalendarRow extends VetCalendar {
   isVerified: boolean;
 }
 
-const TIME_COLUMNS = "to_char(start_time, 'HH24:MI') AS start, to_char(end_time, 'HH24:MI') AS end";
+// HH:mm
+const TIME_COLUMNS = 'left(start_time::text, 5) AS start, left(end_time::text, 5) AS end';
 
 /** The sorted rules of the enclosing query's vet_profiles row. */
 export const AVAILABILITY_RULES_JSON = selectJsonArray(`
