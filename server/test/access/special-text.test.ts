@@ -9,6 +9,12 @@ import { OPERATION_FIELDS } from './openapi-operations.js';
 import { useRecords } from './records.js';
 import { getValidRequest } from './valid-requests.js';
 
+const FULL_TEXT_SEARCH_PATHS = [
+  '/articles?search=',
+  '/questions?search=',
+  '/moderation/verified-vets?query=',
+];
+
 const { server, records } = await useRecords();
 const textFields = OPERATION_FIELDS.filter(({ field }) => isFreeText(field));
 const bodyFields = textFields.filter(({ field }) => field.location === 'body');
@@ -42,21 +48,31 @@ describe.each(SPECIAL_TEXTS)('a search for %s', (text) => {
     expect(response.status).toBe(200);
   });
 
-  it.each(['/vets?lat=52.52&lng=13.405&radius=10&name=', '/moderation/verified-vets?query='])(
-    'in %s finds only the clinic with that text',
-    async (searchPath) => {
-      await changeVetProfile(records.vet, { clinicName: `Clinic ${text}` });
+  it('in /vets finds only the clinic with that text', async () => {
+    await changeVetProfile(records.vet, { clinicName: `Clinic ${text}` });
 
-      const { body } = await records.unrelated.moderator.get(searchPath + encodeURIComponent(text));
+    const { body } = await records.owner.get(
+      `/vets?lat=52.52&lng=13.405&radius=10&name=${encodeURIComponent(text)}`,
+    );
 
-      expect(body.items).toMatchObject([{ id: records.vet.id, clinicName: `Clinic ${text}` }]);
-    },
-  );
+    expect(body.items).toMatchObject([{ id: records.vet.id, clinicName: `Clinic ${text}` }]);
+  });
+
+  it('after a word in /moderation/verified-vets finds only the clinic with that name', async () => {
+    const clinicName = `Zebra ${text}`;
+    await changeVetProfile(records.vet, { clinicName });
+
+    const { body } = await records.unrelated.moderator.get(
+      `/moderation/verified-vets?query=${encodeURIComponent(clinicName)}`,
+    );
+
+    expect(body.items).toMatchObject([{ id: records.vet.id, clinicName }]);
+  });
 });
 
-describe.each(['/articles', '/questions'])('the full-text search of %s', (path) => {
+describe.each(FULL_TEXT_SEARCH_PATHS)('the full-text search of %s', (searchPath) => {
   it.each(["'; --", '%', '\\'])('finds nothing for the punctuation %s', async (text) => {
-    const { body } = await records.owner.get(`${path}?search=${encodeURIComponent(text)}`);
+    const { body } = await records.unrelated.moderator.get(searchPath + encodeURIComponent(text));
 
     expect(body.items).toEqual([]);
   });
