@@ -19,6 +19,7 @@ const MALFORMED_SORT_KEYS = [
 const MALFORMED_STRINGS_BY_NAME: Record<string, string[]> = {
   cursor: MALFORMED_SORT_KEYS.map(encodeCursor),
   timeZone: ['+03:00', 'Europe/Atlantis'],
+  locale: ['en_GB'],
   email: ['maya', 'maya@example.com\r\nBcc: zoe@example.com'],
   code: ['12345', '1234567'],
   phone: ['12'],
