@@ -35,10 +35,16 @@ CREATE INDEX vet_profiles_by_specialty ON vet_profiles USING gist (specialty, ea
   INCLUDE (account_id, rating_avg, search_text) WHERE status = 'verified' AND specialty IS NOT NULL;
 CREATE INDEX vet_profiles_pending ON vet_profiles (submitted_at, account_id) WHERE status = 'pending';
 
--- For the moderators' search. The licence's digits are also a term of their own, so 4471 finds BY4471.
+-- For the moderators' search. It also has the licence number without separators, its letters and its digits,
+-- so BY4471, BY 4471 and 4471 all find that licence, however the vet typed it.
 CREATE FUNCTION to_vet_search_vector(search_text text, licence_no text) RETURNS tsvector
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN to_search_vector(search_text || ' ' || licence_no || ' ' || regexp_replace(licence_no, '\D', '', 'g'));
+  RETURN to_search_vector(
+    search_text || ' ' || licence_no
+      || ' ' || regexp_replace(licence_no, '\W', '', 'g')
+      || ' ' || regexp_replace(licence_no, '\d', ' ', 'g')
+      || ' ' || regexp_replace(licence_no, '\D', '', 'g')
+  );
 CREATE INDEX vet_profiles_by_search_term ON vet_profiles USING gin (to_vet_search_vector(search_text, licence_no))
   WITH (fastupdate = off) WHERE status = 'verified';
 

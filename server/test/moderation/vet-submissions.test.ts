@@ -43,11 +43,15 @@ describe('GET /moderation/pending-vets', () => {
 });
 
 describe('GET /moderation/verified-vets', () => {
-  it('finds a licence number by its digits alone', async () => {
-    const vet = await createVerifiedVet(server, { licenceNo: 'BY44-71' });
+  it.each([
+    ['BY44-71', '4471'],
+    ['BY4471', 'BY 4471'],
+    ['BY 4471', 'by4471'],
+  ])('finds the licence number "%s" for the query "%s"', async (licenceNo, query) => {
+    const vet = await createVerifiedVet(server, { licenceNo });
     const moderator = await createTestModerator(server);
 
-    const response = await moderator.get('/moderation/verified-vets?query=4471');
+    const response = await moderator.get(`/moderation/verified-vets?query=${encodeURIComponent(query)}`);
 
     expect(response.body.items).toMatchObject([{ id: vet.id }]);
   });
