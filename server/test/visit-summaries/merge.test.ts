@@ -78,18 +78,26 @@ describe("a stored prescription of the summary's drug", () => {
     ]);
   });
 
-  it('merges with only one of two entries of that drug', async () => {
+  it('merges with the entry of its own dose when the summary lists two doses', async () => {
     const prescriptions = [
       { drug: 'Meloxicam', dose: '3 ml', frequency: 'Once', endOn: VISITED_ON },
       { drug: 'Meloxicam', dose: '1.5 ml', frequency: 'Once a day' },
     ];
     const { owner, booking } = await setUpBookingWithSummary(server, { prescriptions });
-    await addTestPrescription(owner, owner.pet.id, { startOn: VISITED_ON });
+    await addTestPrescription(owner, owner.pet.id, {
+      dose: '1.5 ml',
+      startOn: VISITED_ON,
+      doseTimes: ['20:00'],
+    });
 
     await applySummary(owner, booking.id);
 
     const record = await getPetRecord(owner, owner.pet.id);
-    expect(record.prescriptions.map(({ dose }: { dose: string }) => dose).sort()).toEqual(['1.5 ml', '3 ml']);
+    expect(record.prescriptions).toHaveLength(2);
+    expect(record.prescriptions).toContainEqual(
+      expect.objectContaining({ dose: '1.5 ml', doseTimes: ['20:00'] }),
+    );
+    expect(record.prescriptions).toContainEqual(expect.objectContaining({ dose: '3 ml', doseTimes: [] }));
   });
 
   it('stays separate when it started on another date', async () => {

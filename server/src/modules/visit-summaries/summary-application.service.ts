@@ -14,7 +14,7 @@ import type { UpdateVaccinationRequest } from '../health-records/vaccinations.sc
 import { VaccinationsService } from '../health-records/vaccinations.service.js';
 import { PetWeightsService } from '../pets/pet-weights.service.js';
 import {
-  isSamePrescription,
+  findSamePrescription,
   isSameVaccination,
   mergePrescription,
   mergeVaccination,
@@ -111,7 +111,7 @@ export class SummaryApplicationService {
   ): Promise<void> {
     const unmatchedPrescriptions = new Set(record.prescriptions);
     for (const entry of entries) {
-      const match = [...unmatchedPrescriptions].find((stored) => isSamePrescription(stored, entry));
+      const match = findSamePrescription([...unmatchedPrescriptions], entries, entry);
       if (match) {
         unmatchedPrescriptions.delete(match);
         await this.prescriptions.replacePrescription(transaction, owner, mergePrescription(match, entry));

@@ -5,8 +5,16 @@ export function isSameVaccination(stored: Vaccination, entry: UpdateVaccinationR
   return stored.givenOn === entry.givenOn && stored.name.toLowerCase() === entry.name.toLowerCase();
 }
 
-export function isSamePrescription(stored: Prescription, entry: UpdatePrescriptionRequest): boolean {
-  return stored.startOn === entry.startOn && stored.drug.toLowerCase() === entry.drug.toLowerCase();
+/** When the record or the summary lists the drug of `entry` more than once, the dose must be equal too. */
+export function findSamePrescription(
+  storedPrescriptions: Prescription[],
+  entries: UpdatePrescriptionRequest[],
+  entry: UpdatePrescriptionRequest,
+): Prescription | undefined {
+  const candidates = storedPrescriptions.filter((stored) => hasSameDrugAndStart(stored, entry));
+  const entryCount = entries.filter((otherEntry) => hasSameDrugAndStart(otherEntry, entry)).length;
+  const isAmbiguous = candidates.length > 1 || entryCount > 1;
+  return isAmbiguous ? candidates.find(({ dose }) => dose === entry.dose) : candidates[0];
 }
 
 /** `entry` overrides `stored`, except for its empty fields and a stored reminder's repeat. */
@@ -31,4 +39,8 @@ export function mergePrescription(stored: Prescription, entry: UpdatePrescriptio
     endOn: entry.endOn ?? stored.endOn,
     prescribedBy: entry.prescribedBy ?? stored.prescribedBy,
   };
+}
+
+function hasSameDrugAndStart(first: UpdatePrescriptionRequest, second: UpdatePrescriptionRequest): boolean {
+  return first.startOn === second.startOn && first.drug.toLowerCase() === second.drug.toLowerCase();
 }
