@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 import type { PostType } from '../../src/modules/posts/posts.schemas.js';
 import { createTestOwner } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
-import { createTestAnswer, listQuestionIds, setUpAnsweredQuestion } from '../support/consultations.js';
+import {
+  createTestAnswer,
+  listQuestionIds,
+  setHelpfulAnswer,
+  setUpAnsweredQuestion,
+} from '../support/consultations.js';
 import { isPostListed, POST_TYPES, setUpPost } from '../support/moderation.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { createVerifiedVet } from '../support/vets.js';
@@ -88,6 +93,19 @@ describe('a question that only a blocked vet answered', () => {
     const { body } = await owner.get('/questions');
     expect(body.items).toMatchObject([{ answerCount: 1, topAnswer: { excerpt: 'Go today.' } }]);
   });
+});
+
+it("does not quote a blocked vet's answer in a search for one of its words", async () => {
+  const { owner, question } = await setUpAnsweredQuestion(server);
+  const answer = await createTestAnswer(await createVerifiedVet(server), question.id, {
+    body: 'Buy my balm.',
+  });
+  await getSuccessBody(setHelpfulAnswer(owner, question.id, answer.id));
+  await getSuccessBody(owner.post('/me/blocks', { targetType: 'answer', targetId: answer.id }));
+
+  const page = await getSuccessBody(owner.get('/questions?search=balm'));
+
+  expect(JSON.stringify(page)).not.toContain('balm');
 });
 
 describe('GET /me/blocks', () => {

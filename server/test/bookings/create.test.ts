@@ -6,6 +6,7 @@ import {
   listBookingNotifications,
   requestBooking,
   setUpParties,
+  transitionBooking,
   TUESDAY_10_AM,
   TUESDAY_11_AM,
 } from '../support/bookings.js';
@@ -106,6 +107,16 @@ describe('POST /bookings with a stored id', () => {
     const response = await requestBooking(owner, vet, TUESDAY_10_AM, { id: booking.id });
 
     expect(response).toMatchObject({ status: 201, body: booking });
+  });
+
+  it('returns the cancelled booking instead of booking its free slot again', async () => {
+    const { vet, owner } = await setUpParties(server);
+    const { id } = await createRequestedBooking(owner, vet);
+    await transitionBooking(owner, id, 'cancelled');
+
+    const response = await requestBooking(owner, vet, TUESDAY_10_AM, { id });
+
+    expect(response).toMatchObject({ status: 201, body: { id, status: 'cancelled' } });
   });
 
   it('notifies the vet once when both requests are concurrent', async () => {

@@ -66,14 +66,21 @@ it('delivers an event to a socket on the other server', async () => {
   expect(await event).toEqual({ bookingId: booking.id });
 });
 
-it('has a socket reconnect, and delivers events to it, after both servers lost their database connections', async () => {
-  const { owner, vet, booking } = await setUpRequestedBooking(server);
-  const client = secondServer.redirectClient(owner);
-  const disconnection = waitForEvent(await connectSocket(client), 'disconnect');
+it("closes a socket's transport after a database outage, so that its client reconnects", async () => {
+  const owner = await createTestOwner(server);
+  const disconnection = waitForEvent(await connectSocket(secondServer.redirectClient(owner)), 'disconnect');
+
   await terminateConnections(databaseUrl);
   await waitForListeners(databaseUrl, 2);
+
   expect(await disconnection).toBe('transport close');
-  const event = waitForEvent(await connectSocket(client), 'notification:new');
+});
+
+it('delivers an event to a socket on the other server after a database outage', async () => {
+  const { owner, vet, booking } = await setUpRequestedBooking(server);
+  await terminateConnections(databaseUrl);
+  await waitForListeners(databaseUrl, 2);
+  const event = waitForEvent(await connectSocket(secondServer.redirectClient(owner)), 'notification:new');
 
   await transitionBooking(vet, booking.id, 'accepted');
 

@@ -1,4 +1,4 @@
--- At least one row for each table of release 1.0, which ends with migration 0018. Keep this file as it is.
+-- At least one row for each table of users' data in release 1.0, which ends with migration 0018. Do not edit.
 DO $$
 DECLARE
   owner_id constant uuid := gen_random_uuid();

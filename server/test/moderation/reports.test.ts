@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { MAX_QUEUE_COUNT } from '../../src/modules/moderation/moderation.schemas.js';
 import { PAGE_SIZE } from '../../src/platform/paging.js';
 import { createTestModerator, createTestOwner, grantModerator } from '../support/accounts.js';
 import { getSuccessBody } from '../support/api-client.js';
@@ -162,16 +163,18 @@ describe('GET /moderation/reported-posts', () => {
 });
 
 describe('GET /moderation/queues', () => {
-  it('stops counting at 100', async () => {
+  it('stops counting at MAX_QUEUE_COUNT', async () => {
     const { author, moderator, reporter } = await setUpReportedPost(server, 'article');
-    const articles = await Promise.all(Array.from({ length: 100 }, () => createTestArticle(author)));
+    const articles = await Promise.all(
+      Array.from({ length: MAX_QUEUE_COUNT }, () => createTestArticle(author)),
+    );
     await Promise.all(
       articles.map(({ id }) => reportPost(reporter, { targetType: 'article', targetId: id })),
     );
 
     const response = await moderator.get('/moderation/queues');
 
-    expect(response.body.reportedPosts.count).toBe(100);
+    expect(response.body.reportedPosts.count).toBe(MAX_QUEUE_COUNT);
   });
 
   it('gives the size and the oldest item of each queue', async () => {

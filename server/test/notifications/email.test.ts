@@ -25,6 +25,16 @@ it.each(['booking_accepted', 'answer_new', 'vet_verified'] as const)(
   },
 );
 
+it('emails markup, SQL, emoji and Arabic unchanged, as plain text', async () => {
+  const owner = await createTestOwner(server);
+  const body = "<b>'; -- 100% 🐶 مرحبا";
+  await createTestNotification(server, owner.id, { body });
+
+  await runJobsAfterMinutes(5);
+
+  expect(server.mailer.mails).toMatchObject([{ text: expect.stringContaining(body) }]);
+});
+
 it('sends no email in the first 5 minutes', async () => {
   const owner = await createTestOwner(server);
   await createTestNotification(server, owner.id);

@@ -71,6 +71,7 @@ export class BookingTransitionsService {
     booking: BookingRow,
     notification?: NewNotification,
   ): Promise<void> {
+    // The statements run in this order, so the deletion does not remove the new notification.
     await Promise.all([
       this.repository.updateState(transaction, booking),
       this.notifications.deleteNotifications(transaction, [booking.id]),

@@ -36,7 +36,8 @@ export class BookingsRepository {
   }
 
   /**
-   * Locks the owner's account, the vet's profile and the pet, in that order.
+   * Locks the owner's account, the vet's profile and the pet, in that order. After waiting for a lock,
+   * PostgreSQL rechecks only the locked rows, so the pet's lock detects a concurrent deletion.
    * Returns undefined unless the pet is the owner's and the vet is verified.
    */
   async lockParties(transaction: Transaction, request: SlotRequest): Promise<BookingParties | undefined> {
