@@ -1,19 +1,19 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { colors } from '../theme';
+import { colors, sizes } from '../theme';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-const OVERLAY_SIZE = 64;
+// Android's double-tap timeout.
+const DOUBLE_TAP_INTERVAL_MS = 300;
+// The overlay also blocks a scroll that starts on it, and a larger one would cover part of the adjacent controls.
+const OVERLAY_SIZE = sizes.touchTarget;
 
-/** A press from a keyboard or a screen reader has no coordinates. */
-type TapPosition = { left?: number; top?: number };
-type TapRecorder = (position: TapPosition) => void;
+type TapPosition = { left: number; top: number };
 
-const TapRecorderContext = createContext<TapRecorder>(() => {});
+const ShowOverlayContext = createContext<(position: TapPosition) => void>(() => {});
 
 /**
- * Covers the position of each recorded tap with a transparent overlay for `DOUBLE_TAP_INTERVAL_MS`.
+ * Covers the position of each tap with a transparent overlay for `DOUBLE_TAP_INTERVAL_MS`.
  * The second tap of a double tap then reaches neither the same control nor the one that has replaced it.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
@@ -28,15 +28,29 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   }, [tapPosition]);
 
   return (
-    <TapRecorderContext value={setTapPosition}>
+    <ShowOverlayContext value={setTapPosition}>
       {children}
-      {tapPosition?.left !== undefined && <View collapsable={false} style={[styles.overlay, tapPosition]} />}
-    </TapRecorderContext>
+      {tapPosition && <View collapsable={false} style={[styles.overlay, tapPosition]} />}
+    </ShowOverlayContext>
   );
 }
 
-export function useTapRecorder(): TapRecorder {
-  return use(TapRecorderContext);
+/** Returns a press handler that shows DoubleTapGuard's overlay, and calls `onPress` once for a double tap. */
+export function useGuardedPress(onPress: () => void): (event?: GestureResponderEvent) => void {
+  const showOverlay = use(ShowOverlayContext);
+  const lastTapTimeMsRef = useRef(-Infinity);
+
+  return (event) => {
+    // A press from a keyboard or TalkBack has no coordinates.
+    if (event?.nativeEvent.pageX) {
+      const { pageX, pageY, timestamp } = event.nativeEvent;
+      // The overlay is below a Modal, and a phone can dispatch the second tap before a slow render has mounted it.
+      if (timestamp - lastTapTimeMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+      lastTapTimeMsRef.current = timestamp;
+      showOverlay({ left: pageX, top: pageY });
+    }
+    onPress();
+  };
 }
 
 const styles = StyleSheet.create({
@@ -46,6 +60,7 @@ const styles = StyleSheet.create({
     height: OVERLAY_SIZE,
     margin: -OVERLAY_SIZE / 2,
     // On Android, gestures such as a tap on a sheet's backdrop pass through a view that has no background.
+    // The keyword 'transparent' sets no background there, but the theme's transparent white does.
     backgroundColor: colors.transparent,
   },
 });

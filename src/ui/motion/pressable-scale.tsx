@@ -1,15 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { durationsMs } from '../theme';
-import { useTapRecorder } from './double-tap-guard';
+import { useGuardedPress } from './double-tap-guard';
 import { playSelectionHaptic } from './haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -37,20 +31,18 @@ export function PressableScale({
   style,
   ...pressableProps
 }: PressableScaleProps): ReactElement {
-  const recordTap = useTapRecorder();
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]),
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
   }));
 
-  function handlePress(event?: GestureResponderEvent): void {
-    recordTap({ left: event?.nativeEvent.pageX, top: event?.nativeEvent.pageY });
+  const handlePress = useGuardedPress(() => {
     if (hasSelectionHaptic) {
       playSelectionHaptic();
     }
     onPress();
-  }
+  });
 
   return (
     <AnimatedPressable
