@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { ApiError, OfflineError } from '@/core/api';
@@ -42,13 +42,15 @@ it('requests the next page with the cursor when the end is in view', async () =>
 });
 
 it('requests the next page when the end comes into view during a refetch', async () => {
-  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 500, FIRST_PAGE));
-  const fetchPage = jest.fn().mockImplementationOnce(respondSlowly).mockResolvedValue(LAST_PAGE);
-
+  let resolveRefetch;
+  const refetchResponse = new Promise((resolve) => (resolveRefetch = resolve));
+  const fetchPage = jest.fn().mockReturnValueOnce(refetchResponse).mockResolvedValue(LAST_PAGE);
   await renderList(fetchPage, {
     initialData: { pages: [FIRST_PAGE], pageParams: [null] },
     initialDataUpdatedAt: 1,
   });
+
+  await act(async () => resolveRefetch(FIRST_PAGE));
 
   expect(await screen.findByText('Biscuit')).toBeOnTheScreen();
 });

@@ -1,5 +1,9 @@
 import { addToDate, convertToInstant, countDaysBetween, getCalendarDate, getWeekday } from './calendar-date';
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 it.each([
   ['America/Los_Angeles', '2027-09-10'],
   ['Europe/Berlin', '2027-09-11'],
