@@ -4,10 +4,9 @@ import { OfflineBanner, QueryView } from '@/core/components';
 import type { Booking } from '@/core/queries/bookings';
 import { useConflictingBookings } from '@/core/queries/schedule';
 import { useNow } from '@/core/time';
-import { BookingStatusBadge } from '@/features/bookings/booking-status-badge';
-import { AppText, EmptyState, goBack, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
+import { AppText, EmptyState, goBack, ListSkeleton, Screen, StackHeader } from '@/ui';
 
-import { BookingRow } from './booking-row';
+import { BookingStatusRows } from './booking-status-rows';
 
 export function ConflictsScreen(): ReactElement {
   const conflictsQuery = useConflictingBookings();
@@ -42,16 +41,7 @@ function ConflictList({ bookings }: { bookings: Booking[] }): ReactElement {
       <AppText color="textMuted">
         These visits stay booked. Open one to cancel it or to call the owner.
       </AppText>
-      <RowGroup>
-        {bookings.map((booking) => (
-          <BookingRow
-            key={booking.id}
-            booking={booking}
-            now={now}
-            badge={<BookingStatusBadge booking={booking} />}
-          />
-        ))}
-      </RowGroup>
+      <BookingStatusRows bookings={bookings} now={now} />
     </>
   );
 }

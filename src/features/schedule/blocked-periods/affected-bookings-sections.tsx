@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { formatCount } from '@/core/format';
 import type { AffectedBookings } from '@/core/queries/blocked-periods';
-import { BookingStatusBadge } from '@/features/bookings/booking-status-badge';
 import { Banner, RowGroup, Section } from '@/ui';
 
-import { BookingRow } from '../booking-row';
+import { BookingStatusRows } from '../booking-status-rows';
 import { OwnerPhoneRow } from './owner-phone-row';
 
 export function AffectedBookingsSections({
@@ -35,16 +34,7 @@ export function AffectedBookingsSections({
       )}
       {bookingsToEnd.length > 0 && (
         <Section title={`${formatCount(bookingsToEnd.length, 'booking')} to cancel`}>
-          <RowGroup>
-            {bookingsToEnd.map((booking) => (
-              <BookingRow
-                key={booking.id}
-                booking={booking}
-                now={now}
-                badge={<BookingStatusBadge booking={booking} />}
-              />
-            ))}
-          </RowGroup>
+          <BookingStatusRows bookings={bookingsToEnd} now={now} />
         </Section>
       )}
     </>
