@@ -1,7 +1,7 @@
 import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { z } from 'zod';
 
-/** A refetch requests every cached page in turn, so a list keeps only this many once it is off screen. */
+/** A refetch requests every cached page in turn, so a list without observers keeps only this many. */
 export const MAX_RETAINED_PAGE_COUNT = 3;
 
 const longListSchema = z.object({

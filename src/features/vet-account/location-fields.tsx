@@ -76,8 +76,9 @@ function PinPreview({ pin }: { pin: ClinicPin }): ReactElement {
 }
 
 function getPlaceholderText({ hasLookupFailed, isAddressUnmatched }: ClinicPin): string {
-  if (hasLookupFailed)
+  if (hasLookupFailed) {
     return "We couldn't look up this address. Check your connection, or use your location.";
+  }
   if (isAddressUnmatched) {
     return "We can't place this address yet. Add the town, use your location or choose the nearest city.";
   }

@@ -14,6 +14,7 @@ import { formatShortVetName, formatSpeciesAndAge } from '../question-text';
 
 const NO_ANSWER_LABELS = {
   open: 'No answers yet',
+  // An answered question has no `topAnswer` when the user has blocked every vet who answered it.
   answered: 'Vet blocked',
   closed: 'No answers',
 };

@@ -20,8 +20,8 @@ type LocalDateTime = Pick<ReminderFormValues, 'date' | 'time'>;
 /** An overdue reminder can be edited without moving it, so only a changed time has to be in the future. */
 export function createReminderFormSchema(defaultValues: ReminderFormValues): typeof fieldsSchema {
   return fieldsSchema.superRefine((values, context) => {
-    if (isSameDateTime(values, defaultValues) || convertToInstant(values.date, values.time) > new Date())
-      return;
+    const isInFuture = convertToInstant(values.date, values.time) > new Date();
+    if (isInFuture || isSameDateTime(values, defaultValues)) return;
     if (values.date < getToday()) {
       context.addIssue({ code: 'custom', path: ['date'], message: 'Choose today or a later date.' });
     } else {
