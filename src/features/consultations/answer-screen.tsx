@@ -7,9 +7,10 @@ import { EarlierVersionStoredError, limits } from '@/core/api';
 import { QueryView } from '@/core/components';
 import { createRequiredTextSchema, FormTextField, showFieldErrors, useFormDraft } from '@/core/forms';
 import { useCreateAnswer, useQuestion } from '@/core/queries/questions';
-import { Button, CardSkeleton, Divider, FormScreen, goBack, StackHeader, useToast } from '@/ui';
+import { Button, Divider, FormScreen, goBack, StackHeader, useToast } from '@/ui';
 
 import { QuestionContent } from './detail/question-content';
+import { QuestionSkeleton } from './detail/question-skeleton';
 import { DiscardDraftButton } from './discard-draft-button';
 import { DraftErrorBanner } from './draft-error-banner';
 
@@ -58,7 +59,7 @@ export function AnswerScreen({ questionId }: { questionId: string }): ReactEleme
       banner={<DraftErrorBanner error={createAnswer.error} />}
       footer={<Button label="Post answer" isLoading={createAnswer.isPending} onPress={submitForm} />}
     >
-      <QueryView query={query} variant="compact" skeleton={<CardSkeleton count={1} />}>
+      <QueryView query={query} variant="compact" skeleton={<QuestionSkeleton answerCount={0} />}>
         {(question) => <QuestionContent question={question} />}
       </QueryView>
       <Divider />

@@ -9,10 +9,11 @@ import { useConflictingBookings } from '@/core/queries/schedule';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { WeeklyHoursEditor } from '@/features/availability/weekly-hours-editor';
 import { AutoAcceptRow } from '@/features/vet-account/auto-accept-row';
-import { ListRow, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
+import { ListRow, RowGroup, Screen, StackHeader } from '@/ui';
 
 import { ClinicTimeZoneLabel } from './clinic-time-zone-label';
 import { ConflictsRow } from './conflicts-row';
+import { HoursSkeleton } from './hours-skeleton';
 
 export function HoursScreen(): ReactElement {
   const rulesQuery = useAvailabilityRules();
@@ -26,7 +27,7 @@ export function HoursScreen(): ReactElement {
       footer={conflictCount > 0 && <ConflictsRow conflictCount={conflictCount} />}
       onRefresh={refreshScreen}
     >
-      <QueryView query={rulesQuery} skeleton={<ListSkeleton count={7} />}>
+      <QueryView query={rulesQuery} skeleton={<HoursSkeleton />}>
         {(rules) => (
           <>
             <ClinicTimeZoneLabel />

@@ -43,7 +43,7 @@ export function QuestionScreen({ questionId }: { questionId: string }): ReactEle
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<QuestionSkeleton />}>
+      <QueryView query={query} skeleton={<QuestionSkeleton answerCount={2} />}>
         {(loadedQuestion) => <QuestionSections question={loadedQuestion} />}
       </QueryView>
     </Screen>

@@ -6,6 +6,7 @@ import { EmptyState } from '@/ui';
 
 import type { SegmentProps } from '../segment-props';
 import { SubmissionCard } from './submission-card';
+import { SubmissionCardSkeleton } from './submission-card-skeleton';
 
 export function PendingVetList(screenProps: SegmentProps): ReactElement {
   const query = usePendingVets();
@@ -16,6 +17,7 @@ export function PendingVetList(screenProps: SegmentProps): ReactElement {
       query={query}
       getItemKey={(vet) => vet.id}
       renderItem={(vet) => <SubmissionCard vet={vet} />}
+      skeleton={<SubmissionCardSkeleton />}
       empty={
         <EmptyState
           artwork="records"

@@ -3,11 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { isUnavailableError } from '@/core/api';
 import { OfflineBanner, QueryView } from '@/core/components';
 import { useVetSubmission, type VetSubmission } from '@/core/queries/vet-submissions';
-import { DetailSkeleton, Screen, StackHeader } from '@/ui';
+import { Screen, StackHeader } from '@/ui';
 
 import { RejectionSheet } from './rejection-sheet';
 import { SubmissionActions } from './submission-actions';
 import { SubmissionDetails } from './submission-details';
+import { SubmissionSkeleton } from './submission-skeleton';
 
 export function SubmissionScreen({ vetId }: { vetId: string }): ReactElement {
   const query = useVetSubmission(vetId);
@@ -22,7 +23,7 @@ export function SubmissionScreen({ vetId }: { vetId: string }): ReactElement {
       footer={vet && <SubmissionActions vet={vet} onReject={() => setVetToReject(vet)} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />}>
+      <QueryView query={query} skeleton={<SubmissionSkeleton />}>
         {(loadedVet) => <SubmissionDetails vet={loadedVet} />}
       </QueryView>
       {vetToReject && <RejectionSheet vet={vetToReject} onClose={() => setVetToReject(null)} />}

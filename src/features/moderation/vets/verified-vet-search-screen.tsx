@@ -5,9 +5,10 @@ import { queryKeys } from '@/core/queries/query-keys';
 import { useRefresh } from '@/core/queries/use-refresh';
 import { useVerifiedVetSearch } from '@/core/queries/vet-submissions';
 import { useListFilters } from '@/features/categories/use-list-filters';
-import { CardSkeleton, EmptyState, SearchField, StackHeader } from '@/ui';
+import { EmptyState, SearchField, StackHeader } from '@/ui';
 
 import { SubmissionCard } from './submission-card';
+import { SubmissionCardSkeleton } from './submission-card-skeleton';
 
 export function VerifiedVetSearchScreen(): ReactElement {
   const { search: searchText = '', searchFieldProps } = useListFilters();
@@ -25,7 +26,7 @@ export function VerifiedVetSearchScreen(): ReactElement {
       }
       getItemKey={(vet) => vet.id}
       renderItem={(vet) => <SubmissionCard vet={vet} />}
-      skeleton={searchText === '' ? <SearchPrompt /> : <CardSkeleton />}
+      skeleton={searchText === '' ? <SearchPrompt /> : <SubmissionCardSkeleton />}
       empty={
         <EmptyState
           artwork="search"
