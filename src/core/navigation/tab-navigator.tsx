@@ -6,11 +6,12 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { PawPrintIcon } from 'phosphor-react-native/src/icons/PawPrint';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { StethoscopeIcon } from 'phosphor-react-native/src/icons/Stethoscope';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 
 import type { Account } from '@/core/api';
 import { useAccount } from '@/core/session';
-import { colors, FloatingTabBar } from '@/ui';
+import { colors, FloatingTabBar, type IconComponent } from '@/ui';
 
 const TABS = [
   { name: 'index', label: 'Home', icon: HouseIcon, audience: 'owner' },
@@ -33,6 +34,7 @@ export function TabNavigator({ badgeCounts = {} }: TabNavigatorProps): ReactElem
   const account = useAccount();
   const visibleTabs = TABS.filter((tab) => canOpenTab(account, tab)).map((tab) => ({
     ...tab,
+    icon: getTabIcon(account, tab),
     badgeCount: badgeCounts[tab.name],
   }));
 
@@ -48,6 +50,10 @@ export function TabNavigator({ badgeCounts = {} }: TabNavigatorProps): ReactElem
       ))}
     </Tabs>
   );
+}
+
+function getTabIcon(account: Account, tab: Tab): IconComponent {
+  return tab.name === 'profile' && account.role === 'vet' ? UserIcon : tab.icon;
 }
 
 function canOpenTab(account: Account, { audience }: Tab): boolean {
