@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PagedListScreen } from '@/core/components';
 import { usePastBookings } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
-import { EmptyState, ListSkeleton, StackHeader } from '@/ui';
+import { EmptyState, goBack, ListSkeleton, StackHeader } from '@/ui';
 
 import { BookingRow } from './booking-row';
 import { ProgressBadge } from './progress-badge';
@@ -26,6 +26,7 @@ export function PastBookingsScreen(): ReactElement {
           artwork="records"
           title="No past visits yet"
           message="Each visit moves here once its time has passed."
+          action={{ label: 'Back to schedule', onPress: () => goBack('/schedule') }}
         />
       }
     />
