@@ -25,7 +25,7 @@ export function formatPostOrigin({ type, authorName, parentName }: Post): string
 /** "Reported as spam (2) and unsafe advice (1)". Hermes has no Intl.ListFormat. */
 export function formatReasonCounts(reasonCounts: ReportedPost['reasonCounts']): string {
   const parts = reasonCounts.map(
-    ({ reason, count }) => `${reportReasonLabels[reason].toLowerCase()} (${count})`,
+    ({ reason, count }) => `${reportReasonLabels[reason].toLowerCase()}\u00a0(${count})`,
   );
   const lastTwoParts = parts.slice(-2).join(' and ');
   return `Reported as ${[...parts.slice(0, -2), lastTwoParts].join(', ')}`;

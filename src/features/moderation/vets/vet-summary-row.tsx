@@ -19,7 +19,7 @@ export function VetSummaryRow({ vet }: { vet: Omit<Schemas['VetSummary'], 'isVer
           {joinDetails(specialtyLabels[vet.specialty], vet.clinicName)}
         </AppText>
       </Column>
-      <AppIcon icon={CaretRightIcon} size="sm" color="iconMuted" />
+      <AppIcon icon={CaretRightIcon} size="sm" color="iconMuted" weight="bold" />
     </Row>
   );
 }
