@@ -5,7 +5,7 @@ import {
   captureScreen,
   captureState,
   getDemoId,
-  signInAsModerator,
+  signInAsNewOwner,
   signInAsOwner,
   signInAsPendingVet,
   signInAsVet,
@@ -29,7 +29,7 @@ captureState('feed-no-matches', {
   },
 });
 captureState('my-questions', { signIn: signInAsOwner, url: '/consult?list=own' });
-captureState('my-questions-empty', { signIn: signInAsModerator, url: '/consult?list=own' });
+captureState('my-questions-empty', { signIn: signInAsNewOwner, url: '/consult?list=own' });
 
 captureScreen('question', { signIn: signInAsOwner, url: getQuestionUrl('thirst') });
 captureState('question-open', { signIn: signInAsOwner, url: getQuestionUrl('left-alone') });

@@ -16,6 +16,10 @@ function openHistory(page: Page) {
   return page.getByRole('radio', { name: 'History' }).click();
 }
 
+function searchForUnknownVet(page: Page) {
+  return page.getByRole('searchbox').fill('Quigley');
+}
+
 captureScreen('pending-vets', MODERATION_TAB);
 captureScreen('reports', { ...MODERATION_TAB, preparePage: openReports, isScrollable: true });
 captureScreen('history', { ...MODERATION_TAB, preparePage: openHistory, isScrollable: true });
@@ -77,8 +81,9 @@ captureState('vet-search-results', {
     await page.getByRole('button', { name: 'Dr Amara Okafor' }).waitFor();
   },
 });
-captureScreen('vet-search-no-matches', {
+captureState('vet-search-no-matches', { ...VET_SEARCH, preparePage: searchForUnknownVet });
+captureScreen('vet-search', {
   ...VET_SEARCH,
-  states: ['content', 'loading', 'error'],
-  preparePage: (page) => page.getByRole('searchbox').fill('zzzzzz'),
+  states: ['loading', 'error'],
+  preparePage: searchForUnknownVet,
 });
