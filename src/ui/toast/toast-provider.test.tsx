@@ -1,6 +1,7 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { setFooterHeight } from '../screens/footer-height';
 import { useSheetStackEntry } from '../sheets/sheet-stack';
 import type { ToastOptions } from './toast';
 import { ToastProvider, useToast } from './toast-provider';
@@ -12,6 +13,7 @@ function showToast(options: ToastOptions) {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  setFooterHeight(0);
 });
 
 afterEach(() => {
@@ -48,6 +50,14 @@ it('keeps a toast with an action beyond 4 seconds', () => {
   act(() => jest.advanceTimersByTime(4000));
 
   expect(screen.getByText('Reminder done')).toBeOnTheScreen();
+});
+
+it('shows the toast above a footer that is taller than the tab bar', () => {
+  setFooterHeight(140);
+
+  showToast({ message: 'Pet saved' });
+
+  expect(screen.root).toHaveStyle({ bottom: 152 });
 });
 
 it('shows the toast at the top while a sheet is open', () => {

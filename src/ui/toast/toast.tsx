@@ -11,6 +11,7 @@ import { Spinner } from '../indicators/spinner';
 import { useScreenInsets } from '../layout/use-screen-insets';
 import { FadeIn } from '../motion/fade-in';
 import { PressableScale } from '../motion/pressable-scale';
+import { useFooterHeight } from '../screens/footer-height';
 import { useHasOpenSheet } from '../sheets/sheet-stack';
 import { AppText } from '../text/app-text';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
@@ -29,7 +30,9 @@ type ToastProps = ToastOptions & { onDismiss: () => void };
 export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps): ReactElement {
   const insets = useScreenInsets();
   const hasOpenSheet = useHasOpenSheet();
-  const positionStyle = hasOpenSheet ? { top: insets.top } : { bottom: insets.tabBar + spacing.md };
+  const footerHeight = useFooterHeight();
+  const bottomOffset = Math.max(insets.tabBar, footerHeight) + spacing.md;
+  const positionStyle = hasOpenSheet ? { top: insets.top } : { bottom: bottomOffset };
 
   function handleActionPress(): void {
     onDismiss();
