@@ -7,8 +7,9 @@ import { QueryView } from '@/core/components';
 import { type Pet, usePets } from '@/core/queries/pets';
 import { type CalendarDate, getCalendarDate, useNow } from '@/core/time';
 import { PetPhotoAvatar } from '@/features/photos/pet-photo-avatar';
-import { type Action, Badge, EmptyState, ListRow, ListSkeleton, RowGroup, Section } from '@/ui';
+import { type Action, Badge, EmptyState, ListRow, RowGroup, Section } from '@/ui';
 
+import { PetListSkeleton } from './pet-list-skeleton';
 import { formatShortPetSummary } from './pet-summary';
 import { getDueState } from './vaccinations/vaccination-status';
 
@@ -25,7 +26,7 @@ export function PetListSection(): ReactElement {
   const isEmpty = query.data?.length === 0;
   return (
     <Section title="My pets" action={isEmpty ? undefined : ADD_PET_ACTION}>
-      <QueryView query={query} variant="compact" skeleton={<ListSkeleton count={2} />}>
+      <QueryView query={query} variant="compact" skeleton={<PetListSkeleton />}>
         {(pets) => <PetList pets={pets} />}
       </QueryView>
     </Section>

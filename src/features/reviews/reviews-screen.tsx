@@ -11,6 +11,7 @@ import { StackHeader } from '@/ui';
 import { NoReviewsState } from './no-reviews-state';
 import { RatingSummary } from './rating-summary';
 import { ReviewCard } from './review-card';
+import { ReviewsSkeleton } from './reviews-skeleton';
 
 export function ReviewsScreen({ vetId }: { vetId: string }): ReactElement {
   const query = useReviews(vetId);
@@ -27,6 +28,7 @@ export function ReviewsScreen({ vetId }: { vetId: string }): ReactElement {
       listHeader={summary && <RatingSummary summary={summary} />}
       getItemKey={(review) => review.id}
       renderItem={(review) => <ReviewCard review={review} now={now} />}
+      skeleton={<ReviewsSkeleton count={4} isSummaryLoading={summary === undefined} />}
       empty={<NoReviewsState ratingCount={summary?.ratingCount} />}
     />
   );

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { QueryView } from '@/core/components';
 import { useReviewSummary } from '@/core/queries/reviews';
 import { useNow } from '@/core/time';
-import { CardSkeleton, Section } from '@/ui';
+import { Section } from '@/ui';
 
 import { NoReviewsState } from './no-reviews-state';
 import { RatingSummary } from './rating-summary';
 import { ReviewCard } from './review-card';
+import { ReviewsSkeleton } from './reviews-skeleton';
 
 export function ReviewsSection({ vetId }: { vetId: string }): ReactElement {
   const query = useReviewSummary(vetId);
@@ -22,7 +23,7 @@ export function ReviewsSection({ vetId }: { vetId: string }): ReactElement {
 
   return (
     <Section title="Reviews" action={hasReviews ? seeAllAction : undefined}>
-      <QueryView query={query} variant="compact" skeleton={<CardSkeleton count={1} />}>
+      <QueryView query={query} variant="compact" skeleton={<ReviewsSkeleton count={1} isSummaryLoading />}>
         {(summary) => (
           <>
             {!hasReviews && <NoReviewsState ratingCount={summary.ratingCount} variant="compact" />}

@@ -39,18 +39,18 @@ export function CardSkeleton({ count = 3 }: CountProps): ReactElement {
   );
 }
 
-/** The placeholder for a detail screen: an avatar with a title, a panel and rows. */
+/** The placeholder for a detail screen: a PetAvatar with a title, a Banner and rows. */
 export function DetailSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <Row gap="lg">
-        <Skeleton width={avatarSizes.xxl} height={avatarSizes.xxl} radius="focusCard" />
+        <Skeleton width={avatarSizes.xxl} height={avatarSizes.xxl} radius="pill" />
         <Column flex={1} gap="md">
           <Skeleton width="70%" height={24} />
           <Skeleton width="50%" />
         </Column>
       </Row>
-      <Skeleton height={64} />
+      <Skeleton height={sizes.touchTarget} radius="control" />
       <Card gap="xxl">{renderRowPlaceholders(3)}</Card>
     </SkeletonGroup>
   );

@@ -4,7 +4,7 @@ import { QueryView } from '@/core/components';
 import type { Booking } from '@/core/queries/bookings';
 import { useSlots, type VetSlots } from '@/core/queries/slots';
 import { formatDateTime } from '@/core/time';
-import { AppText, Grid, ListSkeleton, Section, SlotButton } from '@/ui';
+import { AppText, Grid, Section, sizes, Skeleton, SkeletonGroup, SlotButton } from '@/ui';
 
 import { openRebookingForm } from '../open-rebooking-form';
 import { listReplacementSlots } from './replacement-slots';
@@ -25,10 +25,22 @@ export function ReplacementSection({ booking, vetId }: ReplacementProps): ReactE
         onPress: () => openRebookingForm(booking, vetId),
       }}
     >
-      <QueryView query={query} variant="compact" skeleton={<ListSkeleton count={1} />}>
+      <QueryView query={query} variant="compact" skeleton={<ReplacementSkeleton />}>
         {(slots) => <ReplacementGrid booking={booking} vetId={vetId} slots={slots} />}
       </QueryView>
     </Section>
+  );
+}
+
+function ReplacementSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Grid columnCount={2}>
+        {Array.from({ length: 4 }, (_, slotIndex) => (
+          <Skeleton key={slotIndex} height={sizes.touchTarget} />
+        ))}
+      </Grid>
+    </SkeletonGroup>
   );
 }
 

@@ -5,9 +5,10 @@ import { PagedListScreen } from '@/core/components';
 import { type BookingPeriod, usePastBookings, useUpcomingBookings } from '@/core/queries/bookings';
 import { useNow } from '@/core/time';
 import { openVetSearch } from '@/features/vets/open-vet-search';
-import { Button, EmptyState, ListSkeleton, SegmentedControl, StackHeader } from '@/ui';
+import { Button, EmptyState, SegmentedControl, StackHeader } from '@/ui';
 
 import { BookingCard } from './booking-card';
+import { BookingsSkeleton } from './bookings-skeleton';
 
 const PERIOD_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -42,7 +43,7 @@ export function BookingsScreen(): ReactElement {
       }
       renderItem={(booking) => <BookingCard booking={booking} now={now} />}
       getItemKey={(booking) => booking.id}
-      skeleton={<ListSkeleton variant="cards" />}
+      skeleton={<BookingsSkeleton />}
       empty={
         <EmptyState
           artwork="bookings"

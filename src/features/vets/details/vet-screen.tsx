@@ -11,7 +11,7 @@ import { useNow } from '@/core/time';
 import { VetArticlesSection } from '@/features/articles/vet-articles-section';
 import { OpeningHours } from '@/features/availability/opening-hours';
 import { ReviewsSection } from '@/features/reviews/reviews-section';
-import { AppText, Banner, Button, DetailSkeleton, Screen, Section, StackHeader } from '@/ui';
+import { AppText, Banner, Button, Screen, Section, StackHeader } from '@/ui';
 
 import { InstantConfirmationLabel } from '../instant-confirmation-label';
 import { openBookingForm } from '../open-booking-form';
@@ -21,6 +21,7 @@ import { VetUnavailableState } from '../vet-unavailable-state';
 import { ClinicCard } from './clinic-card';
 import { formatOpeningStatus } from './opening-status';
 import { VetHeading } from './vet-heading';
+import { VetSkeleton } from './vet-skeleton';
 import { VetStatistics } from './vet-statistics';
 
 export function VetScreen({ vetId }: { vetId: string }): ReactElement {
@@ -42,7 +43,7 @@ export function VetScreen({ vetId }: { vetId: string }): ReactElement {
       footer={isOwner && vet?.isVerified && <BookFooter vet={vet} />}
       onRefresh={refreshScreen}
     >
-      <QueryView query={query} skeleton={<DetailSkeleton />} unavailableState={<VetUnavailableState />}>
+      <QueryView query={query} skeleton={<VetSkeleton />} unavailableState={<VetUnavailableState />}>
         {(loadedVet) => <VetSections vet={loadedVet} origin={origin} />}
       </QueryView>
     </Screen>
