@@ -18,7 +18,7 @@ export function Stars({ value, size = 'xs' }: StarsProps): ReactElement {
           icon={StarIcon}
           size={size}
           weight="fill"
-          color={starValue <= Math.round(value) ? 'rating' : 'border'}
+          color={starValue <= Math.round(value) ? 'rating' : 'inputBorder'}
         />
       ))}
     </Row>

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.primarySoft },
   label: { minWidth: sizes.touchTarget },
-  compactLabel: { fontSize: 11 },
+  compactLabel: { paddingHorizontal: spacing.xs, fontSize: 11 },
   badge: {
     position: 'absolute',
     top: -spacing.xs,

@@ -20,7 +20,7 @@ export function ScreenFrame({ header, banner, children }: ScreenFrameProps): Rea
   const insets = useScreenInsets();
   return (
     <View style={styles.screen}>
-      <Column gap="md" style={[styles.header, { paddingTop: insets.top }]}>
+      <Column gap="lg" style={[styles.header, { paddingTop: insets.top }]}>
         {header}
         {banner}
       </Column>

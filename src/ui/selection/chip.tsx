@@ -46,6 +46,7 @@ export function Chip({
       style={[
         styles.chip,
         Boolean(leading) && styles.withLeading,
+        hasDropdown && styles.withDropdown,
         selectionStyles.option,
         isSelected && selectionStyles.selected,
       ]}
@@ -76,4 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   withLeading: { gap: spacing.sm, minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
+  withDropdown: { gap: spacing.xs, paddingRight: spacing.md },
 });

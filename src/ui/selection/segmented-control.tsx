@@ -7,7 +7,7 @@ import { AppText } from '../text/app-text';
 import { colors, radii, shadows, sizes, spacing } from '../theme';
 
 // Segments divide this share of the track equally. Long labels take the rest, then wrap to another line.
-const SHARED_WIDTH_PERCENTAGE = 84;
+const SHARED_WIDTH_PERCENTAGE = 98;
 
 export type Option<Value> = { value: Value; label: string };
 

@@ -11,6 +11,7 @@ import { AppText } from '../text/app-text';
 import { spacing } from '../theme';
 
 const COMPACT_ARTWORK_WIDTH = 132;
+const MIN_ACTION_WIDTH = 168;
 
 type EmptyStateProps = {
   artwork: ArtworkName;
@@ -50,10 +51,18 @@ export function EmptyState({
           {message}
         </AppText>
       </Column>
-      {action && (
-        <Button {...action} variant={isCompact ? 'soft' : 'primary'} size={isCompact ? 'small' : 'regular'} />
+      {Boolean(action ?? children) && (
+        <Column gap="sm" style={styles.actions}>
+          {action && (
+            <Button
+              {...action}
+              variant={isCompact ? 'soft' : 'primary'}
+              size={isCompact ? 'small' : 'regular'}
+            />
+          )}
+          {children}
+        </Column>
       )}
-      {children}
     </>
   );
   if (variant === 'plain') {
@@ -69,4 +78,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   plain: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxxl },
   title: { marginTop: spacing.sm },
+  actions: { minWidth: MIN_ACTION_WIDTH, maxWidth: '100%' },
 });
