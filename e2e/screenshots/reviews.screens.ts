@@ -19,7 +19,8 @@ captureState('reviews-empty', { signIn: signInAsOwner, url: `/vets/${getDemoId('
 captureState('reviews-section', {
   signIn: signInAsOwner,
   url: `/vets/${getDemoId('amara')}`,
-  preparePage: (page) => page.getByRole('button', { name: 'Rate your visit' }).scrollIntoViewIfNeeded(),
+  preparePage: (page) =>
+    page.getByRole('button', { name: 'See all reviews' }).evaluate((button) => button.scrollIntoView()),
 });
 
 captureScreen('rate', {
