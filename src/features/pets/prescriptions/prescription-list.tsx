@@ -2,8 +2,9 @@ import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { Prescription } from '@/core/queries/prescriptions';
-import { type CalendarDate, formatDate, formatTimeOfDay } from '@/core/time';
+import { type CalendarDate, formatTimeOfDay } from '@/core/time';
 import { PhotoGrid } from '@/features/photos/photo-grid';
+import { formatCourseDates } from '@/features/reminders/doses/dose-format';
 import { Badge, ListRow, Sheet } from '@/ui';
 
 import { type Attribute, AttributeList } from '../attribute-list';
@@ -72,10 +73,7 @@ function listAttributes({
     { label: 'Dose', value: dose },
     { label: 'How often', value: frequency },
     { label: 'Dose times', value: doseTimes.map(formatTimeOfDay).join(', ') },
-    {
-      label: 'Dates',
-      value: endOn ? `${formatDate(startOn)} to ${formatDate(endOn)}` : `From ${formatDate(startOn)}`,
-    },
+    { label: 'Dates', value: formatCourseDates({ startOn, endOn }) },
     { label: 'Prescribed by', value: prescribedBy },
   ];
 }

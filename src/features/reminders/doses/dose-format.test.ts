@@ -1,6 +1,6 @@
 import { buildDoseLog } from '@dev/in-memory-api/routes/doses';
 
-import { formatLogStart } from './dose-format';
+import { formatCourseDates, formatLogStart } from './dose-format';
 
 it.each([
   ['2026-06-01', 'from 12 Jan'],
@@ -9,4 +9,12 @@ it.each([
   const log = buildDoseLog({ startOn, doses: [{ dueAt: '2027-01-12T08:00:00.000Z', status: 'given' }] });
 
   expect(formatLogStart(log)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-04-03', '2027-04-12', '3 Apr to 12 Apr 2027'],
+  ['2026-04-03', '2027-04-12', '3 Apr 2026 to 12 Apr 2027'],
+  ['2027-04-03', null, 'From 3 Apr 2027'],
+])('formats a course from %s to %s as "%s"', (startOn, endOn, expectedText) => {
+  expect(formatCourseDates({ startOn, endOn })).toBe(expectedText);
 });

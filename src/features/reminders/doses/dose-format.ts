@@ -14,8 +14,12 @@ export function formatCourseTitle({ drug, dose }: DoseLog): string {
   return `${drug}, ${dose}`;
 }
 
-export function formatCourseDates({ startOn, endOn }: DoseLog): string {
-  return endOn ? `${formatDate(startOn, 'dayMonth')} to ${formatDate(endOn)}` : `From ${formatDate(startOn)}`;
+/** "3 Apr to 12 Apr 2027". The year of `startOn` is omitted when it is also that of `endOn`. */
+export function formatCourseDates({ startOn, endOn }: Pick<DoseLog, 'startOn' | 'endOn'>): string {
+  if (endOn === null) return `From ${formatDate(startOn)}`;
+
+  const isSameYear = startOn.slice(0, 4) === endOn.slice(0, 4);
+  return `${formatDate(startOn, isSameYear ? 'dayMonth' : 'medium')} to ${formatDate(endOn)}`;
 }
 
 /** "from 4 Feb", or null when the log reaches back to the course's first day. */
