@@ -8,9 +8,10 @@ import { formatWeight, joinDetails } from '@/core/format';
 import { type PetWeight, useDeletePetWeight } from '@/core/queries/pet-weights';
 import { usePetRecord } from '@/core/queries/pets';
 import { formatDate } from '@/core/time';
-import { Button, CardSkeleton, EmptyState, IconButton, ListRow, ListScreen, StackHeader } from '@/ui';
+import { type Action, Button, EmptyState, IconButton, ListRow, ListScreen, StackHeader } from '@/ui';
 
 import { WeightCard } from './weight-card';
+import { WeightHistorySkeleton } from './weight-history-skeleton';
 import { formatWeightDifference } from './weight-trend';
 
 export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement {
@@ -18,19 +19,18 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
   const weights = query.data?.weights ?? [];
   const newestFirstWeights = [...weights].reverse();
   const [weightToDelete, setWeightToDelete] = useState<PetWeight | null>(null);
+  const addAction: Action = {
+    label: 'Add weight',
+    icon: PlusIcon,
+    onPress: () => router.navigate(`/pets/${petId}/weights/new`),
+  };
 
   return (
     <>
       <ListScreen
         header={<StackHeader title="Weight history" fallbackHref={`/pets/${petId}`} />}
         banner={<OfflineBanner query={query} />}
-        footer={
-          <Button
-            label="Add weight"
-            icon={PlusIcon}
-            onPress={() => router.navigate(`/pets/${petId}/weights/new`)}
-          />
-        }
+        footer={weights.length > 0 && <Button {...addAction} />}
         onRefresh={query.refetch}
         listHeader={weights.length > 0 && <WeightCard weights={weights} />}
         items={newestFirstWeights}
@@ -44,12 +44,13 @@ export function WeightHistoryScreen({ petId }: { petId: string }): ReactElement 
           />
         )}
         empty={
-          <QueryView query={query} skeleton={<CardSkeleton count={1} />}>
+          <QueryView query={query} skeleton={<WeightHistorySkeleton />}>
             {() => (
               <EmptyState
                 artwork="records"
                 title="No weights yet"
-                message="Add one now and then to see the trend."
+                message="Weigh your pet regularly to see the trend."
+                action={addAction}
               />
             )}
           </QueryView>
