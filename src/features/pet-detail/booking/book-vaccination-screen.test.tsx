@@ -62,3 +62,11 @@ it("opens from the vaccination's reminder", async () => {
 
   expect(getPathname()).toBe('/pets/miso/book/rabies');
 });
+
+it('links to the health record when the vaccination no longer exists', async () => {
+  const { getPathname } = await renderWithDueVaccination('/pets/miso/book/deleted');
+
+  await pressButton('Open the health record');
+
+  expect(getPathname()).toBe('/pets/miso');
+});

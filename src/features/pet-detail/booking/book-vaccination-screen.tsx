@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LoadMoreButton, OfflineBanner, QueryView } from '@/core/components';
@@ -10,7 +11,17 @@ import { getToday } from '@/core/time';
 import { getVaccinationStatus } from '@/features/pets/vaccinations/vaccination-status';
 import { PetPhotoAvatar } from '@/features/photos/pet-photo-avatar';
 import { openBookingForm } from '@/features/vets/open-booking-form';
-import { Badge, EmptyState, ListRow, ListSkeleton, RowGroup, Screen, Section, StackHeader } from '@/ui';
+import {
+  Badge,
+  EmptyState,
+  ListRow,
+  ListSkeleton,
+  RowGroup,
+  Screen,
+  Section,
+  Skeleton,
+  StackHeader,
+} from '@/ui';
 
 import { NearbyVetsSection } from './nearby-vets-section';
 import { VetRows } from './vet-rows';
@@ -32,16 +43,31 @@ export function BookVaccinationScreen({ petId, vaccinationId }: BookVaccinationS
       banner={<OfflineBanner query={query} />}
       onRefresh={refreshSections}
     >
-      <QueryView query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<VetChoiceSkeleton />}>
         {({ pet }) =>
           vaccination ? (
             <VetChoiceSections pet={pet} vaccination={vaccination} />
           ) : (
-            <EmptyState artwork="records" title="Vaccination not found" message="It may have been deleted." />
+            <EmptyState
+              artwork="records"
+              title="We can't find this vaccination"
+              message="It may have been deleted."
+              action={{ label: 'Open the health record', onPress: () => router.dismissTo(`/pets/${petId}`) }}
+            />
           )
         }
       </QueryView>
     </Screen>
+  );
+}
+
+function VetChoiceSkeleton(): ReactElement {
+  return (
+    <>
+      <ListSkeleton count={1} />
+      <Skeleton width="25%" height={24} />
+      <ListSkeleton />
+    </>
   );
 }
 
