@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useOptionalAccount } from '@/core/session';
-import { Column, Logo, ProgressBar, Row, StackHeader } from '@/ui';
+import { AppText, Column, Logo, ProgressBar, Row, sizes, StackHeader } from '@/ui';
 
 import { SetupMenu } from './setup-menu';
 import { SETUP_STEPS } from './setup-steps';
@@ -27,7 +28,12 @@ export function SetupHeader({ stepIndex, onPreviousStep }: SetupHeaderProps): Re
         />
       ) : (
         <Row justify="space-between">
-          <Logo />
+          <Column style={styles.logo}>
+            <Logo />
+          </Column>
+          <AppText variant="subheading" role="heading">
+            {stepLabel}
+          </AppText>
           <SetupMenu />
         </Row>
       )}
@@ -35,3 +41,8 @@ export function SetupHeader({ stepIndex, onPreviousStep }: SetupHeaderProps): Re
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The width of the menu button, which centres the title.
+  logo: { width: sizes.touchTarget },
+});
