@@ -32,7 +32,7 @@ export function ReminderLoader({
           ) : (
             <EmptyState
               artwork="reminders"
-              title="Reminder not found"
+              title="We can't find this reminder"
               message="It may have been deleted."
               action={{ label: 'See all reminders', onPress: () => router.replace('/reminders') }}
             />

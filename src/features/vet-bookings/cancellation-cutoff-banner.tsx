@@ -15,7 +15,7 @@ export function CancellationCutoffBanner({ booking }: { booking: Booking }): Rea
       tone="info"
       lead="Starts within 2 hours."
       message="It's too late to cancel in the app."
-      action={callOwner && { label: 'Call', onPress: callOwner }}
+      action={callOwner && { label: 'Call the owner', onPress: callOwner }}
     />
   );
 }

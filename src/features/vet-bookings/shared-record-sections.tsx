@@ -27,7 +27,7 @@ export function SharedRecordSections({
         {prescriptions.length > 0 && <PrescriptionList prescriptions={prescriptions} today={today} />}
         {vaccinations.length > 0 && <VaccinationList vaccinations={vaccinations} today={today} />}
         <WeightCard weights={weights} />
-        <EmptyCategoriesRow record={record} />
+        <EmptyCategoryRows record={record} />
       </Section>
       {doseLogs.length > 0 && (
         <Section title="Doses at home">
@@ -50,23 +50,20 @@ export function SharedRecordSections({
 }
 
 /** Names what the record lacks, so that an omitted list is not mistaken for a loading failure. */
-function EmptyCategoriesRow({ record }: { record: SharedPetRecord }): ReactElement | null {
+function EmptyCategoryRows({ record }: { record: SharedPetRecord }): ReactElement | null {
   const categoryNames = [
     record.pet.allergies === null && 'allergies',
     record.prescriptions.length === 0 && 'prescriptions',
     record.vaccinations.length === 0 && 'vaccinations',
     record.weights.length === 0 && 'weight',
-  ].filter(Boolean);
+  ].filter((name) => name !== false);
   if (categoryNames.length === 0) return null;
 
   return (
     <RowGroup>
-      <ListRow
-        icon={MinusIcon}
-        iconTone="neutral"
-        title="Nothing recorded"
-        subtitle={`For ${categoryNames.join(', ')}`}
-      />
+      {categoryNames.map((name) => (
+        <ListRow key={name} icon={MinusIcon} iconTone="neutral" title={`No ${name} recorded`} />
+      ))}
     </RowGroup>
   );
 }

@@ -21,6 +21,12 @@ describe('the record', () => {
     expect(screen.getByText(/penicillin/)).toBeOnTheScreen();
   });
 
+  it('states that no allergies are recorded', async () => {
+    await renderVetBookingRoute('', { record: { pet: buildPet({ allergies: null }) } });
+
+    expect(screen.getByText('No allergies recorded')).toBeOnTheScreen();
+  });
+
   it('opens a vaccination without Edit and Delete', async () => {
     const { user } = await renderVetBookingRoute('', { record });
 
@@ -114,7 +120,7 @@ describe('the booking', () => {
       booking: { permissions: buildPermissions() },
     });
 
-    await pressButton('Call');
+    await pressButton('Call the owner');
 
     expect(device.links.callPhoneNumber).toHaveBeenCalledWith('07700 900123');
   });

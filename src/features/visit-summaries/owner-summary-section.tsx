@@ -54,7 +54,7 @@ function ApplySummaryButton({ summary }: { summary: VisitSummary }): ReactElemen
     <>
       <Button label="Add to health record" isLoading={applySummary.isPending} onPress={addToRecord} />
       {hasReminder && (
-        <IconLabel icon={BellIcon} label="We'll remind you when the next dose is due" isCentered />
+        <IconLabel icon={BellIcon} label="We'll remind you when a vaccination is due" isCentered />
       )}
     </>
   );

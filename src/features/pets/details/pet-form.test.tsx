@@ -46,7 +46,7 @@ it('creates one pet when Save is repeated after a lost response', async () => {
 });
 
 it.each([
-  ['-1', 'Enter a weight above 0 in kilograms, such as 4.5.'],
+  ['-1', 'Enter a weight above 0 kg, such as 4.5.'],
   ['4500', 'Enter a weight of at most 2,000 kg.'],
   ['', 'Enter a weight. To remove one, open the weight history.'],
 ])('refuses to change a stored weight to "%s"', async (weightText, expectedMessage) => {

@@ -5,7 +5,7 @@ import { formatWeight, parseWeight } from '@/core/format';
 const MAX_WEIGHT_KG = 2000;
 
 const weightKgSchema = z
-  .number('Enter a weight above 0 in kilograms, such as 4.5.')
+  .number('Enter a weight above 0 kg, such as 4.5.')
   .max(MAX_WEIGHT_KG, `Enter a weight of at most ${formatWeight(MAX_WEIGHT_KG)}.`);
 
 export const weightSchema = z.string().transform(parseWeight).pipe(weightKgSchema);

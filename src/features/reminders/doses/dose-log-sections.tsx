@@ -55,7 +55,7 @@ export function DoseLogSections({ log }: { log: DoseLog }): ReactElement {
         <EmptyState
           artwork="records"
           title="No doses logged"
-          message="This course had ended by the time its dose times were set."
+          message="The dose times were added after this course had ended."
         />
       )}
       <DoseSection title="Today" rows={todaysDoses.map(renderTodaysDose)} />
