@@ -102,13 +102,13 @@ captureScreen('vaccination-book', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/book/${getDemoId('biscuit-leptospirosis')}`,
 });
-captureScreen('vaccination-form', {
+captureScreen('add-vaccination', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/vaccinations/new?name=Rabies`,
   states: ['content', 'small'],
   preparePage: (page) => page.getByRole('radio', { name: '1 year' }).click(),
 });
-captureState('vaccination-form-validation', {
+captureState('add-vaccination-validation', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/vaccinations/new`,
   preparePage: (page) => pressButton(page, 'Save'),
@@ -133,7 +133,7 @@ captureState('add-prescription-validation', {
   url: `${BISCUIT_URL}/prescriptions/new`,
   preparePage: (page) => pressButton(page, 'Save'),
 });
-captureScreen('prescription-form', {
+captureScreen('edit-prescription', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/prescriptions/${getDemoId('biscuit-meloxicam')}`,
   states: ['loading', 'error', 'offline', 'full'],
@@ -149,12 +149,12 @@ captureState('weights-empty', {
     await page.getByText('No weights yet').waitFor();
   },
 });
-captureScreen('weight-form', {
+captureScreen('add-weight', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/weights/new`,
   states: ['content', 'offline', 'small'],
 });
-captureState('weight-form-validation', {
+captureState('add-weight-validation', {
   signIn: signInAsOwner,
   url: `${BISCUIT_URL}/weights/new`,
   preparePage: (page) => pressButton(page, 'Save'),
