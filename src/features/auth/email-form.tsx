@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { getErrorMessage, hasErrorCode } from '@/core/api';
 import { FormTextField } from '@/core/forms';
 import { useRequestCode } from '@/core/queries/auth';
-import { Button, Column, useToast } from '@/ui';
+import { Banner, Button, Column, useToast } from '@/ui';
 
 import { getResendTime } from './resend-time';
 
@@ -38,8 +38,6 @@ export function EmailForm(): ReactElement {
       // The previous code may still be valid, so the user must be able to enter it.
       showToast({ tone: 'info', message: getErrorMessage(error) });
       openCodeScreen(email, getResendTime(error));
-    } else {
-      form.setError('email', { message: getErrorMessage(error) });
     }
   }
 
@@ -58,6 +56,9 @@ export function EmailForm(): ReactElement {
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
+      {requestCode.error && !hasErrorCode(requestCode.error, 'code_limit_reached') && (
+        <Banner tone="warning" message={getErrorMessage(requestCode.error)} />
+      )}
       <Button label="Email me a code" isLoading={requestCode.isPending} onPress={submitForm} />
     </Column>
   );

@@ -12,7 +12,7 @@ import { PetAttributes } from '@/features/pets/pet-attributes';
 import { PhotoSourceSheet } from '@/features/photos/photo-source-sheet';
 import { RecordReadersSection } from '@/features/record-sharing/record-readers-section';
 import { PetRemindersSection } from '@/features/reminders/pet-reminders-section';
-import { HeroScreen, Section, StackHeader, useSheetState } from '@/ui';
+import { HeroScreen, Screen, Section, StackHeader, useSheetState } from '@/ui';
 
 import { PetHeading } from './pet-heading';
 import { PetHero } from './pet-hero';
@@ -41,6 +41,16 @@ export function PetScreen({ petId }: { petId: string }): ReactElement {
     onOpenPhoto: setViewedPhotoIndex,
   };
 
+  const content = (
+    <QueryView query={query} skeleton={<PetSkeleton />} unavailableState={<PetUnavailableState />}>
+      {(loadedRecord) => <PetSections {...photoHandlers} record={loadedRecord} />}
+    </QueryView>
+  );
+
+  if (query.error && !record) {
+    return <Screen header={<StackHeader fallbackHref="/profile" />}>{content}</Screen>;
+  }
+
   return (
     <HeroScreen
       hero={<PetHero {...photoHandlers} record={record} />}
@@ -56,9 +66,7 @@ export function PetScreen({ petId }: { petId: string }): ReactElement {
       footer={hasQueuedPhotos && <PhotoQueueStatus queue={photoQueue} />}
       onRefresh={refresh}
     >
-      <QueryView query={query} skeleton={<PetSkeleton />} unavailableState={<PetUnavailableState />}>
-        {(loadedRecord) => <PetSections {...photoHandlers} record={loadedRecord} />}
-      </QueryView>
+      {content}
       <PhotoSourceSheet
         {...photoSheet.props}
         selectionLimit={remainingPhotoCount}

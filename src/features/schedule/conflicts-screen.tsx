@@ -16,7 +16,7 @@ export function ConflictsScreen(): ReactElement {
       banner={<OfflineBanner query={conflictsQuery} />}
       onRefresh={conflictsQuery.refetch}
     >
-      <QueryView query={conflictsQuery} skeleton={<ListSkeleton count={3} />}>
+      <QueryView query={conflictsQuery} skeleton={<ListSkeleton count={3} hasPetAvatars />}>
         {(bookings) => <ConflictList bookings={bookings} />}
       </QueryView>
     </Screen>

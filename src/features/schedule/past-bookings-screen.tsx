@@ -16,7 +16,7 @@ export function PastBookingsScreen(): ReactElement {
       query={bookingsQuery}
       header={<StackHeader title="Past visits" fallbackHref="/schedule" />}
       separator="divider"
-      skeleton={<ListSkeleton count={6} variant="plain" />}
+      skeleton={<ListSkeleton count={6} variant="plain" hasPetAvatars />}
       renderItem={(booking) => (
         <BookingRow booking={booking} now={now} badge={<ProgressBadge booking={booking} now={now} />} />
       )}

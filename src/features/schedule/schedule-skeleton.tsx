@@ -17,7 +17,7 @@ export function ScheduleSkeleton(): ReactElement {
           ))}
         </Grid>
       </SkeletonGroup>
-      <ListSkeleton />
+      <ListSkeleton hasPetAvatars />
     </>
   );
 }

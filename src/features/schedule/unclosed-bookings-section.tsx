@@ -21,7 +21,7 @@ export function UnclosedBookingsSection({ unclosedCount, now }: UnclosedBookings
       title="Still to close"
       trailing={<Badge tone="warning" label={formatCount(unclosedCount, 'visit')} />}
     >
-      <QueryView query={bookingsQuery} variant="compact" skeleton={<ListSkeleton count={1} />}>
+      <QueryView query={bookingsQuery} variant="compact" skeleton={<ListSkeleton count={1} hasPetAvatars />}>
         {(bookings) => (
           <RowGroup>
             {bookings.slice(0, MAX_ROW_COUNT).map((booking) => (

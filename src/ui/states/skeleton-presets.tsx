@@ -10,11 +10,17 @@ type CountProps = { count?: number };
 type ListSkeletonProps = CountProps & {
   /** `group` matches a RowGroup, `cards` a card for each row, and `plain` rows without a card. */
   variant?: 'group' | 'cards' | 'plain';
+  /** Draws circles, for rows that start with a PetAvatar. */
+  hasPetAvatars?: boolean;
 };
 
 /** The placeholder for `count` rows. */
-export function ListSkeleton({ count = 4, variant = 'group' }: ListSkeletonProps): ReactElement {
-  const rows = renderRowPlaceholders(count);
+export function ListSkeleton({
+  count = 4,
+  variant = 'group',
+  hasPetAvatars,
+}: ListSkeletonProps): ReactElement {
+  const rows = renderRowPlaceholders(count, hasPetAvatars);
   return (
     <SkeletonGroup>
       {variant === 'group' && <Card gap="xxl">{rows}</Card>}
@@ -80,10 +86,10 @@ export function FormSkeleton({ count = 4 }: CountProps): ReactElement {
   );
 }
 
-function renderRowPlaceholders(count: number): ReactElement[] {
+function renderRowPlaceholders(count: number, hasPetAvatars = false): ReactElement[] {
   return Array.from({ length: count }, (_, rowIndex) => (
     <Row key={rowIndex} gap="md">
-      <Skeleton width={avatarSizes.md} height={avatarSizes.md} />
+      <Skeleton width={avatarSizes.md} height={avatarSizes.md} radius={hasPetAvatars ? 'pill' : undefined} />
       <Column flex={1} gap="sm">
         <Skeleton width="55%" />
         <Skeleton width="80%" height={12} />

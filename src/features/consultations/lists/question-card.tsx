@@ -69,7 +69,7 @@ function AnswerSummary({ question }: { question: QuestionSummary }): ReactElemen
   return (
     <Row gap="sm" flex={1}>
       {topAnswer.vet && <VetAvatar vet={topAnswer.vet} size="xs" />}
-      <AppText variant="captionBold" numberOfLines={2}>
+      <AppText variant="captionBold">
         {answerCount > 1 ? `${vetName} and ${answerCount - 1} more` : vetName}
       </AppText>
     </Row>

@@ -36,7 +36,11 @@ export function DayAgenda({ day, now }: { day: ScheduleDay; now: Date }): ReactE
 function AgendaRows({ day, now }: { day: ScheduleDay; now: Date }): ReactElement {
   const agendaQuery = useAgenda(day.date);
   return (
-    <QueryView query={agendaQuery} variant="compact" skeleton={<ListSkeleton count={day.bookingCount} />}>
+    <QueryView
+      query={agendaQuery}
+      variant="compact"
+      skeleton={<ListSkeleton count={day.bookingCount} hasPetAvatars />}
+    >
       {(bookings) => (
         <RowGroup>
           {bookings.map((booking) => (

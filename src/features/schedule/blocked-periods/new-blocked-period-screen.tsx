@@ -60,7 +60,11 @@ export function NewBlockedPeriodScreen(): ReactElement {
       <ClinicTimeZoneLabel />
       {period && (
         <>
-          <QueryView query={affectedQuery} variant="compact" skeleton={<ListSkeleton count={2} />}>
+          <QueryView
+            query={affectedQuery}
+            variant="compact"
+            skeleton={<ListSkeleton count={2} hasPetAvatars />}
+          >
             {(affectedBookings) => <AffectedBookingsSections {...affectedBookings} now={now} />}
           </QueryView>
           <CancellationReasonSheet

@@ -45,7 +45,7 @@ function RequestSummary({ booking, now }: Pick<RequestCardProps, 'booking' | 'no
         <BookingPetAvatar booking={booking} size="lg" />
         <Column flex={1}>
           <AppText variant="subheading">{joinDetails(getPetName(booking), timeText)}</AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" color="textMuted" numberOfLines={4}>
             {joinDetails(getOwnerName(booking), booking.reason)}
           </AppText>
         </Column>
