@@ -30,6 +30,12 @@ describe('POST /articles', () => {
     });
   });
 
+  it("collapses the title's whitespace", async () => {
+    const { article } = await setUpArticle({ title: ' Feeding   a kitten ' });
+
+    expect(article.title).toBe('Feeding a kitten');
+  });
+
   it('lets a pending vet save a draft without a body', async () => {
     const response = await postArticle(await createPendingVet(server), { status: 'draft', body: '' });
 

@@ -24,6 +24,12 @@ describe('POST /questions', () => {
     expect(response).toMatchObject({ status: 201, body: { title: 'Sneezing', status: 'open', answers: [] } });
   });
 
+  it("collapses the title's whitespace", async () => {
+    const response = await postQuestion(await createTestOwner(server), { title: 'Is  tuna\nsafe?' });
+
+    expect(response.body).toMatchObject({ title: 'Is tuna safe?' });
+  });
+
   it.each([
     ['title', 'is blank', ' '],
     ['title', 'has 121 characters', 'x'.repeat(121)],

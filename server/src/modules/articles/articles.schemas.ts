@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../platform/paging.js';
 import {
-  createRequiredTextSchema,
+  createNameSchema,
   createTrimmedTextSchema,
   idSchema,
 } from '../../platform/validation/text.schemas.js';
@@ -42,7 +42,7 @@ export const articleQuerySchema = pageQuerySchema.extend({
 export type ArticleQuery = z.output<typeof articleQuerySchema>;
 
 const articleFieldsSchema = z.object({
-  title: createRequiredTextSchema(120),
+  title: createNameSchema(120),
   category: categorySchema,
   coverPath: imagePathSchema.nullish(),
   body: createTrimmedTextSchema(20_000).describe('Only a draft may have an empty body.'),

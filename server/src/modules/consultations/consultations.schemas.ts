@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../platform/paging.js';
-import { createRequiredTextSchema, idSchema } from '../../platform/validation/text.schemas.js';
+import {
+  createNameSchema,
+  createRequiredTextSchema,
+  idSchema,
+} from '../../platform/validation/text.schemas.js';
 import { instantOutputSchema } from '../../platform/validation/time.schemas.js';
 import { categorySchema, searchTextSchema } from '../articles/articles.schemas.js';
 import { imagePathSchema } from '../images/images.schemas.js';
@@ -72,7 +76,7 @@ export type QuestionSearchQuery = z.output<typeof questionSearchQuerySchema>;
 export const createQuestionSchema = z
   .object({
     id: idSchema.optional(),
-    title: createRequiredTextSchema(120),
+    title: createNameSchema(120),
     body: createRequiredTextSchema(2000),
     category: categorySchema,
     petId: idSchema.nullish(),
