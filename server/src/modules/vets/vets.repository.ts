@@ -54,7 +54,10 @@ export class VetsRepository {
     return profile;
   }
 
-  /** A new profile is pending from `now`. An existing profile keeps its status. */
+  /**
+   * A new profile is pending from `now`. An existing profile keeps its status.
+   * search_text also holds the names without apostrophes, so that "obrien" matches "O'Brien".
+   */
   async upsertVetProfile(
     transaction: Transaction,
     vetId: string,
@@ -68,7 +71,8 @@ export class VetsRepository {
        )
        VALUES (
          $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, 'pending',
-         (SELECT normalize_text(name || ' ' || $5) FROM accounts WHERE id = $1)
+         (SELECT concat_ws(' ', names, nullif(replace(names, '''', ''), names))
+          FROM accounts, normalize_text(name || ' ' || $5) AS names WHERE id = $1)
        )
        ON CONFLICT (account_id) DO UPDATE
        SET specialty = $2, licence_no = $3, licence_photo_path = $4, clinic_name = $5, clinic_phone = $6,
