@@ -3,13 +3,14 @@ import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 
 import type { Booking } from '@/core/queries/bookings';
 import { formatDateTime, formatTimeZoneLabel } from '@/core/time';
 import { getOwnerName } from '@/features/bookings/booking-text';
 import { useCallOwner } from '@/features/bookings/use-call-owner';
-import { Avatar, IconButton, ListRow, RowGroup } from '@/ui';
+import { Avatar, IconButton, IconTile, ListRow, RowGroup } from '@/ui';
 
 export function BookingRows({ booking }: { booking: Booking }): ReactElement {
   const { reason, status, startsAt, expiresAt, rescheduledFromStartsAt, timeZone } = booking;
@@ -56,7 +57,7 @@ function OwnerRow({ booking }: { booking: Booking }): ReactElement {
   const callOwner = useCallOwner(booking);
   return (
     <ListRow
-      leading={<Avatar name={ownerName} />}
+      leading={booking.owner ? <Avatar name={ownerName} /> : <IconTile icon={UserIcon} tone="neutral" />}
       title={ownerName}
       titleLineCount={2}
       subtitle={booking.owner?.phone ?? 'No phone number'}

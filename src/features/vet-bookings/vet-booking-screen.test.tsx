@@ -150,3 +150,10 @@ describe('the booking', () => {
     expect(screen.getByText('Was Tue 12 Jan, 09:00')).toBeOnTheScreen();
   });
 });
+
+it('shows a deleted owner as "Former user", without initials', async () => {
+  await renderVetBookingRoute('', { booking: { owner: null, ownerId: null } });
+
+  expect(screen.getByText('Former user')).toBeOnTheScreen();
+  expect(screen.queryByText('FU', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
