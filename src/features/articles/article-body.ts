@@ -23,6 +23,12 @@ function parseSegment(segment: string): ArticleBlock[] {
   return [{ type, text: segment.replace(HEADING_MARKER_PATTERN, '') }];
 }
 
+export function removeHeadingMarkers(body: string): string {
+  return parseArticleBody(body)
+    .map((block) => block.text)
+    .join('\n\n');
+}
+
 /**
  * Adds a heading marker to the line that contains `cursorIndex`, or removes the marker that it has.
  * The returned cursor keeps its position in the line's text.

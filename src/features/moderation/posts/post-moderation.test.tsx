@@ -21,6 +21,12 @@ async function hideReview(user) {
   await pressControl(user, 'button', 'Hide review');
 }
 
+it("shows a reported article's headings without their markers", async () => {
+  await openReportQueue(buildPost({ type: 'article', body: '# Build a den\nUse blankets.' }));
+
+  expect(screen.getByText('Build a den Use blankets.')).toBeOnTheScreen();
+});
+
 it('hides a post with the most reported reason by default', async () => {
   const { api, user } = await openReportQueue();
 

@@ -2,6 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import type { Post } from '@/core/queries/moderation';
+import { removeHeadingMarkers } from '@/features/articles/article-body';
 import { PhotoGrid } from '@/features/photos/photo-grid';
 import { AppText, Button, Card, Column, Stars } from '@/ui';
 
@@ -19,7 +20,9 @@ export function PostPreview({ post }: { post: Post }): ReactElement {
         </AppText>
         {post.stars !== null && <Stars value={post.stars} />}
         {post.title !== null && <AppText variant="subheading">{post.title}</AppText>}
-        {post.body !== null && <PostBody body={post.body} />}
+        {post.body !== null && (
+          <PostBody body={post.type === 'article' ? removeHeadingMarkers(post.body) : post.body} />
+        )}
       </Column>
       {post.photoPaths.length > 0 && <PhotoGrid access="moderation" paths={post.photoPaths} />}
     </Card>
