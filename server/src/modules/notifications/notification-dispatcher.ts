@@ -8,6 +8,8 @@ import { type Channel, type Lease, type OutboxMessage, OutboxRepository } from '
 
 // The messages of a batch are sent concurrently.
 const BATCH_SIZES: Record<Channel, number> = { push: 250, email: 10 };
+// Leasing a burst of push messages is limited by the CPU of one database connection.
+const WORKER_COUNTS: Record<Channel, number> = { push: 3, email: 1 };
 // After a crash, another run sends the leased messages again, under the same ids.
 export const LEASE_DURATION_MS = MINUTE_MS;
 const MAX_MESSAGE_AGE_MS = DAY_MS;
@@ -29,17 +31,8 @@ export class NotificationDispatcher implements BeforeApplicationShutdown {
   /** Sends every due message. A failed message stays leased until the run ends, and is due again then. */
   async dispatchDueMessages(channel: Channel): Promise<void> {
     await this.waitForBackgroundPushes();
-    const failedIds: string[] = [];
-    let messages: OutboxMessage[];
-    do {
-      messages = await this.outbox.leaseDueMessages(
-        this.database,
-        this.createLease(channel),
-        BATCH_SIZES[channel],
-      );
-      failedIds.push(...(await this.sendBatch(channel, messages)));
-      // A batch's worth of failures means that the channel is down, so the rest waits for the next run.
-    } while (messages.length > 0 && failedIds.length < BATCH_SIZES[channel]);
+    const workers = Array.from({ length: WORKER_COUNTS[channel] }, () => this.sendDueBatches(channel));
+    const failedIds = (await Promise.all(workers)).flat();
     await this.outbox.releaseLeases(this.database, channel, failedIds, this.clock.now());
   }
 
@@ -57,6 +50,22 @@ export class NotificationDispatcher implements BeforeApplicationShutdown {
 
   beforeApplicationShutdown(): Promise<void> {
     return this.waitForBackgroundPushes();
+  }
+
+  /** Returns the ids of the messages that failed, which are still leased. */
+  private async sendDueBatches(channel: Channel): Promise<string[]> {
+    const failedIds: string[] = [];
+    let messages: OutboxMessage[];
+    do {
+      messages = await this.outbox.leaseDueMessages(
+        this.database,
+        this.createLease(channel),
+        BATCH_SIZES[channel],
+      );
+      failedIds.push(...(await this.sendBatch(channel, messages)));
+      // A batch's worth of failures means that the channel is down, so the rest waits for the next run.
+    } while (messages.length > 0 && failedIds.length < BATCH_SIZES[channel]);
+    return failedIds;
   }
 
   private async pushMessages(leasedMessages: OutboxMessage[]): Promise<void> {

@@ -38,12 +38,13 @@ export class ReminderDeliveryService {
     const dueReminders = await this.repository.lockDueReminders(transaction, now, BATCH_SIZE);
     const sentReminders = dueReminders.map((reminder) => ({ ...reminder, ...markSent(reminder, now) }));
     const notifications = composeLatestNotifications(sentReminders);
-    await this.repository.updateSentReminders(transaction, sentReminders, now);
-    await this.notifications.deleteNotifications(
-      transaction,
-      notifications.map(({ subjectId }) => subjectId),
-    );
-    await this.notifications.enqueueNotifications(transaction, notifications);
+    const subjectIds = notifications.map(({ subjectId }) => subjectId);
+    // A transaction runs its statements in order, so only the earlier notifications are deleted.
+    await Promise.all([
+      this.repository.updateSentReminders(transaction, sentReminders, now),
+      this.notifications.deleteNotifications(transaction, subjectIds),
+      this.notifications.enqueueNotifications(transaction, notifications),
+    ]);
     return dueReminders.length;
   }
 }
