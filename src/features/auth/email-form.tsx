@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { getErrorMessage, hasErrorCode } from '@/core/api';
 import { FormTextField } from '@/core/forms';
 import { useRequestCode } from '@/core/queries/auth';
-import { Banner, Button, Column, useToast } from '@/ui';
+import { Button, Column, useToast } from '@/ui';
 
 import { getResendTime } from './resend-time';
 
@@ -21,12 +21,13 @@ const emailFormSchema = z.object({
     .pipe(z.email('Enter an email address like you@example.com.')),
 });
 
-export function EmailForm(): ReactElement {
+export function EmailForm({ onErrorChange }: { onErrorChange: (error: Error | null) => void }): ReactElement {
   const requestCode = useRequestCode();
   const { showToast } = useToast();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
 
   const submitForm = form.handleSubmit((values) => {
+    onErrorChange(null);
     requestCode.mutate(values, {
       onSuccess: () => openCodeScreen(values.email, getResendTime(null)),
       onError: (error) => handleError(values.email, error),
@@ -38,6 +39,8 @@ export function EmailForm(): ReactElement {
       // The previous code may still be valid, so the user must be able to enter it.
       showToast({ tone: 'info', message: getErrorMessage(error) });
       openCodeScreen(email, getResendTime(error));
+    } else {
+      onErrorChange(error);
     }
   }
 
@@ -56,9 +59,6 @@ export function EmailForm(): ReactElement {
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      {requestCode.error && !hasErrorCode(requestCode.error, 'code_limit_reached') && (
-        <Banner tone="warning" message={getErrorMessage(requestCode.error)} />
-      )}
       <Button label="Email me a code" isLoading={requestCode.isPending} onPress={submitForm} />
     </Column>
   );

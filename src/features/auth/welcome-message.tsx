@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { getErrorMessage } from '@/core/api';
 import { useSession } from '@/core/session';
 import { AppText, Banner } from '@/ui';
 
 /** A banner replaces the tagline, so that the form stays in view. */
-export function WelcomeMessage(): ReactElement {
+export function WelcomeMessage({ requestError }: { requestError: Error | null }): ReactElement {
   const { endReason } = useSession();
+  if (requestError !== null) {
+    return <Banner tone="warning" message={getErrorMessage(requestError)} />;
+  }
   if (endReason === 'expired') {
     return <Banner tone="warning" lead="Your session has ended." message="Sign in again." />;
   }

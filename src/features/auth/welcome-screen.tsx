@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AppText, Column, FormScreen, InlineLink } from '@/ui';
 
@@ -8,15 +8,17 @@ import { WelcomeHero } from './welcome-hero';
 import { WelcomeMessage } from './welcome-message';
 
 export function WelcomeScreen(): ReactElement {
+  const [requestError, setRequestError] = useState<Error | null>(null);
+
   return (
     <FormScreen hero={<WelcomeHero />}>
       <Column gap="sm">
         <AppText variant="display" role="heading">
           {'A good vet,\nclose to home.'}
         </AppText>
-        <WelcomeMessage />
+        <WelcomeMessage requestError={requestError} />
       </Column>
-      <EmailForm />
+      <EmailForm onErrorChange={setRequestError} />
       <AppText variant="caption" color="textMuted" align="center">
         By continuing you accept the <InlineLink onPress={() => router.navigate('/terms')}>Terms</InlineLink>{' '}
         and <InlineLink onPress={() => router.navigate('/privacy')}>Privacy notice</InlineLink>.

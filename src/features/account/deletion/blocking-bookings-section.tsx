@@ -21,7 +21,7 @@ export function BlockingBookingsSection({ now }: { now: Date }): ReactElement | 
     <Section title="Confirmed visits">
       <QueryView
         query={{ ...query, data: blockingBookings }}
-        skeleton={<ListSkeleton count={2} />}
+        skeleton={<ListSkeleton count={2} hasPetAvatars />}
         variant="compact"
       >
         {(bookings) => bookings.length > 0 && <BlockingBookings bookings={bookings} now={now} />}

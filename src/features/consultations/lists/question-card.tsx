@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { categoryLabels, DELETED_ACCOUNT_NAME, formatCount, joinDetails } from '@/core/format';
 import type { QuestionSummary } from '@/core/queries/questions';
@@ -69,9 +70,20 @@ function AnswerSummary({ question }: { question: QuestionSummary }): ReactElemen
   return (
     <Row gap="sm" flex={1}>
       {topAnswer.vet && <VetAvatar vet={topAnswer.vet} size="xs" />}
-      <AppText variant="captionBold">
-        {answerCount > 1 ? `${vetName} and ${answerCount - 1} more` : vetName}
-      </AppText>
+      <Row gap="xs" flex={1}>
+        <AppText variant="captionBold" numberOfLines={1}>
+          {vetName}
+        </AppText>
+        {answerCount > 1 && (
+          <AppText variant="captionBold" style={styles.answerCount}>
+            and {answerCount - 1} more
+          </AppText>
+        )}
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  answerCount: { flexShrink: 0 },
+});

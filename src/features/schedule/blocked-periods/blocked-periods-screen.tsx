@@ -7,22 +7,27 @@ import { type BlockedPeriod, useBlockedPeriods } from '@/core/queries/blocked-pe
 import { queryKeys } from '@/core/queries/query-keys';
 import { useConflictingBookings } from '@/core/queries/schedule';
 import { useRefresh } from '@/core/queries/use-refresh';
-import { AppText, Button, EmptyState, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
+import { type Action, AppText, Button, EmptyState, ListSkeleton, RowGroup, Screen, StackHeader } from '@/ui';
 
 import { ConflictsRow } from '../conflicts-row';
 import { BlockedPeriodRow } from './blocked-period-row';
 
+const ADD_ACTION: Action = {
+  label: 'Add time off',
+  icon: PlusIcon,
+  onPress: () => router.navigate('/time-off/new'),
+};
+
 export function BlockedPeriodsScreen(): ReactElement {
   const periodsQuery = useBlockedPeriods();
   const refreshScreen = useRefresh(queryKeys.availability, queryKeys.bookings);
+  const hasPeriods = (periodsQuery.data ?? []).length > 0;
 
   return (
     <Screen
       header={<StackHeader title="Time off" fallbackHref="/schedule" />}
       banner={<OfflineBanner query={periodsQuery} />}
-      footer={
-        <Button label="Add time off" icon={PlusIcon} onPress={() => router.navigate('/time-off/new')} />
-      }
+      footer={hasPeriods && <Button {...ADD_ACTION} />}
       onRefresh={refreshScreen}
     >
       <QueryView query={periodsQuery} skeleton={<ListSkeleton count={2} />}>
@@ -40,6 +45,7 @@ function BlockedPeriodList({ periods }: { periods: BlockedPeriod[] }): ReactElem
         artwork="bookings"
         title="No time off planned"
         message="Block a holiday, a day or a few hours, and owners won't be able to book it."
+        action={ADD_ACTION}
       />
     );
   }
