@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getErrorMessage, hasErrorCode } from '@/core/api';
+import { getErrorMessage, hasErrorCode, type Schemas } from '@/core/api';
 import { FormTextField } from '@/core/forms';
-import { useRequestCode } from '@/core/queries/auth';
+import type { ApiMutation } from '@/core/queries/use-api-mutation';
 import { Button, Column, useToast } from '@/ui';
 
 import { getResendTime } from './resend-time';
@@ -21,13 +21,15 @@ const emailFormSchema = z.object({
     .pipe(z.email('Enter an email address like you@example.com.')),
 });
 
-export function EmailForm({ onErrorChange }: { onErrorChange: (error: Error | null) => void }): ReactElement {
-  const requestCode = useRequestCode();
+interface EmailFormProps {
+  requestCode: ApiMutation<unknown, Schemas['SendCodeRequest']>;
+}
+
+export function EmailForm({ requestCode }: EmailFormProps): ReactElement {
   const { showToast } = useToast();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
 
   const submitForm = form.handleSubmit((values) => {
-    onErrorChange(null);
     requestCode.mutate(values, {
       onSuccess: () => openCodeScreen(values.email, getResendTime(null)),
       onError: (error) => handleError(values.email, error),
@@ -39,8 +41,6 @@ export function EmailForm({ onErrorChange }: { onErrorChange: (error: Error | nu
       // The previous code may still be valid, so the user must be able to enter it.
       showToast({ tone: 'info', message: getErrorMessage(error) });
       openCodeScreen(email, getResendTime(error));
-    } else {
-      onErrorChange(error);
     }
   }
 

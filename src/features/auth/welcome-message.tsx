@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/core/api';
+import { getErrorMessage, hasErrorCode } from '@/core/api';
 import { useSession } from '@/core/session';
 import { AppText, Banner } from '@/ui';
 
 /** A banner replaces the tagline, so that the form stays in view. */
 export function WelcomeMessage({ requestError }: { requestError: Error | null }): ReactElement {
   const { endReason } = useSession();
-  if (requestError !== null) {
+  // After code_limit_reached, EmailForm opens the code screen instead.
+  if (requestError !== null && !hasErrorCode(requestError, 'code_limit_reached')) {
     return <Banner tone="warning" message={getErrorMessage(requestError)} />;
   }
   if (endReason === 'expired') {

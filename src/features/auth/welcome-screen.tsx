@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { useRequestCode } from '@/core/queries/auth';
 import { AppText, Column, FormScreen, InlineLink } from '@/ui';
 
 import { EmailForm } from './email-form';
@@ -8,7 +9,7 @@ import { WelcomeHero } from './welcome-hero';
 import { WelcomeMessage } from './welcome-message';
 
 export function WelcomeScreen(): ReactElement {
-  const [requestError, setRequestError] = useState<Error | null>(null);
+  const requestCode = useRequestCode();
 
   return (
     <FormScreen hero={<WelcomeHero />}>
@@ -16,9 +17,9 @@ export function WelcomeScreen(): ReactElement {
         <AppText variant="display" role="heading">
           {'A good vet,\nclose to home.'}
         </AppText>
-        <WelcomeMessage requestError={requestError} />
+        <WelcomeMessage requestError={requestCode.error} />
       </Column>
-      <EmailForm onErrorChange={setRequestError} />
+      <EmailForm requestCode={requestCode} />
       <AppText variant="caption" color="textMuted" align="center">
         By continuing you accept the <InlineLink onPress={() => router.navigate('/terms')}>Terms</InlineLink>{' '}
         and <InlineLink onPress={() => router.navigate('/privacy')}>Privacy notice</InlineLink>.
