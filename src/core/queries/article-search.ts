@@ -15,7 +15,12 @@ export function filterArticles(
     .filter(Boolean);
   return articles
     .filter((article) => category === undefined || article.category === category)
-    .filter(({ title, body }) => words.every((word) => normalizeText(`${title} ${body}`).includes(word)));
+    .filter((article) => words.length === 0 || containsAllWords(article, words));
+}
+
+function containsAllWords({ title, body }: Schemas['Article'], words: string[]): boolean {
+  const text = normalizeText(`${title} ${body}`);
+  return words.every((word) => text.includes(word));
 }
 
 /** Removes the differences in case, accents and apostrophes. */

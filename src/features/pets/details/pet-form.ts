@@ -52,11 +52,12 @@ const NEW_PET_VALUES: Partial<PetFormValues> = {
 };
 
 export function usePetForm(pet?: Pet): UseFormReturn<PetFormValues, unknown, PetFormOutput> {
+  const storedValues = pet && getFormValues(pet);
   return useForm<PetFormValues, unknown, PetFormOutput>({
     resolver: zodResolver(pet?.weightKg ? weighedPetFormSchema : petFormSchema),
-    defaultValues: pet ? getFormValues(pet) : NEW_PET_VALUES,
+    defaultValues: storedValues ?? NEW_PET_VALUES,
     // A cached pet may be stale. Its refetch updates the unedited fields, which Save would otherwise revert.
-    values: pet && getFormValues(pet),
+    values: storedValues,
     resetOptions: { keepDirtyValues: true },
   });
 }
