@@ -71,6 +71,7 @@ export {
   FocusCardSkeleton,
   FormSkeleton,
   ListSkeleton,
+  RowSkeleton,
 } from './states/skeleton-presets';
 
 export { Banner } from './surfaces/banner';

@@ -86,14 +86,21 @@ export function FormSkeleton({ count = 4 }: CountProps): ReactElement {
   );
 }
 
-function renderRowPlaceholders(count: number, hasPetAvatars = false): ReactElement[] {
-  return Array.from({ length: count }, (_, rowIndex) => (
-    <Row key={rowIndex} gap="md">
-      <Skeleton width={avatarSizes.md} height={avatarSizes.md} radius={hasPetAvatars ? 'pill' : undefined} />
+/** The placeholder for one row: an avatar, a title and a subtitle. */
+export function RowSkeleton({ hasPetAvatar }: { hasPetAvatar?: boolean }): ReactElement {
+  return (
+    <Row gap="md">
+      <Skeleton width={avatarSizes.md} height={avatarSizes.md} radius={hasPetAvatar ? 'pill' : undefined} />
       <Column flex={1} gap="sm">
         <Skeleton width="55%" />
         <Skeleton width="80%" height={12} />
       </Column>
     </Row>
+  );
+}
+
+function renderRowPlaceholders(count: number, hasPetAvatars = false): ReactElement[] {
+  return Array.from({ length: count }, (_, rowIndex) => (
+    <RowSkeleton key={rowIndex} hasPetAvatar={hasPetAvatars} />
   ));
 }
