@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { DELETED_ACCOUNT_NAME, formatCount, joinDetails } from '@/core/format';
+import { collapseWhitespace, DELETED_ACCOUNT_NAME, formatCount, joinDetails } from '@/core/format';
 import type { Booking } from '@/core/queries/bookings';
 import type { Slot } from '@/core/queries/slots';
 
@@ -18,7 +18,7 @@ export function getPetName({ pet }: Booking): string {
 
 /** "Biscuit · Limping on back leg", without the line breaks of the reason. */
 export function formatPetAndReason(booking: Booking): string {
-  return joinDetails(getPetName(booking), booking.reason?.replace(/\s+/g, ' '));
+  return joinDetails(getPetName(booking), booking.reason && collapseWhitespace(booking.reason));
 }
 
 /** "30 minutes" */

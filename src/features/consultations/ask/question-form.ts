@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { limits } from '@/core/api';
+import { collapseWhitespace } from '@/core/format';
 import { createRequiredTextSchema } from '@/core/forms';
 import { categorySchema } from '@/features/categories/category-field';
 import { photoSchema } from '@/features/photos/photo';
@@ -9,7 +10,7 @@ export const questionFormSchema = z.object({
   title: createRequiredTextSchema(
     limits.CreateQuestionRequest.title,
     'Sum up your question in a few words.',
-  ).overwrite((title) => title.replace(/\s+/g, ' ')),
+  ).overwrite(collapseWhitespace),
   body: createRequiredTextSchema(limits.CreateQuestionRequest.body, 'Describe what you have noticed.'),
   category: categorySchema,
   petId: z.string().nullable(),

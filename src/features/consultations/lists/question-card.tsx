@@ -3,7 +3,13 @@ import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { categoryLabels, DELETED_ACCOUNT_NAME, formatCount, joinDetails } from '@/core/format';
+import {
+  categoryLabels,
+  collapseWhitespace,
+  DELETED_ACCOUNT_NAME,
+  formatCount,
+  joinDetails,
+} from '@/core/format';
 import type { QuestionSummary } from '@/core/queries/questions';
 import { formatTimeAgo } from '@/core/time';
 import { VetAvatar } from '@/features/photos/vet-avatar';
@@ -43,7 +49,7 @@ export function QuestionCard({ question, now, hasStatusBadge }: QuestionCardProp
           {question.title}
         </AppText>
         <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
-          {(topAnswer ?? question).excerpt.replace(/\s+/g, ' ')}
+          {collapseWhitespace((topAnswer ?? question).excerpt)}
         </AppText>
       </Column>
       <Divider />
