@@ -47,13 +47,13 @@ captureScreen('own-articles', { signIn: signInAsVet, url: '/articles' });
 captureState('own-articles-empty', { signIn: signInAsPendingVet, url: '/articles' });
 captureState('own-articles-unverified', {
   url: '/articles',
-  signIn: async ({ actors }) => {
-    const moderator = await actors.createModerator();
+  signIn: async (fixtures) => {
+    const moderator = await fixtures.actors.createModerator();
     await moderator.api.POST('/moderation/vets/{id}/revoke', {
       params: { path: { id: getDemoId('amara') } },
       body: { reason: 'The licence has expired.' },
     });
-    return actors.signInAs('vet@tailwell.test');
+    return signInAsVet(fixtures);
   },
 });
 captureScreen('editor', {
@@ -77,8 +77,8 @@ captureState('own-article-menu', {
 });
 captureState('reader-hidden', {
   url: ARTICLE_URL,
-  signIn: async ({ actors }) => {
-    await hidePost(actors, { targetType: 'article', targetId: getDemoId('article-changing-food') });
-    return actors.signInAs('vet@tailwell.test');
+  signIn: async (fixtures) => {
+    await hidePost(fixtures.actors, { targetType: 'article', targetId: getDemoId('article-changing-food') });
+    return signInAsVet(fixtures);
   },
 });

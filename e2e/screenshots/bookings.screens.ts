@@ -56,9 +56,9 @@ captureState('book-no-slots', {
   url: BOOK_URL,
 });
 captureState('book-limit', {
-  signIn: async ({ actors }) => {
-    await bookAmara(actors, 'owner@tailwell.test', 'clover');
-    return actors.signInAs('owner@tailwell.test');
+  signIn: async (fixtures) => {
+    await bookAmara(fixtures.actors, 'owner@tailwell.test', 'clover');
+    return signInAsOwner(fixtures);
   },
   url: BOOK_URL,
 });
@@ -100,9 +100,9 @@ captureState('booking-menu', {
   preparePage: (page) => pressButton(page, 'More options'),
 });
 captureState('booking-within-2-hours', {
-  signIn: async ({ actors, server }) => {
-    await server.setTime('2027-04-06T08:30:00Z');
-    return actors.signInAs('owner@tailwell.test');
+  signIn: async (fixtures) => {
+    await fixtures.server.setTime('2027-04-06T08:30:00Z');
+    return signInAsOwner(fixtures);
   },
   url: getBookingUrl('biscuit-confirmed'),
 });

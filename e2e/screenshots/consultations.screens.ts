@@ -41,9 +41,9 @@ captureState('question-close-sheet', {
 captureState('question-closed', { signIn: signInAsOwner, url: getQuestionUrl('tick') });
 captureState('question-hidden', {
   url: getQuestionUrl('left-alone'),
-  signIn: async ({ actors }) => {
-    await hidePost(actors, { targetType: 'question', targetId: getDemoId('question-left-alone') });
-    return actors.signInAs('owner@tailwell.test');
+  signIn: async (fixtures) => {
+    await hidePost(fixtures.actors, { targetType: 'question', targetId: getDemoId('question-left-alone') });
+    return signInAsOwner(fixtures);
   },
 });
 captureScreen('question-of-another-owner', {
@@ -98,9 +98,12 @@ captureState('vet-question', { signIn: signInAsVet, url: getQuestionUrl('left-al
 captureState('vet-question-pending', { signIn: signInAsPendingVet, url: getQuestionUrl('seed-diet') });
 captureState('answer-hidden', {
   url: getQuestionUrl('thirst'),
-  signIn: async ({ actors }) => {
-    await hidePost(actors, { targetType: 'answer', targetId: getDemoId('question-thirst-answer-amara') });
-    return actors.signInAs('vet@tailwell.test');
+  signIn: async (fixtures) => {
+    await hidePost(fixtures.actors, {
+      targetType: 'answer',
+      targetId: getDemoId('question-thirst-answer-amara'),
+    });
+    return signInAsVet(fixtures);
   },
 });
 captureScreen('answer', {
